@@ -1,0 +1,17 @@
+import { accountEndpoints } from './account.ts';
+import { authEndpoints } from './auth.ts';
+import { healthEndpoints } from './health.ts';
+import { mediaEndpoints } from './media.ts';
+import { outfitEndpoints } from './outfit.ts';
+import { pieceEndpoints } from './piece.ts';
+
+/** Every route of the HTTP API, by operation name. */
+export const endpoints = {
+  ...accountEndpoints,
+  ...authEndpoints,
+  ...healthEndpoints,
+  ...mediaEndpoints,
+  ...outfitEndpoints,
+  ...pieceEndpoints,
+};
+export type EndpointName = keyof typeof endpoints;

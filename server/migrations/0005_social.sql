@@ -1,0 +1,17 @@
+-- Up Migration
+CREATE TABLE follows (
+  follower_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  followee_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (follower_id, followee_id),
+  CHECK (follower_id <> followee_id)
+);
+
+CREATE TABLE blocks (
+  blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (blocker_id, blocked_id),
+  CHECK (blocker_id <> blocked_id)
+);
+CREATE INDEX blocks_blocked_index ON blocks (blocked_id, blocker_id);
