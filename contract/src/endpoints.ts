@@ -4,6 +4,7 @@ import { healthEndpoints } from './health.ts';
 import { mediaEndpoints } from './media.ts';
 import { outfitEndpoints } from './outfit.ts';
 import { pieceEndpoints } from './piece.ts';
+import { visionEndpoints } from './vision.ts';
 
 /** Every route of the HTTP API, by operation name. */
 export const endpoints = {
@@ -13,5 +14,6 @@ export const endpoints = {
   ...mediaEndpoints,
   ...outfitEndpoints,
   ...pieceEndpoints,
+  ...visionEndpoints,
 };
 export type EndpointName = keyof typeof endpoints;

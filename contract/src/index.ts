@@ -15,4 +15,5 @@ export * from './piece.ts';
 export * from './price.ts';
 export * from './primitives.ts';
 export * from './text.ts';
+export * from './vision.ts';
 export * from './vocabulary.ts';

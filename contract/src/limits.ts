@@ -29,6 +29,10 @@ export const MAX_PHOTO_BYTES = 10_000_000;
 export const MAX_PHOTO_PIXEL_COUNT = 64_000_000;
 export const MAX_PHOTO_DIMENSION = 1600;
 
+export const AUTOFILL_TIMEOUT_MS = 15_000;
+export const MIN_SIMILARITY_SCORE = 0.6;
+export const MAX_MATCH_COUNT = 30;
+
 export const DEFAULT_PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 100;
 export const DEFAULT_DELTA_PAGE_SIZE = 200;
