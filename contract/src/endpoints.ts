@@ -1,19 +1,27 @@
 import { accountEndpoints } from './account.ts';
 import { authEndpoints } from './auth.ts';
+import { feedEndpoints } from './feed.ts';
 import { healthEndpoints } from './health.ts';
 import { mediaEndpoints } from './media.ts';
 import { outfitEndpoints } from './outfit.ts';
 import { pieceEndpoints } from './piece.ts';
+import { profileEndpoints } from './profile.ts';
+import { relationshipEndpoints } from './relationship.ts';
+import { reportEndpoints } from './report.ts';
 import { visionEndpoints } from './vision.ts';
 
 /** Every route of the HTTP API, by operation name. */
 export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...feedEndpoints,
   ...healthEndpoints,
   ...mediaEndpoints,
   ...outfitEndpoints,
   ...pieceEndpoints,
+  ...profileEndpoints,
+  ...relationshipEndpoints,
+  ...reportEndpoints,
   ...visionEndpoints,
 };
 export type EndpointName = keyof typeof endpoints;

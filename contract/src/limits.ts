@@ -25,6 +25,11 @@ export const MAX_OCCASION_LENGTH = 80;
 export const MAX_MOOD_LENGTH = 40;
 export const MAX_RATIONALE_LENGTH = 200;
 
+export const PREVIEW_PIECE_COUNT = 3;
+export const MAX_REPORT_NOTE_LENGTH = 500;
+export const MAX_REPORT_GROUP_NOTE_COUNT = 5;
+export const MAX_FILTER_VALUE_COUNT = 50;
+
 export const MAX_PHOTO_BYTES = 10_000_000;
 export const MAX_PHOTO_PIXEL_COUNT = 64_000_000;
 export const MAX_PHOTO_DIMENSION = 1600;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_FILTER_VALUE_COUNT } from './limits.ts';
 
 /** PostgreSQL has no year 0, and the Unix epoch precedes every event that the app records. */
 const isAfterEpoch = (isoText: string) => isoText >= '1970';
@@ -14,3 +15,10 @@ export const timestampSchema = z.iso
 
 /** A calendar date (`YYYY-MM-DD`) in the user's local time. */
 export const localDateSchema = z.iso.date().refine(isAfterEpoch, 'date must not precede 1970');
+
+/** Parses a query parameter that may repeat (`?colour=red&colour=blue`) as an array. */
+export function createQueryListSchema<Value extends string>(valueSchema: z.ZodType<Value, Value>) {
+  return z
+    .union([valueSchema, z.array(valueSchema).max(MAX_FILTER_VALUE_COUNT)])
+    .transform((values): Value[] => (Array.isArray(values) ? values : [values]));
+}

@@ -6,6 +6,8 @@ CREATE TABLE follows (
   PRIMARY KEY (follower_id, followee_id),
   CHECK (follower_id <> followee_id)
 );
+CREATE INDEX follows_followers_index ON follows (followee_id, created_at, follower_id);
+CREATE INDEX follows_following_index ON follows (follower_id, created_at, followee_id);
 
 CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
