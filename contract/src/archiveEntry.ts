@@ -14,6 +14,8 @@ export type ArchiveEntryFields = z.output<typeof archiveEntryFieldsSchema>;
 export const archiveEntrySchema = archiveEntryFieldsSchema.extend({
   ...photoReferenceSchema.shape,
   id: z.uuid(),
+  /** The entry's position in the order of contribution, shown as its catalogue number. */
+  sequenceNumber: z.int(),
   /** Both contributor fields are `null` after the contributor deletes their account. */
   contributorId: z.uuid().nullable(),
   contributor: memberSummarySchema.nullable(),
@@ -36,3 +38,6 @@ export const createArchiveEntryBodySchema = archiveEntryFieldsSchema.partial().e
   sourcePieceId: idSchema.optional(),
 });
 export type CreateArchiveEntryBody = z.output<typeof createArchiveEntryBodySchema>;
+
+export const updateArchiveEntryBodySchema = archiveEntryFieldsSchema.extend({ photoKey: photoKeySchema }).partial();
+export type UpdateArchiveEntryBody = z.output<typeof updateArchiveEntryBodySchema>;

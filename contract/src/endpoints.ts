@@ -1,7 +1,9 @@
 import { accountEndpoints } from './account.ts';
+import { archiveEndpoints } from './archive.ts';
 import { authEndpoints } from './auth.ts';
 import { feedEndpoints } from './feed.ts';
 import { healthEndpoints } from './health.ts';
+import { makerEndpoints } from './maker.ts';
 import { mediaEndpoints } from './media.ts';
 import { outfitEndpoints } from './outfit.ts';
 import { pieceEndpoints } from './piece.ts';
@@ -9,13 +11,17 @@ import { profileEndpoints } from './profile.ts';
 import { relationshipEndpoints } from './relationship.ts';
 import { reportEndpoints } from './report.ts';
 import { visionEndpoints } from './vision.ts';
+import { searchEndpoints } from './search.ts';
+import { wishlistEndpoints } from './wishlist.ts';
 
 /** Every route of the HTTP API, by operation name. */
 export const endpoints = {
   ...accountEndpoints,
+  ...archiveEndpoints,
   ...authEndpoints,
   ...feedEndpoints,
   ...healthEndpoints,
+  ...makerEndpoints,
   ...mediaEndpoints,
   ...outfitEndpoints,
   ...pieceEndpoints,
@@ -23,5 +29,7 @@ export const endpoints = {
   ...relationshipEndpoints,
   ...reportEndpoints,
   ...visionEndpoints,
+  ...searchEndpoints,
+  ...wishlistEndpoints,
 };
 export type EndpointName = keyof typeof endpoints;

@@ -28,6 +28,7 @@ export const ERROR_STATUS_BY_CODE = {
   rotation_full: 409,
   piece_deleted: 409,
   outfit_deleted: 409,
+  entry_deleted: 409,
 
   not_enough_pieces: 422,
   stylist_limit_reached: 429,

@@ -42,3 +42,7 @@ export const DEFAULT_PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 100;
 export const DEFAULT_DELTA_PAGE_SIZE = 200;
 export const MAX_DELTA_PAGE_SIZE = 1000;
+
+export const MAX_SEARCH_QUERY_LENGTH = 100;
+export const MAX_SEARCH_TOKEN_COUNT = 8;
+export const MAX_SEARCH_PREFIX_LENGTH = 12;

@@ -47,13 +47,11 @@ export const publicOutfitSchema = outfitSchema
   .extend({ pieces: z.array(publicPieceSchema) });
 export type PublicOutfit = z.output<typeof publicOutfitSchema>;
 
-export const createOutfitBodySchema = outfitFieldsSchema
-  .partial()
-  .extend({
-    ...outfitFieldsSchema.pick({ name: true, pieceIds: true }).shape,
-    id: idSchema,
-    updatedAt: timestampSchema,
-  });
+export const createOutfitBodySchema = outfitFieldsSchema.partial().extend({
+  ...outfitFieldsSchema.pick({ name: true, pieceIds: true }).shape,
+  id: idSchema,
+  updatedAt: timestampSchema,
+});
 export type CreateOutfitBody = z.output<typeof createOutfitBodySchema>;
 
 export const updateOutfitBodySchema = outfitFieldsSchema

@@ -16,9 +16,9 @@ export const timestampSchema = z.iso
 /** A calendar date (`YYYY-MM-DD`) in the user's local time. */
 export const localDateSchema = z.iso.date().refine(isAfterEpoch, 'date must not precede 1970');
 
-/** Parses a query parameter that may repeat (`?colour=red&colour=blue`) as an array. */
+/** Parses a query parameter that may repeat (`?colour=red&colour=blue`) as an array. `?colour=` is empty. */
 export function createQueryListSchema<Value extends string>(valueSchema: z.ZodType<Value, Value>) {
   return z
-    .union([valueSchema, z.array(valueSchema).max(MAX_FILTER_VALUE_COUNT)])
-    .transform((values): Value[] => (Array.isArray(values) ? values : [values]));
+    .union([z.literal(''), valueSchema, z.array(valueSchema).max(MAX_FILTER_VALUE_COUNT)])
+    .transform((values): Value[] => (Array.isArray(values) ? values : values === '' ? [] : [values]));
 }

@@ -1,0 +1,31 @@
+const MIN_CORRECTABLE_LENGTH = 4;
+const MIN_TWO_EDIT_LENGTH = 7;
+
+/** Short tokens and tokens with digits have too many valid neighbours to correct. */
+export function isCorrectableToken(token: string): boolean {
+  return token.length >= MIN_CORRECTABLE_LENGTH && !/\d/.test(token);
+}
+
+/** Counts insertions, deletions, substitutions and adjacent transpositions; any result above `maxDistance` is a lower bound. */
+function computeEditDistance(source: string, target: string, maxDistance: number): number {
+  if (source === target) return 0;
+  if (maxDistance === 0 || Math.abs(source.length - target.length) > maxDistance) return maxDistance + 1;
+  let index = 0;
+  while (source[index] === target[index]) index += 1;
+  const computeRemainder = (sourceOffset: number, targetOffset: number) =>
+    computeEditDistance(source.slice(index + sourceOffset), target.slice(index + targetOffset), maxDistance - 1);
+  const isTransposition = source[index] === target[index + 1] && source[index + 1] === target[index];
+  const replacedLength = isTransposition ? 2 : 1;
+  return 1 + Math.min(computeRemainder(1, 0), computeRemainder(0, 1), computeRemainder(replacedLength, replacedLength));
+}
+
+/** Returns the `words` of which `token` is a plausible misspelling, closest first. Ties keep the order of `words`. */
+export function rankCorrections(token: string, words: string[]): string[] {
+  if (!isCorrectableToken(token)) return [];
+  const maxDistance = token.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
+  return words
+    .map((word, index) => ({ word, index, distance: computeEditDistance(token, word, maxDistance) }))
+    .filter(({ distance }) => distance <= maxDistance)
+    .sort((left, right) => left.distance - right.distance || left.index - right.index)
+    .map(({ word }) => word);
+}
