@@ -15,6 +15,7 @@ export * from './media.ts';
 export * from './member.ts';
 export * from './outfit.ts';
 export * from './paging.ts';
+export * from './photoFormat.ts';
 export * from './piece.ts';
 export * from './price.ts';
 export * from './primitives.ts';
