@@ -7,6 +7,7 @@ import { makerEndpoints } from './maker.ts';
 import { mediaEndpoints } from './media.ts';
 import { outfitEndpoints } from './outfit.ts';
 import { pieceEndpoints } from './piece.ts';
+import { stylistEndpoints } from './stylist.ts';
 import { profileEndpoints } from './profile.ts';
 import { relationshipEndpoints } from './relationship.ts';
 import { reportEndpoints } from './report.ts';
@@ -25,6 +26,7 @@ export const endpoints = {
   ...mediaEndpoints,
   ...outfitEndpoints,
   ...pieceEndpoints,
+  ...stylistEndpoints,
   ...profileEndpoints,
   ...relationshipEndpoints,
   ...reportEndpoints,

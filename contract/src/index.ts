@@ -24,6 +24,7 @@ export * from './relationship.ts';
 export * from './report.ts';
 export * from './search.ts';
 export * from './searchTokens.ts';
+export * from './stylist.ts';
 export * from './text.ts';
 export * from './typoCorrection.ts';
 export * from './vision.ts';

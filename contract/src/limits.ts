@@ -24,6 +24,8 @@ export const MAX_OUTFIT_PIECE_COUNT = 6;
 export const MAX_OCCASION_LENGTH = 80;
 export const MAX_MOOD_LENGTH = 40;
 export const MAX_RATIONALE_LENGTH = 200;
+export const MAX_SUGGESTED_OUTFIT_COUNT = 3;
+export const MAX_DAILY_STYLIST_REQUEST_COUNT = 20;
 
 export const PREVIEW_PIECE_COUNT = 3;
 export const MAX_REPORT_NOTE_LENGTH = 500;

@@ -1,0 +1,87 @@
+import { buildGarmentProfile, type GarmentProfile, SEASON_WARMTH } from './garmentProfile.ts';
+import { hasKeyword, normalizeWords, parseKeywords } from './keywords.ts';
+import { findMoodStyle, type MoodStyle } from './moods.ts';
+import type { OccasionStyle } from './occasions.ts';
+import type { OutfitRequest } from './outfitRequest.ts';
+
+export interface StyleTarget {
+  occasion: OccasionStyle;
+  mood: MoodStyle | undefined;
+  formality: number;
+  warmth: number;
+}
+
+export interface ScoredPiece extends GarmentProfile {
+  id: string;
+  daysSinceWorn: number | null;
+  score: number;
+  /** False when the piece is wrong for the occasion or the weather, whatever it is worn with. */
+  isSuitable: boolean;
+}
+
+const WEATHER_KEYWORDS = [
+  { keywords: parseKeywords('winter,cold,snow,snowy,freezing,ski,skiing'), warmth: SEASON_WARMTH.winter },
+  { keywords: parseKeywords('summer,hot,heatwave,tropical'), warmth: SEASON_WARMTH.summer },
+  { keywords: parseKeywords('autumn,fall,rain,rainy,chilly,windy'), warmth: SEASON_WARMTH.autumn },
+  { keywords: parseKeywords('spring,mild'), warmth: SEASON_WARMTH.spring },
+  { keywords: parseKeywords('beach,pool'), warmth: 0.05 },
+];
+
+const MAX_SUITABLE_MISMATCH = 0.75;
+const FULL_RECENCY_SCORE_DAYS = 30;
+const REPEAT_PENALTY = 0.12;
+
+export function buildStyleTarget(request: OutfitRequest, occasion: OccasionStyle): StyleTarget {
+  const mood = findMoodStyle(request.mood);
+  const words = normalizeWords(request.occasion);
+  const statedWarmth = WEATHER_KEYWORDS.find(({ keywords }) => hasKeyword(words, keywords))?.warmth;
+  return {
+    occasion,
+    mood,
+    formality: Math.min(0.95, Math.max(0, occasion.formality + (mood?.formalityOffset ?? 0))),
+    warmth: statedWarmth ?? occasion.warmth ?? Math.min(SEASON_WARMTH[request.season], occasion.maxWarmth ?? 1),
+  };
+}
+
+function measureMismatch(piece: GarmentProfile, { occasion, formality, warmth }: StyleTarget): number {
+  const formalityMismatch = 2.4 * Math.max(0, Math.abs(piece.formality - formality) - 0.08);
+  // A piece that is too light can be layered, so it is tolerated more than one that is too warm.
+  const warmthMismatch =
+    piece.warmth > warmth
+      ? 1.8 * Math.max(0, piece.warmth - warmth - 0.15)
+      : 1.5 * Math.max(0, warmth - piece.warmth - 0.2);
+  const isAvoided =
+    hasKeyword(piece.words, occasion.avoidedKeywords) ||
+    (piece.category === 'dress' && piece.colours.length > 0 && piece.colours[0] === occasion.avoidedDressColour);
+  return Math.hypot(formalityMismatch, warmthMismatch) + Number(isAvoided);
+}
+
+function scorePreferences(
+  { words, colours: [mainColour], isPatterned }: GarmentProfile,
+  { occasion, mood }: StyleTarget,
+): number {
+  const hasColour = (colours: readonly string[] = []) => mainColour !== undefined && colours.includes(mainColour);
+  return (
+    0.2 * Number(hasKeyword(words, occasion.preferredKeywords)) +
+    0.5 * Number(hasColour(occasion.preferredColours)) +
+    0.22 * Number(hasKeyword(words, mood?.preferredKeywords)) +
+    0.25 * Number(hasColour(mood?.preferredColours)) +
+    (isPatterned ? (mood?.patternScore ?? 0) : 0)
+  );
+}
+
+/** Scores each piece of `request` on its own, and sorts them by descending score. */
+export function scorePieces(request: OutfitRequest, target: StyleTarget): ScoredPiece[] {
+  return request.pieces
+    .map((piece) => {
+      const { id, daysSinceWorn } = piece;
+      const profile = buildGarmentProfile(piece);
+      const mismatch = measureMismatch(profile, target);
+      const recencyScore = 0.15 * Math.min(1, (daysSinceWorn ?? Infinity) / FULL_RECENCY_SCORE_DAYS);
+      const repeatCount = request.excludedOutfits.filter((pieceIds) => pieceIds.includes(id)).length;
+      const score =
+        scorePreferences(profile, target) + recencyScore - mismatch - REPEAT_PENALTY * Math.sqrt(repeatCount);
+      return { ...profile, id, daysSinceWorn, score, isSuitable: mismatch <= MAX_SUITABLE_MISMATCH };
+    })
+    .sort((first, second) => second.score - first.score);
+}
