@@ -1,0 +1,97 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../src/styles/layout';
+import type { ForegroundColour } from '../src/styles/themes';
+import { BORDER_WIDTH, MIN_TOUCH_TARGET, PHOTO_ASPECT_RATIO, spacing } from '../src/styles/tokens';
+import { createThemedStyles } from '../src/theme/createThemedStyles';
+import { Badge } from './ui/Badge';
+import type { IconName } from './ui/Icon';
+import { Photo } from './ui/Photo';
+import { PressableScale } from './ui/PressableScale';
+import { SelectionMark } from './ui/SelectionMark';
+import { Typography } from './ui/Typography';
+
+/** Keeps the height of an empty subtitle, so that all cards in a grid are equally tall. */
+const NO_BREAK_SPACE = '\u00A0';
+
+export interface PieceCardProps {
+  id: string;
+  title: string;
+  subtitle?: string | null;
+  photoUrl: string | null | undefined;
+  thumbhash?: string | null;
+  onPress: (id: string) => void;
+  onLongPress?: (id: string) => void;
+  badgeLabel?: string | null;
+  badgeIcon?: IconName;
+  badgeColour?: ForegroundColour;
+  isPrivate?: boolean;
+  isInRotation?: boolean;
+  /** When defined, the card is a checkbox. */
+  isSelected?: boolean;
+  /** Rendered at the top right, outside the pressable area. */
+  action?: ReactNode;
+}
+
+export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
+  const { id, title, subtitle, onPress, onLongPress, badgeLabel, isPrivate, isInRotation, isSelected, action } = props;
+  const styles = useStyles();
+  const isSelectable = isSelected !== undefined;
+  const nameParts = [title, subtitle, badgeLabel, isPrivate && 'private', isInRotation && 'in rotation'];
+
+  return (
+    <View>
+      <PressableScale
+        role={isSelectable ? 'checkbox' : 'button'}
+        aria-label={nameParts.filter(Boolean).join(', ')}
+        aria-checked={isSelected}
+        onPress={() => onPress(id)}
+        onLongPress={onLongPress && (() => onLongPress(id))}
+      >
+        <View style={[styles.card, isSelected && styles.selected]}>
+          <Photo url={props.photoUrl} thumbhash={props.thumbhash} style={styles.photo} />
+          <View style={styles.caption}>
+            <Typography variant="secondaryStrong" numberOfLines={1}>
+              {title}
+            </Typography>
+            <Typography variant="caption" colour="textSubtle" numberOfLines={1}>
+              {subtitle || NO_BREAK_SPACE}
+            </Typography>
+          </View>
+          <View style={[styles.badges, action ? styles.badgesBesideAction : null]}>
+            {badgeLabel ? (
+              <View style={layout.fill}>
+                <Badge label={badgeLabel} icon={props.badgeIcon} colour={props.badgeColour} />
+              </View>
+            ) : null}
+            <View style={styles.statusIcons}>
+              {isSelectable && <SelectionMark shape="checkbox" isSelected={isSelected} />}
+              {isPrivate && <Badge icon="lock-closed" />}
+              {isInRotation && <Badge icon="repeat" />}
+            </View>
+          </View>
+        </View>
+      </PressableScale>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colours, radii, surfaces }) => ({
+  card: { ...surfaces.card, borderRadius: radii.lg, overflow: 'hidden' },
+  selected: { borderColor: colours.accent, backgroundColor: colours.accentContainer },
+  photo: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO },
+  caption: { paddingHorizontal: 10, paddingVertical: 7 },
+  badges: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  badgesBesideAction: { right: MIN_TOUCH_TARGET - spacing.xs },
+  statusIcons: { alignItems: 'center', gap: spacing.xs },
+  action: { position: 'absolute', top: BORDER_WIDTH, right: BORDER_WIDTH },
+}));

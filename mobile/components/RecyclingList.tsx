@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { useBottomInset } from '../src/navigation/useBottomInset';
+import { layout } from '../src/styles/layout';
+import { gridStyles, useGridColumnCount } from './gridLayout';
+import { useRefreshControl } from './ui/useRefreshControl';
+
+/** By default FlashList follows the first visible item, which moves the scroll offset after a sort or an insertion. */
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+export interface RecyclingListProps<Item> {
+  items: readonly Item[];
+  /** A change of identity re-renders every visible cell. */
+  renderItem: (item: Item) => ReactNode;
+  /** `list` is one centred column; `grid` has as many card columns as the window fits. */
+  variant?: 'list' | 'grid';
+  /** Overrides the number of columns of a grid. */
+  columnCount?: number;
+  /** The space below each row of a list. */
+  gap?: number;
+  /** Defaults to the item's `id`, or to its index when it has none. */
+  keyExtractor?: (item: Item, index: number) => string;
+  getItemType?: (item: Item) => string;
+  header?: ReactNode;
+  empty?: ReactNode;
+  footer?: ReactNode;
+  onRefresh?: () => unknown;
+  onEndReached?: () => void;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+function getItemKey(item: object, index: number): string {
+  return String('id' in item ? item.id : index);
+}
+
+/** A FlashList with the app's gutters, bottom inset and pull to refresh. */
+export function RecyclingList<Item extends object>({
+  items,
+  renderItem,
+  variant = 'list',
+  columnCount,
+  gap = 0,
+  keyExtractor = getItemKey,
+  header,
+  empty,
+  footer,
+  onRefresh,
+  ...listProps
+}: RecyclingListProps<Item>) {
+  const isGrid = variant === 'grid';
+  const defaultColumnCount = useGridColumnCount();
+  const paddingBottom = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const cellStyle = useMemo(() => (isGrid ? gridStyles.cell : [layout.column, { paddingBottom: gap }]), [isGrid, gap]);
+  const contentStyle = useMemo(() => [isGrid && gridStyles.container, { paddingBottom }], [isGrid, paddingBottom]);
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item }) => <View style={cellStyle}>{renderItem(item)}</View>,
+    [cellStyle, renderItem],
+  );
+  const renderSection = (content: ReactNode) => (content ? <View style={cellStyle}>{content}</View> : null);
+
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={keyExtractor}
+      numColumns={isGrid ? (columnCount ?? defaultColumnCount) : 1}
+      ListHeaderComponent={renderSection(header)}
+      ListEmptyComponent={renderSection(empty)}
+      ListFooterComponent={renderSection(footer)}
+      contentContainerStyle={contentStyle}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      onEndReachedThreshold={1.5}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

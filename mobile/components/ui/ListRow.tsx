@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { layout } from '../../src/styles/layout';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { RowContent, type RowContentProps } from './RowContent';
+import { Typography } from './Typography';
+
+interface ListRowProps extends Omit<RowContentProps, 'children'> {
+  onPress?: () => unknown;
+  value?: string;
+  /** Rendered outside the pressable area, so it may be interactive. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ListRow({
+  onPress,
+  value,
+  trailing,
+  hasChevron = Boolean(onPress) && !trailing,
+  style,
+  ...contentProps
+}: ListRowProps) {
+  const content = (
+    <RowContent {...contentProps}>
+      {value ? (
+        <Typography variant="secondary" colour="textSubtle">
+          {value}
+        </Typography>
+      ) : null}
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
+    </RowContent>
+  );
+  return (
+    <View style={[layout.row, style]}>
+      {onPress ? (
+        <PressableScale
+          aria-label={[contentProps.title, contentProps.subtitle, value].filter(Boolean).join(', ')}
+          onPress={() => onPress()}
+          style={layout.fill}
+        >
+          {content}
+        </PressableScale>
+      ) : (
+        <View style={layout.fill}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatNumber } from '../../src/format/numbers';
+import { layout } from '../../src/styles/layout';
+import { Button } from './Button';
+import { SearchField } from './SearchField';
+import { SelectableRow, type OptionContent } from './SelectableRow';
+import { Sheet, type SheetProps } from './Sheet';
+import { Typography } from './Typography';
+
+const MAX_UNSEARCHABLE_OPTION_COUNT = 16;
+const MAX_RENDERED_OPTION_COUNT = 60;
+
+export type OptionValue = string | number;
+
+export interface SelectOption<Value extends OptionValue = string> extends OptionContent {
+  value: Value;
+}
+
+export interface OptionListProps<Value extends OptionValue> {
+  options: readonly SelectOption<Value>[];
+  selectedValues: readonly Value[];
+  onChange: (values: Value[]) => void;
+  isMultiple?: boolean;
+  emptyMessage?: string;
+}
+
+interface OptionsSheetProps<Value extends OptionValue>
+  extends OptionListProps<Value>, Pick<SheetProps, 'isVisible' | 'onClose' | 'onClosed' | 'title'> {
+  /** Shows Clear and Done buttons. Defaults to `isMultiple`. */
+  isClearable?: boolean;
+}
+
+function foldLabel(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\p{M}\p{P}\s]/gu, '')
+    .toLowerCase();
+}
+
+function OptionList<Value extends OptionValue>({
+  title,
+  options,
+  selectedValues,
+  onChange,
+  onClose,
+  isMultiple,
+  emptyMessage = 'Nothing to choose from yet.',
+}: OptionsSheetProps<Value>) {
+  const [searchText, setSearchText] = useState('');
+  const foldedSearchText = foldLabel(searchText);
+  const matchingOptions = options.filter(({ label }) => foldLabel(label).includes(foldedSearchText));
+  const renderedOptions = matchingOptions.filter(
+    ({ value }, index) => index < MAX_RENDERED_OPTION_COUNT || selectedValues.includes(value),
+  );
+  const omittedCount = matchingOptions.length - renderedOptions.length;
+
+  function selectValue(value: Value) {
+    if (isMultiple) {
+      onChange(
+        selectedValues.includes(value) ? selectedValues.filter((other) => other !== value) : [...selectedValues, value],
+      );
+    } else {
+      onChange([value]);
+      onClose();
+    }
+  }
+
+  return (
+    <>
+      {options.length > MAX_UNSEARCHABLE_OPTION_COUNT && (
+        <SearchField label="Search options" placeholder="Search" value={searchText} onChangeText={setSearchText} />
+      )}
+      {renderedOptions.length > 0 ? (
+        <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={title}>
+          {renderedOptions.map((option) => (
+            <SelectableRow
+              key={option.value}
+              option={option}
+              role={isMultiple ? 'checkbox' : 'radio'}
+              isSelected={selectedValues.includes(option.value)}
+              onPress={() => selectValue(option.value)}
+            />
+          ))}
+        </View>
+      ) : (
+        <Typography colour="textSubtle">
+          {options.length > 0 ? 'Nothing matches that search.' : emptyMessage}
+        </Typography>
+      )}
+      {omittedCount > 0 && (
+        <Typography variant="secondary" colour="textSubtle" align="center">
+          Search to see {formatNumber(omittedCount)} more.
+        </Typography>
+      )}
+    </>
+  );
+}
+
+export function OptionsSheet<Value extends OptionValue>(props: OptionsSheetProps<Value>) {
+  const { isVisible, onClose, onClosed, title, selectedValues, onChange, isMultiple, isClearable = isMultiple } = props;
+  const footer = isClearable && (
+    <View style={layout.row}>
+      <Button
+        label="Clear"
+        variant="recessed"
+        size="large"
+        disabled={selectedValues.length === 0}
+        onPress={() => onChange([])}
+        style={layout.fill}
+      />
+      <Button label="Done" size="large" onPress={onClose} style={layout.fill} />
+    </View>
+  );
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} onClosed={onClosed} title={title} footer={footer}>
+      <OptionList {...props} />
+    </Sheet>
+  );
+}

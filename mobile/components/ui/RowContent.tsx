@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../src/styles/layout';
+import { FIELD_HEIGHT, spacing } from '../../src/styles/tokens';
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  isDestructive?: boolean;
+  /** Rendered at the trailing edge. */
+  children?: ReactNode;
+}
+
+/** The non-interactive layout that list rows, toggles and sheet options share. */
+export function RowContent({ title, subtitle, icon, leading, isDestructive, children }: RowContentProps) {
+  const colour = isDestructive ? 'error' : 'textPrimary';
+  return (
+    <View style={styles.row}>
+      {leading}
+      {icon && <Icon name={icon} size={24} colour={colour} />}
+      <View style={layout.fill}>
+        <Typography variant="strong" colour={colour} numberOfLines={2}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="caption" colour="textSubtle">
+            {subtitle}
+          </Typography>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: FIELD_HEIGHT + spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+});

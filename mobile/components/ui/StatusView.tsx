@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../src/styles/layout';
+import { spacing } from '../../src/styles/tokens';
+import { createThemedStyles } from '../../src/theme/createThemedStyles';
+import { Button, type ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+const TILE_SIZE = 112;
+
+export interface StatusViewProps {
+  icon?: IconName;
+  /** Replaces the icon tile. */
+  illustration?: ReactNode;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  children?: ReactNode;
+}
+
+export function StatusView({ icon, illustration, title, message, action, children }: StatusViewProps) {
+  const styles = useStyles();
+  return (
+    <View style={[layout.centre, styles.container]}>
+      {illustration ??
+        (icon && (
+          <View style={[layout.centre, styles.tile]}>
+            <Icon name={icon} size={48} colour="accent" />
+          </View>
+        ))}
+      <View style={styles.text}>
+        <Typography role="heading" aria-level={2} variant="title" align="center">
+          {title}
+        </Typography>
+        {message ? (
+          <Typography colour="textSubtle" align="center">
+            {message}
+          </Typography>
+        ) : null}
+      </View>
+      {action && <Button {...action} size="large" style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours, radii }) => ({
+  container: { flexGrow: 1, gap: spacing.xl, paddingHorizontal: spacing.xxl, paddingVertical: spacing.giant },
+  tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.lg * 2, backgroundColor: colours.accentContainer },
+  text: { width: '100%', maxWidth: 340, gap: spacing.sm },
+  action: { minWidth: 180, maxWidth: '100%', paddingHorizontal: spacing.xxl },
+}));

@@ -1,0 +1,99 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { getErrorMessage } from '../../src/api/errorMessages';
+import { Toast, type ToastOptions } from './Toast';
+
+const TOAST_DURATION_MS = 3000;
+/** Applies to errors and to toasts with an action, which take longer to read or reach. */
+const EXTENDED_TOAST_DURATION_MS = 6000;
+
+type ShowToast = (options: ToastOptions) => void;
+
+interface OutletState {
+  toast: ToastOptions | null;
+  dismissToast: () => void;
+  outletIds: string[];
+  setOutletIds: Dispatch<SetStateAction<string[]>>;
+}
+
+const ShowToastContext = createContext<ShowToast | null>(null);
+const OutletContext = createContext<OutletState | null>(null);
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+
+  const showToast = useCallback<ShowToast>((options) => {
+    setToast({ ...options });
+    AccessibilityInfo.announceForAccessibility(options.message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const durationMs = toast.action || toast.tone === 'error' ? EXTENDED_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const outletState = useMemo(
+    () => ({ toast, dismissToast: () => setToast(null), outletIds, setOutletIds }),
+    [toast, outletIds],
+  );
+
+  return (
+    <ShowToastContext value={showToast}>
+      <OutletContext value={outletState}>
+        {children}
+        <ToastOutlet isRoot />
+      </OutletContext>
+    </ShowToastContext>
+  );
+}
+
+/** A native modal covers the root view, so each modal has an outlet. Only the most recently mounted one shows the toast. */
+export function ToastOutlet({ isRoot = false }: { isRoot?: boolean }) {
+  const outletId = useId();
+  const showErrorToast = useErrorToast();
+  const state = useContext(OutletContext);
+  if (!state) throw new Error('ToastOutlet requires a ToastProvider ancestor');
+  const { toast, dismissToast, outletIds, setOutletIds } = state;
+
+  useEffect(() => {
+    setOutletIds((ids) => (isRoot ? [outletId, ...ids] : [...ids, outletId]));
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, [isRoot, outletId, setOutletIds]);
+
+  if (!toast || outletIds.at(-1) !== outletId) return null;
+
+  function runAction() {
+    dismissToast();
+    Promise.resolve(toast?.action?.onPress()).catch(showErrorToast);
+  }
+
+  return (
+    <Toast key={toast.message} {...toast} action={toast.action && { label: toast.action.label, onPress: runAction }} />
+  );
+}
+
+export function useToast(): ShowToast {
+  const showToast = useContext(ShowToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
+  return showToast;
+}
+
+/** Returns a function that shows the user-facing message of `error` as a toast. */
+export function useErrorToast(): (error: unknown) => void {
+  const showToast = useToast();
+  return useCallback((error) => showToast({ message: getErrorMessage(error), tone: 'error' }), [showToast]);
+}

@@ -1,0 +1,28 @@
+/** Name prefixes of the packages that ship ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'react-redux',
+  '@reduxjs/toolkit',
+  'immer',
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeModules.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+    ],
+  };
+}
+
+module.exports = {
+  // The first render transforms the whole app.
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map(createProject),
+};

@@ -1,0 +1,20 @@
+import { useIsFocused } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { layout } from '../styles/layout';
+
+function FocusBoundary({ children }: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  return (
+    <View aria-hidden={!isFocused} collapsable={false} style={[layout.fill, !isFocused && styles.unfocused]}>
+      {children}
+    </View>
+  );
+}
+
+/** A navigator's `screenLayout`. It removes unfocused screens from the accessibility tree and the focus order. */
+export function renderScreenLayout({ children }: PropsWithChildren) {
+  return <FocusBoundary>{children}</FocusBoundary>;
+}
+
+const styles = StyleSheet.create({ unfocused: Platform.OS === 'web' ? { visibility: 'hidden' } : {} });
