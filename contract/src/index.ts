@@ -2,6 +2,7 @@ export * from './account.ts';
 export * from './archive.ts';
 export * from './archiveEntry.ts';
 export * from './auth.ts';
+export * from './closetRules.ts';
 export * from './endpoint.ts';
 export * from './endpoints.ts';
 export * from './errors.ts';

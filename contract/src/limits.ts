@@ -4,6 +4,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_BIO_LENGTH = 160;
 export const MAX_EMAIL_LENGTH = 254;
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 export const MAX_PIECE_NAME_LENGTH = 60;
 export const MAX_BRAND_LENGTH = 60;

@@ -23,7 +23,7 @@ CREATE TABLE pieces (
   is_hidden boolean NOT NULL DEFAULT false,
   -- NULL when the piece is not in the rotation.
   rotation_order integer,
-  -- Maps each field name to the updatedAt of the write that set it.
+  -- Maps each field name to the updatedAt of the write that set it; a missing entry means created_at.
   field_timestamps jsonb NOT NULL DEFAULT '{}',
   change_sequence bigint NOT NULL,
   created_at timestamptz NOT NULL,
@@ -63,3 +63,10 @@ CREATE TABLE tombstones (
   PRIMARY KEY (owner_id, record_type, record_id)
 );
 CREATE INDEX tombstones_change_index ON tombstones (owner_id, record_type, change_sequence);
+
+CREATE TABLE applied_mutations (
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  mutation_id uuid NOT NULL,
+  applied_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (owner_id, mutation_id)
+);

@@ -1,0 +1,27 @@
+import express, { type Express } from 'express';
+import type { Dependencies } from './dependencies.ts';
+import { registerAccountRoutes } from './features/account/routes.ts';
+import { registerAuthRoutes } from './features/auth/routes.ts';
+import { findViewer } from './features/auth/sessions.ts';
+import { registerHealthRoutes } from './features/health/routes.ts';
+import { registerMediaRoutes } from './features/media/routes.ts';
+import { ApiError } from './http/apiError.ts';
+import { createEndpointRouter } from './http/endpointRouter.ts';
+import { handleError } from './http/errorHandler.ts';
+import { createMiddleware } from './http/middleware.ts';
+
+const FEATURE_ROUTES = [registerMediaRoutes, registerHealthRoutes, registerAuthRoutes, registerAccountRoutes];
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.trustProxy);
+  app.disable('etag');
+  app.use(createMiddleware(dependencies.logger));
+
+  const router = createEndpointRouter(app, (accessToken) => findViewer(dependencies.pool, accessToken));
+  for (const registerRoutes of FEATURE_ROUTES) registerRoutes(router, dependencies);
+
+  app.use((_request, _response, next) => next(new ApiError('not_found', 'route not found')));
+  app.use(handleError);
+  return app;
+}

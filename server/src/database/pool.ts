@@ -1,0 +1,83 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** A pool or a transaction's client. */
+export type Database = Pick<pg.Pool, 'query'>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const STATEMENT_TIMEOUT_MS = 30_000;
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(DATE, String);
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(NUMERIC, Number);
+  return parsers;
+}
+
+/** Creates a pool that logs and replaces broken connections; without the listeners they would end the process. */
+export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true, ...options });
+  pool.on('connect', (client) => client.on('error', (err) => logger.warn({ err }, 'database connection lost')));
+  pool.on('error', (err) => logger.debug({ err }, 'idle database connection removed'));
+  return pool;
+}
+
+/** Creates the pool for requests. It returns `timestamptz` as ISO text, `date` as text and `bigint` as a number. */
+export function createRequestPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
+  return createPool(
+    {
+      connectionString: databaseUrl,
+      max: poolSize,
+      idleTimeoutMillis: 60_000,
+      statement_timeout: STATEMENT_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+      // JIT compilation takes longer than any of the API's queries.
+      options: '-c jit=off',
+      types: createTypeParsers(),
+    },
+    logger,
+  );
+}
+
+export async function withTransaction<Result>(
+  pool: pg.Pool,
+  operation: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query('BEGIN');
+    const result = await operation(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+/** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+/** node-postgres reports these failures without an error code. */
+const CONNECTION_FAILURE_PATTERN = /^Connection terminated|when trying to connect|is not queryable/;
+const SOCKET_ERROR_CODES = new Set<unknown>(['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT']);
+const CONNECT_SYSTEM_CALLS = new Set<unknown>(['connect', 'getaddrinfo']);
+
+/** True when repeating the request later can succeed. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) {
+    return error.severity === 'FATAL' || TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? '');
+  }
+  return (
+    error instanceof Error &&
+    (CONNECTION_FAILURE_PATTERN.test(error.message) ||
+      ('code' in error && SOCKET_ERROR_CODES.has(error.code)) ||
+      ('syscall' in error && CONNECT_SYSTEM_CALLS.has(error.syscall)))
+  );
+}

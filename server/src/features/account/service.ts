@@ -1,0 +1,24 @@
+import type { Account, AccountChanges } from '@hemlore/contract';
+import { withTransaction } from '../../database/pool.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { releasePhotos, requireOwnPhoto } from '../media/service.ts';
+import { lockOwner } from '../sync/changeLog.ts';
+import { applyVisibilityToCloset } from '../sync/closetVisibility.ts';
+import { getAccount, updateUser } from './repository.ts';
+
+export function updateAccount(
+  { pool, config }: Dependencies,
+  userId: string,
+  changes: AccountChanges,
+): Promise<Account> {
+  return withTransaction(pool, async (client) => {
+    const owner = await lockOwner(client, userId);
+    if (changes.avatarKey) await requireOwnPhoto(client, userId, changes.avatarKey);
+    await updateUser(client, userId, changes);
+    if (changes.avatarKey !== undefined && owner.avatarKey) await releasePhotos(client, [owner.avatarKey]);
+    if (changes.applyVisibilityToAll) {
+      await applyVisibilityToCloset(client, userId, changes.defaultVisibility ?? owner.defaultVisibility);
+    }
+    return getAccount(client, config.publicUrl, userId);
+  });
+}

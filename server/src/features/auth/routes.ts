@@ -1,0 +1,36 @@
+import { endpoints } from '@hemlore/contract';
+import type { Dependencies } from '../../dependencies.ts';
+import { getClientNetwork } from '../../http/clientAddress.ts';
+import type { EndpointRouter } from '../../http/endpointRouter.ts';
+import type { RateLimit } from '../../http/rateLimiter.ts';
+import { getBearerToken } from '../../http/viewer.ts';
+import { refreshSession, sendSignInCode, signInWithCode } from './service.ts';
+import { deleteSession } from './sessions.ts';
+
+// Sized for 100 people who sign in together behind one IP address.
+const CODE_RATE_LIMIT: RateLimit = { name: 'codePerNetwork', maxCount: 400, windowSeconds: 15 * 60 };
+const VERIFY_RATE_LIMIT: RateLimit = { name: 'verifyPerNetwork', maxCount: 1000, windowSeconds: 15 * 60 };
+const REFRESH_RATE_LIMIT: RateLimit = { name: 'refreshPerNetwork', maxCount: 3000, windowSeconds: 15 * 60 };
+
+export function registerAuthRoutes(router: EndpointRouter, dependencies: Dependencies): void {
+  const { pool, rateLimiter } = dependencies;
+
+  router.handle(endpoints.requestSignInCode, async ({ body, request }) => {
+    await rateLimiter.consume(CODE_RATE_LIMIT, getClientNetwork(request));
+    await sendSignInCode(dependencies, body.email);
+  });
+
+  router.handle(endpoints.verifySignInCode, async ({ body, request }) => {
+    await rateLimiter.consume(VERIFY_RATE_LIMIT, getClientNetwork(request));
+    return signInWithCode(dependencies, body.email, body.code);
+  });
+
+  router.handle(endpoints.refreshSession, async ({ body, request }) => {
+    await rateLimiter.consume(REFRESH_RATE_LIMIT, getClientNetwork(request));
+    return refreshSession(dependencies, body.refreshToken);
+  });
+
+  router.handle(endpoints.signOut, ({ body, request }) =>
+    deleteSession(pool, { accessToken: getBearerToken(request), refreshToken: body.refreshToken }),
+  );
+}

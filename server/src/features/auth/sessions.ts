@@ -1,0 +1,77 @@
+import type { Session } from '@hemlore/contract';
+import type pg from 'pg';
+import type { Database } from '../../database/pool.ts';
+import { prepareStatement, queryOptionalRow, queryRow } from '../../database/queries.ts';
+import { ApiError } from '../../http/apiError.ts';
+import type { Viewer } from '../../http/viewer.ts';
+import { generateToken, hashSecret } from './secrets.ts';
+
+const ACCESS_TOKEN_LIFETIME = '1 hour';
+const SESSION_IDLE_LIFETIME = '180 days';
+
+export type TokenPair = Pick<Session, 'accessToken' | 'refreshToken'>;
+
+const FIND_VIEWER_STATEMENT = prepareStatement(`
+  SELECT u.id, u.handle, u.is_moderator AS "isModerator"
+  FROM session_tokens t JOIN sessions s ON s.id = t.session_id JOIN users u ON u.id = s.user_id
+  WHERE t.access_token_hash = $1 AND t.access_expires_at > now()`);
+
+export function findViewer(database: Database, accessToken: string): Promise<Viewer | undefined> {
+  return queryOptionalRow<Viewer>(database, FIND_VIEWER_STATEMENT, [hashSecret(accessToken)]);
+}
+
+async function issueTokens(database: Database, sessionId: string, generation: number): Promise<TokenPair> {
+  const tokens = { accessToken: generateToken(), refreshToken: generateToken() };
+  await database.query(
+    `INSERT INTO session_tokens (access_token_hash, refresh_token_hash, session_id, generation, access_expires_at)
+     VALUES ($1, $2, $3, $4, now() + $5::interval)`,
+    [hashSecret(tokens.accessToken), hashSecret(tokens.refreshToken), sessionId, generation, ACCESS_TOKEN_LIFETIME],
+  );
+  return tokens;
+}
+
+export async function createSession(database: Database, userId: string): Promise<TokenPair> {
+  const session = await queryRow<{ id: string }>(
+    database,
+    'INSERT INTO sessions (user_id, expires_at) VALUES ($1, now() + $2::interval) RETURNING id',
+    [userId, SESSION_IDLE_LIFETIME],
+  );
+  return issueTokens(database, session.id, 0);
+}
+
+/**
+ * Issues the next token pair of a session. `refreshToken` stays valid until one of its successors is used, so a
+ * client that loses the response can repeat the request.
+ */
+export async function rotateTokens(
+  client: pg.PoolClient,
+  refreshToken: string,
+): Promise<TokenPair & { userId: string }> {
+  const refreshTokenHash = hashSecret(refreshToken);
+  const session = await queryOptionalRow<{ id: string; userId: string; generation: number }>(
+    client,
+    `UPDATE sessions s SET expires_at = now() + $2::interval
+     FROM session_tokens t
+     WHERE t.refresh_token_hash = $1 AND s.id = t.session_id AND s.expires_at > now()
+     RETURNING s.id, s.user_id AS "userId", t.generation`,
+    [refreshTokenHash, SESSION_IDLE_LIFETIME],
+  );
+  if (!session) throw new ApiError('refresh_token_invalid', 'refreshToken is unknown, superseded or expired');
+  await client.query(
+    'DELETE FROM session_tokens WHERE session_id = $1 AND generation <= $2 AND refresh_token_hash <> $3',
+    [session.id, session.generation, refreshTokenHash],
+  );
+  return { ...(await issueTokens(client, session.id, session.generation + 1)), userId: session.userId };
+}
+
+/** Deletes the session that issued either token, also when the access token has expired. */
+export async function deleteSession(
+  database: Database,
+  { accessToken = '', refreshToken = '' }: Partial<TokenPair>,
+): Promise<void> {
+  await database.query(
+    `DELETE FROM sessions
+     WHERE id IN (SELECT session_id FROM session_tokens WHERE access_token_hash = $1 OR refresh_token_hash = $2)`,
+    [hashSecret(accessToken), hashSecret(refreshToken)],
+  );
+}

@@ -1,0 +1,56 @@
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import { resolveWorker } from '../../runtimePaths.ts';
+import { convertToPng, encodePhoto, type EncodedPhoto, type RgbaImage } from './photoEncoding.ts';
+import { inspectPhoto, throwCorruptPhotoError, type PhotoProperties } from './photoInspection.ts';
+
+/** Leaves two of libuv's four threads for file reads and compression. */
+const SHARP_CONCURRENCY = 2;
+const HEIC_CONCURRENCY = 2;
+const HEIC_WORKER_IDLE_TIMEOUT_MS = 5000;
+/** Photos above this pixel count are processed one at a time, which bounds peak memory. */
+const LARGE_PHOTO_PIXEL_COUNT = 13_000_000;
+
+export interface PhotoProcessor {
+  /** Throws an `ApiError` whose code names the reason for refusing `content`. */
+  process(content: Buffer): Promise<EncodedPhoto>;
+  close(): Promise<void>;
+}
+
+export function createPhotoProcessor(): PhotoProcessor {
+  const { path: filename, execArgv } = resolveWorker('heicDecoder');
+  // Idle workers exit, because WebAssembly memory never shrinks.
+  const heicWorkerPool = new Piscina<Uint8Array, RgbaImage>({
+    filename,
+    execArgv,
+    name: 'decodeHeic',
+    minThreads: 0,
+    maxThreads: HEIC_CONCURRENCY,
+    idleTimeout: HEIC_WORKER_IDLE_TIMEOUT_MS,
+    niceIncrement: 10,
+  });
+  const limitSharpConcurrency = pLimit(SHARP_CONCURRENCY);
+  const limitHeicConcurrency = pLimit(HEIC_CONCURRENCY);
+  const limitLargePhotoConcurrency = pLimit(1);
+
+  function convertPhoto(content: Buffer, { format, iccProfile }: PhotoProperties): Promise<EncodedPhoto> {
+    if (format !== 'heic') return limitSharpConcurrency(() => encodePhoto(content));
+    // The limit spans decoding and encoding, so decoded pixels never accumulate in a queue.
+    return limitHeicConcurrency(async () => {
+      const image = await heicWorkerPool.run(content);
+      return limitSharpConcurrency(async () => encodePhoto(await convertToPng(image, iccProfile)));
+    });
+  }
+
+  return {
+    async process(content) {
+      const properties = await inspectPhoto(content);
+      const conversion =
+        properties.pixelCount > LARGE_PHOTO_PIXEL_COUNT
+          ? limitLargePhotoConcurrency(() => convertPhoto(content, properties))
+          : convertPhoto(content, properties);
+      return conversion.catch(throwCorruptPhotoError);
+    },
+    close: () => heicWorkerPool.destroy(),
+  };
+}

@@ -1,0 +1,56 @@
+import { createApp } from './app.ts';
+import type { Config } from './config.ts';
+import { migrateDatabase } from './database/migrations.ts';
+import { createRequestPool } from './database/pool.ts';
+import type { Dependencies } from './dependencies.ts';
+import { createDirectoryMediaStore } from './features/media/mediaStore.ts';
+import { createPhotoProcessor } from './features/media/photoProcessor.ts';
+import { startListener } from './http/listener.ts';
+import { createRateLimiter } from './http/rateLimiter.ts';
+import { startJobRunner } from './jobs/runner.ts';
+import { createLogger } from './logger.ts';
+import { createSmtpMailer } from './mail/mailer.ts';
+
+/** `publicUrl` defaults to the bound address, which is not known in advance when `port` is 0. */
+export type ServerConfig = Omit<Config, 'publicUrl'> & { publicUrl?: string };
+export type DependencyOverrides = Partial<Omit<Dependencies, 'config' | 'pool' | 'photoProcessor'>>;
+
+export interface RunningServer {
+  url: string;
+  port: number;
+  dependencies: Dependencies;
+  /** Finishes active requests and jobs, then closes every resource. Repeated calls share one shutdown. */
+  stop(): Promise<void>;
+}
+
+/** Applies migrations, then serves the API and runs jobs. */
+export async function startServer(config: ServerConfig, overrides: DependencyOverrides = {}): Promise<RunningServer> {
+  const logger = overrides.logger ?? createLogger(config.logLevel);
+  const mediaStore = overrides.mediaStore ?? (await createDirectoryMediaStore(config.mediaDirectory));
+  await migrateDatabase(config.databaseUrl, logger);
+
+  const listener = await startListener(config.host, config.port);
+  const pool = createRequestPool(config.databaseUrl, config.databasePoolSize, logger);
+  const dependencies: Dependencies = {
+    config: { ...config, publicUrl: config.publicUrl ?? listener.url },
+    logger,
+    pool,
+    mediaStore,
+    mailer: overrides.mailer ?? createSmtpMailer(config.smtpUrl, config.mailFrom),
+    photoProcessor: createPhotoProcessor(),
+    rateLimiter: overrides.rateLimiter ?? createRateLimiter(pool),
+  };
+  listener.server.on('request', createApp(dependencies));
+  const jobRunner = startJobRunner(dependencies);
+  logger.info({ url: listener.url }, 'server listening');
+
+  async function shutDownServer(): Promise<void> {
+    await Promise.all([listener.drain(), jobRunner.stop()]);
+    await dependencies.photoProcessor.close();
+    await pool.end();
+    logger.info('server stopped');
+  }
+
+  let shutdown: Promise<void> | undefined;
+  return { url: listener.url, port: listener.port, dependencies, stop: () => (shutdown ??= shutDownServer()) };
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import type { CreateOutfitBody, CreatePieceBody, Outfit, Piece, UploadedPhoto } from '@hemlore/contract';
+import supertest from 'supertest';
+import { generatePhoto } from './photos.ts';
+
+/** Returns the ISO timestamp that is `offsetMs` from now. */
+export function getTimestamp(offsetMs = 0): string {
+  return new Date(Date.now() + offsetMs).toISOString();
+}
+
+export function createApiClient(serverUrl: string, accessToken?: string) {
+  /** `target` is a path, or an absolute URL whose origin is replaced by `serverUrl`. */
+  function createSender(method: 'get' | 'post' | 'put' | 'patch' | 'delete' | 'options') {
+    return (target: string, body?: object | string) => {
+      const request = supertest(serverUrl)[method](target.replace(/^https?:\/\/[^/]+/, ''));
+      if (accessToken) request.auth(accessToken, { type: 'bearer' });
+      return body === undefined ? request : request.send(body);
+    };
+  }
+  const post = createSender('post');
+  const sendPhoto = (content: Buffer) => post('/media').attach('photo', content, 'photo.jpg');
+
+  async function uploadPhoto(content?: Buffer): Promise<UploadedPhoto> {
+    return (await sendPhoto(content ?? (await generatePhoto())).expect(201)).body;
+  }
+
+  return {
+    get: createSender('get'),
+    put: createSender('put'),
+    patch: createSender('patch'),
+    delete: createSender('delete'),
+    options: createSender('options'),
+    post,
+    sendPhoto,
+    uploadPhoto,
+    async createPiece(fields: Partial<CreatePieceBody> = {}): Promise<Piece> {
+      const photoKey = fields.photoKey ?? (await uploadPhoto()).photoKey;
+      const defaults = { id: randomUUID(), name: 'Black blazer', category: 'outerwear', updatedAt: getTimestamp() };
+      return (await post('/pieces', { ...defaults, ...fields, photoKey }).expect(201)).body;
+    },
+    async createOutfit(pieceIds: string[], fields: Partial<CreateOutfitBody> = {}): Promise<Outfit> {
+      const defaults = { id: randomUUID(), name: 'Gallery opening', updatedAt: getTimestamp() };
+      return (await post('/outfits', { ...defaults, ...fields, pieceIds }).expect(201)).body;
+    },
+  };
+}
+export type ApiClient = ReturnType<typeof createApiClient>;
