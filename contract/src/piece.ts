@@ -63,6 +63,13 @@ export const updatePieceBodySchema = pieceFieldsSchema
   .extend({ updatedAt: timestampSchema, mutationId: idSchema.optional() });
 export type UpdatePieceBody = z.output<typeof updatePieceBodySchema>;
 
+export const reorderRotationBodySchema = z.object({
+  pieceIds: z.array(idSchema).max(MAX_ROTATION_SIZE),
+  updatedAt: timestampSchema,
+  mutationId: idSchema.optional(),
+});
+export type ReorderRotationBody = z.output<typeof reorderRotationBodySchema>;
+
 const wearParamsSchema = idParamsSchema.extend({ date: localDateSchema });
 
 export const pieceEndpoints = {
@@ -115,6 +122,6 @@ export const pieceEndpoints = {
     method: 'PUT',
     path: '/rotation',
     summary: 'Set the order of the rotation without changing its membership',
-    body: z.object({ pieceIds: z.array(idSchema).max(MAX_ROTATION_SIZE), updatedAt: timestampSchema }),
+    body: reorderRotationBodySchema,
   },
 } as const satisfies EndpointTable;

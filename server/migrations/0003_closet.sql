@@ -31,6 +31,7 @@ CREATE TABLE pieces (
 );
 CREATE INDEX pieces_change_index ON pieces (owner_id, change_sequence);
 CREATE INDEX pieces_photo_index ON pieces (photo_key);
+CREATE INDEX pieces_rotation_index ON pieces (owner_id, rotation_order) WHERE rotation_order IS NOT NULL;
 
 CREATE TABLE wears (
   piece_id uuid NOT NULL REFERENCES pieces ON DELETE CASCADE,

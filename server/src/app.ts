@@ -5,12 +5,21 @@ import { registerAuthRoutes } from './features/auth/routes.ts';
 import { findViewer } from './features/auth/sessions.ts';
 import { registerHealthRoutes } from './features/health/routes.ts';
 import { registerMediaRoutes } from './features/media/routes.ts';
+import { registerOutfitRoutes } from './features/outfits/routes.ts';
+import { registerPieceRoutes } from './features/pieces/routes.ts';
 import { ApiError } from './http/apiError.ts';
 import { createEndpointRouter } from './http/endpointRouter.ts';
 import { handleError } from './http/errorHandler.ts';
 import { createMiddleware } from './http/middleware.ts';
 
-const FEATURE_ROUTES = [registerMediaRoutes, registerHealthRoutes, registerAuthRoutes, registerAccountRoutes];
+const FEATURE_ROUTES = [
+  registerMediaRoutes,
+  registerHealthRoutes,
+  registerAuthRoutes,
+  registerAccountRoutes,
+  registerPieceRoutes,
+  registerOutfitRoutes,
+];
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();

@@ -1,11 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import type { CreateOutfitBody, CreatePieceBody, Outfit, Piece, UploadedPhoto } from '@hemlore/contract';
+import type {
+  CreateOutfitBody,
+  CreatePieceBody,
+  Outfit,
+  Piece,
+  UpdatePieceBody,
+  UploadedPhoto,
+} from '@hemlore/contract';
 import supertest from 'supertest';
 import { generatePhoto } from './photos.ts';
 
 /** Returns the ISO timestamp that is `offsetMs` from now. */
 export function getTimestamp(offsetMs = 0): string {
   return new Date(Date.now() + offsetMs).toISOString();
+}
+
+export function buildPieceBody(fields: object) {
+  return { id: randomUUID(), name: 'Black blazer', category: 'outerwear', updatedAt: getTimestamp(), ...fields };
 }
 
 export function createApiClient(serverUrl: string, accessToken?: string) {
@@ -18,6 +29,7 @@ export function createApiClient(serverUrl: string, accessToken?: string) {
     };
   }
   const post = createSender('post');
+  const patch = createSender('patch');
   const sendPhoto = (content: Buffer) => post('/media').attach('photo', content, 'photo.jpg');
 
   async function uploadPhoto(content?: Buffer): Promise<UploadedPhoto> {
@@ -27,7 +39,7 @@ export function createApiClient(serverUrl: string, accessToken?: string) {
   return {
     get: createSender('get'),
     put: createSender('put'),
-    patch: createSender('patch'),
+    patch,
     delete: createSender('delete'),
     options: createSender('options'),
     post,
@@ -35,8 +47,10 @@ export function createApiClient(serverUrl: string, accessToken?: string) {
     uploadPhoto,
     async createPiece(fields: Partial<CreatePieceBody> = {}): Promise<Piece> {
       const photoKey = fields.photoKey ?? (await uploadPhoto()).photoKey;
-      const defaults = { id: randomUUID(), name: 'Black blazer', category: 'outerwear', updatedAt: getTimestamp() };
-      return (await post('/pieces', { ...defaults, ...fields, photoKey }).expect(201)).body;
+      return (await post('/pieces', buildPieceBody({ ...fields, photoKey })).expect(201)).body;
+    },
+    async updatePiece(id: string, changes: Partial<UpdatePieceBody>): Promise<Piece> {
+      return (await patch(`/pieces/${id}`, { updatedAt: getTimestamp(), ...changes }).expect(200)).body;
     },
     async createOutfit(pieceIds: string[], fields: Partial<CreateOutfitBody> = {}): Promise<Outfit> {
       const defaults = { id: randomUUID(), name: 'Gallery opening', updatedAt: getTimestamp() };

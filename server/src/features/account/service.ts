@@ -1,8 +1,7 @@
 import type { Account, AccountChanges } from '@hemlore/contract';
-import { withTransaction } from '../../database/pool.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { releasePhotos, requireOwnPhoto } from '../media/service.ts';
-import { lockOwner } from '../sync/changeLog.ts';
+import { withOwnerLock } from '../sync/changeLog.ts';
 import { applyVisibilityToCloset } from '../sync/closetVisibility.ts';
 import { getAccount, updateUser } from './repository.ts';
 
@@ -11,8 +10,7 @@ export function updateAccount(
   userId: string,
   changes: AccountChanges,
 ): Promise<Account> {
-  return withTransaction(pool, async (client) => {
-    const owner = await lockOwner(client, userId);
+  return withOwnerLock(pool, userId, async (client, owner) => {
     if (changes.avatarKey) await requireOwnPhoto(client, userId, changes.avatarKey);
     await updateUser(client, userId, changes);
     if (changes.avatarKey !== undefined && owner.avatarKey) await releasePhotos(client, [owner.avatarKey]);

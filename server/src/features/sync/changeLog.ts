@@ -1,5 +1,6 @@
 import type { Visibility } from '@hemlore/contract';
-import type { Database } from '../../database/pool.ts';
+import type pg from 'pg';
+import { withTransaction, type Database } from '../../database/pool.ts';
 import { prepareStatement, queryOptionalRow, queryRow, queryRows } from '../../database/queries.ts';
 import { ApiError } from '../../http/apiError.ts';
 
@@ -29,6 +30,15 @@ export async function lockOwner(client: Database, ownerId: string): Promise<Lock
   const owner = await queryOptionalRow<LockedOwner>(client, LOCK_OWNER_STATEMENT, [ownerId]);
   if (!owner) throw new ApiError('unauthenticated', 'account no longer exists');
   return owner;
+}
+
+/** Runs `operation` in a transaction that holds `lockOwner`. */
+export function withOwnerLock<Result>(
+  pool: pg.Pool,
+  ownerId: string,
+  operation: (client: pg.PoolClient, owner: LockedOwner) => Promise<Result>,
+): Promise<Result> {
+  return withTransaction(pool, async (client) => operation(client, await lockOwner(client, ownerId)));
 }
 
 /** Reserves `count` consecutive change sequences and returns the first. */

@@ -1,0 +1,65 @@
+import { applyLifecycleRule, summarizeWears, type Piece, type PieceFields } from '@hemlore/contract';
+import type { Database } from '../../database/pool.ts';
+import type { ColumnValues } from '../../database/rowWrites.ts';
+import { requireOwnPhoto } from '../media/service.ts';
+import { createRecordStore } from '../sync/recordStore.ts';
+import { buildSharedPieceColumns, toPublicPiece } from './publicPiece.ts';
+import { reserveRotationOrder } from './rotation.ts';
+
+export type PieceRow = Omit<Piece, 'photoUrl' | 'thumbnailUrl' | 'wearCount' | 'lastWornAt'>;
+
+async function buildColumnValues(
+  client: Database,
+  ownerId: string,
+  fields: PieceFields,
+  currentRow?: PieceRow,
+): Promise<ColumnValues> {
+  const photo =
+    fields.photoKey === currentRow?.photoKey ? currentRow : await requireOwnPhoto(client, ownerId, fields.photoKey);
+  const rotationOrder = applyLifecycleRule(fields).inRotation
+    ? (currentRow?.rotationOrder ?? (await reserveRotationOrder(client, ownerId)))
+    : null;
+  return {
+    name: fields.name,
+    category: fields.category,
+    brand: fields.brand,
+    designer: fields.designer,
+    year_or_season: fields.yearOrSeason,
+    colours: fields.colours,
+    tags: fields.tags,
+    season: fields.season,
+    size: fields.size,
+    notes: fields.notes,
+    purchase_price: fields.purchasePrice,
+    lifecycle_status: fields.lifecycleStatus,
+    visibility: fields.visibility,
+    photo_key: photo.photoKey,
+    thumbhash: photo.thumbhash,
+    rotation_order: rotationOrder,
+  };
+}
+
+export const pieceStore = createRecordStore<PieceFields, PieceRow>({
+  recordType: 'piece',
+  columns: `${buildSharedPieceColumns('r')}, r.size, r.notes, r.purchase_price AS "purchasePrice",
+    r.lifecycle_status AS "lifecycleStatus", r.visibility,
+    r.rotation_order IS NOT NULL AS "inRotation", r.rotation_order AS "rotationOrder",
+    to_json(ARRAY(SELECT worn_on FROM wears WHERE piece_id = r.id)) AS "wearDates",
+    (SELECT e.id FROM archive_entries e WHERE e.source_piece_id = r.id) AS "archiveEntryId"`,
+  buildColumnValues,
+});
+
+export function toPiece(publicUrl: string, row: PieceRow): Piece {
+  return Object.assign(toPublicPiece(publicUrl, row), summarizeWears(row.wearDates), {
+    photoKey: row.photoKey,
+    size: row.size,
+    notes: row.notes,
+    purchasePrice: row.purchasePrice,
+    lifecycleStatus: row.lifecycleStatus,
+    visibility: row.visibility,
+    inRotation: row.inRotation,
+    rotationOrder: row.rotationOrder,
+    archiveEntryId: row.archiveEntryId,
+    updatedAt: row.updatedAt,
+  });
+}

@@ -1,0 +1,42 @@
+import {
+  applyFieldChanges,
+  PIECE_FIELD_DEFAULTS,
+  type CreatePieceBody,
+  type PieceFields,
+  type UpdatePieceBody,
+} from '@hemlore/contract';
+import type pg from 'pg';
+import { releasePhotos } from '../media/service.ts';
+import { removePieceFromOutfits } from '../outfits/repository.ts';
+import { withOwnerLock } from '../sync/changeLog.ts';
+import { pieceStore, type PieceRow } from './repository.ts';
+
+export function createPiece(pool: pg.Pool, ownerId: string, body: CreatePieceBody): Promise<PieceRow> {
+  const { id, updatedAt, name, category, photoKey, ...optionalFields } = body;
+  return withOwnerLock(pool, ownerId, (client, owner) => {
+    const fields = applyFieldChanges<PieceFields>(
+      { ...PIECE_FIELD_DEFAULTS, name, category, photoKey, visibility: owner.defaultVisibility },
+      optionalFields,
+    );
+    return pieceStore.createRecord(client, owner, id, fields, updatedAt);
+  });
+}
+
+export function updatePiece(pool: pg.Pool, ownerId: string, pieceId: string, body: UpdatePieceBody): Promise<PieceRow> {
+  const { updatedAt, mutationId, ...changes } = body;
+  return withOwnerLock(pool, ownerId, async (client, owner) => {
+    const currentRow = await pieceStore.requireRow(client, ownerId, pieceId);
+    const updatedRow = await pieceStore.updateRecord(client, owner, currentRow, changes, { updatedAt, mutationId });
+    if (updatedRow.photoKey !== currentRow.photoKey) await releasePhotos(client, [currentRow.photoKey]);
+    return updatedRow;
+  });
+}
+
+export function deletePiece(pool: pg.Pool, ownerId: string, pieceId: string): Promise<void> {
+  return withOwnerLock(pool, ownerId, async (client, owner) => {
+    const deletedRow = await pieceStore.deleteRecord(client, owner, pieceId);
+    if (!deletedRow) return;
+    await removePieceFromOutfits(client, ownerId, pieceId);
+    await releasePhotos(client, [deletedRow.photoKey]);
+  });
+}

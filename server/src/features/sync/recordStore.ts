@@ -1,0 +1,178 @@
+import {
+  clampTimestamp,
+  mergeFieldChanges,
+  type Delta,
+  type DeltaQuery,
+  type VersionedFields,
+  type Visibility,
+} from '@hemlore/contract';
+import type { Database } from '../../database/pool.ts';
+import { prepareStatement, queryOptionalRow, queryRow, queryRows } from '../../database/queries.ts';
+import { insertRow, updateRow, type ColumnValues } from '../../database/rowWrites.ts';
+import { ApiError, createFieldError } from '../../http/apiError.ts';
+import {
+  allocateChangeSequences,
+  claimMutation,
+  listDeletedIds,
+  replaceWithTombstone,
+  TABLE_NAME_BY_RECORD_TYPE,
+  type LockedOwner,
+  type RecordType,
+} from './changeLog.ts';
+
+export interface RecordMetadata {
+  id: string;
+  ownerId: string;
+  createdAt: string;
+  updatedAt: string;
+}
+
+interface RecordDefinition<Fields, Row> {
+  recordType: RecordType;
+  /** The select list, for the table alias `r`, that produces `Row` apart from its `RecordMetadata`. */
+  columns: string;
+  /** Checks `fields` against the type's rules and maps them to columns. `currentRow` is absent for a create. */
+  buildColumnValues(client: Database, ownerId: string, fields: Fields, currentRow?: Row): Promise<ColumnValues>;
+}
+
+interface WriteState {
+  fieldTimestamps: Record<string, string>;
+  publishedAt: string | null;
+}
+
+/** A write made before the closet last went private cannot publish anything. */
+function restrictVisibility<Changes extends { visibility?: Visibility }>(
+  { visibilityResetAt }: LockedOwner,
+  changes: Changes,
+  writtenAt: string,
+): Changes {
+  const precedesReset = visibilityResetAt !== null && writtenAt <= visibilityResetAt;
+  return precedesReset && changes.visibility === 'public' ? { ...changes, visibility: 'private' } : changes;
+}
+
+/**
+ * Implements the sync protocol for one record type: deltas, idempotent creates, per-field merges and tombstones.
+ * The write methods take the result of `lockOwner`, and the client of the transaction that holds the lock.
+ */
+export function createRecordStore<Fields extends { visibility: Visibility }, Row extends Fields & RecordMetadata>({
+  recordType,
+  columns,
+  buildColumnValues,
+}: RecordDefinition<Fields, Row>) {
+  const tableName = TABLE_NAME_BY_RECORD_TYPE[recordType];
+  const selectList = `r.id, r.owner_id AS "ownerId", ${columns},
+    r.created_at AS "createdAt", r.updated_at AS "updatedAt"`;
+  const findStatement = prepareStatement(`SELECT ${selectList} FROM ${tableName} r WHERE owner_id = $1 AND id = $2`);
+  // One statement reads records and tombstones from the same snapshot. Their sequences never coincide.
+  const listChangesStatement = prepareStatement(`
+    SELECT *
+    FROM (SELECT r.change_sequence AS "changeSequence", ${selectList} FROM ${tableName} r
+          WHERE owner_id = $1 AND change_sequence > $2 ORDER BY 1 LIMIT $3) changed
+    FULL JOIN (SELECT change_sequence AS "changeSequence", record_id AS "deletedId" FROM tombstones
+               WHERE owner_id = $1 AND record_type = '${recordType}' AND change_sequence > $2
+               ORDER BY 1 LIMIT $3) deleted USING ("changeSequence")
+    ORDER BY "changeSequence" LIMIT $3`);
+
+  const findRow = (database: Database, ownerId: string, id: string) =>
+    queryOptionalRow<Row>(database, findStatement, [ownerId, id]);
+
+  async function isDeleted(client: Database, ownerId: string, id: string): Promise<boolean> {
+    return (await listDeletedIds(client, recordType, ownerId, [id])).length > 0;
+  }
+
+  const createDeletedError = () => new ApiError(`${recordType}_deleted`, `${recordType} was deleted`);
+  const createNotFoundError = () => new ApiError('not_found', `${recordType} not found`);
+
+  async function requireRow(client: Database, ownerId: string, id: string): Promise<Row> {
+    const row = await findRow(client, ownerId, id);
+    if (row) return row;
+    throw (await isDeleted(client, ownerId, id)) ? createDeletedError() : createNotFoundError();
+  }
+
+  return {
+    findRow,
+    requireRow,
+
+    async listChanges<Item>(
+      database: Database,
+      ownerId: string,
+      { cursor, limit }: DeltaQuery,
+      toItem: (row: Row) => Item,
+    ): Promise<Delta<Item>> {
+      const startSequence = Number(cursor ?? 0);
+      const rows = await queryRows<Row & { changeSequence: number; deletedId: string | null }>(
+        database,
+        listChangesStatement,
+        [ownerId, startSequence, limit + 1],
+      );
+      const pageRows = rows.slice(0, limit);
+      return {
+        items: pageRows.filter((row) => row.deletedId === null).map(toItem),
+        deletedIds: pageRows.flatMap((row) => row.deletedId ?? []),
+        nextCursor: String(pageRows.at(-1)?.changeSequence ?? startSequence),
+        hasMore: rows.length > limit,
+      };
+    },
+
+    async createRecord(client: Database, owner: LockedOwner, id: string, fields: Fields, updatedAt: string) {
+      const existingRow = await findRow(client, owner.id, id);
+      if (existingRow) return existingRow;
+      if (await isDeleted(client, owner.id, id)) throw createDeletedError();
+
+      const writtenAt = clampTimestamp(updatedAt, Date.now());
+      const allowedFields = restrictVisibility(owner, fields, writtenAt);
+      const isInserted = await insertRow(client, tableName, {
+        ...(await buildColumnValues(client, owner.id, allowedFields)),
+        id,
+        owner_id: owner.id,
+        published_at: allowedFields.visibility === 'public' ? new Date() : null,
+        change_sequence: await allocateChangeSequences(client, owner.id),
+        created_at: writtenAt,
+        updated_at: writtenAt,
+      });
+      if (!isInserted) throw createFieldError('id', 'id must be a newly generated UUID');
+      return requireRow(client, owner.id, id);
+    },
+
+    async updateRecord(
+      client: Database,
+      owner: LockedOwner,
+      currentRow: Row,
+      changes: Partial<Fields>,
+      { updatedAt, mutationId }: { updatedAt: string; mutationId?: string },
+    ): Promise<Row> {
+      if (!(await claimMutation(client, owner.id, mutationId))) return currentRow;
+      const { fieldTimestamps, publishedAt } = await queryRow<WriteState>(
+        client,
+        `SELECT field_timestamps AS "fieldTimestamps", published_at AS "publishedAt" FROM ${tableName} WHERE id = $1`,
+        [currentRow.id],
+      );
+      const writtenAt = clampTimestamp(updatedAt, Date.now());
+      const current: VersionedFields<Fields> = {
+        fields: currentRow,
+        fieldTimestamps,
+        createdAt: currentRow.createdAt,
+        updatedAt: currentRow.updatedAt,
+      };
+      const merged = mergeFieldChanges<Fields>(current, restrictVisibility(owner, changes, writtenAt), writtenAt);
+      if (merged === current) return currentRow;
+
+      await updateRow(client, tableName, currentRow.id, {
+        ...(await buildColumnValues(client, owner.id, merged.fields, currentRow)),
+        published_at: merged.fields.visibility === 'public' && publishedAt === null ? new Date() : undefined,
+        field_timestamps: merged.fieldTimestamps,
+        change_sequence: await allocateChangeSequences(client, owner.id),
+        updated_at: merged.updatedAt,
+      });
+      return requireRow(client, owner.id, currentRow.id);
+    },
+
+    /** Returns the deleted row, or `undefined` when the record was already deleted. */
+    async deleteRecord(client: Database, owner: LockedOwner, id: string): Promise<Row | undefined> {
+      const row = await findRow(client, owner.id, id);
+      if (row) await replaceWithTombstone(client, recordType, owner.id, id);
+      else if (!(await isDeleted(client, owner.id, id))) throw createNotFoundError();
+      return row;
+    },
+  };
+}
