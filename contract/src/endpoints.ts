@@ -13,6 +13,7 @@ import { relationshipEndpoints } from './relationship.ts';
 import { reportEndpoints } from './report.ts';
 import { visionEndpoints } from './vision.ts';
 import { searchEndpoints } from './search.ts';
+import { socialSignInEndpoints } from './socialSignIn.ts';
 import { wishlistEndpoints } from './wishlist.ts';
 
 /** Every route of the HTTP API, by operation name. */
@@ -32,6 +33,7 @@ export const endpoints = {
   ...reportEndpoints,
   ...visionEndpoints,
   ...searchEndpoints,
+  ...socialSignInEndpoints,
   ...wishlistEndpoints,
 };
 export type EndpointName = keyof typeof endpoints;

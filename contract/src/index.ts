@@ -26,6 +26,7 @@ export * from './report.ts';
 export * from './search.ts';
 export * from './searchTokens.ts';
 export * from './stylist.ts';
+export * from './socialSignIn.ts';
 export * from './text.ts';
 export * from './typoCorrection.ts';
 export * from './vision.ts';

@@ -7,6 +7,7 @@ import { registerHealthRoutes } from './features/health/routes.ts';
 import { registerMediaRoutes } from './features/media/routes.ts';
 import { registerOutfitRoutes } from './features/outfits/routes.ts';
 import { registerPieceRoutes } from './features/pieces/routes.ts';
+import { registerSocialSignInRoutes } from './features/socialSignIn/routes.ts';
 import { ApiError } from './http/apiError.ts';
 import { createEndpointRouter } from './http/endpointRouter.ts';
 import { handleError } from './http/errorHandler.ts';
@@ -16,6 +17,7 @@ const FEATURE_ROUTES = [
   registerMediaRoutes,
   registerHealthRoutes,
   registerAuthRoutes,
+  registerSocialSignInRoutes,
   registerAccountRoutes,
   registerPieceRoutes,
   registerOutfitRoutes,

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { checkProviderSettings, socialSignInSettingsSchema } from './features/socialSignIn/settings.ts';
 
 /** Maps `TRUST_PROXY` to Express's `trust proxy` value: a hop count or a list of addresses and subnets. */
 const trustProxySchema = z
@@ -16,6 +17,7 @@ const configSchema = z.object({
   smtpUrl: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   mailFrom: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
   mediaDirectory: z.string().transform((directory) => path.resolve(directory)),
+  ...socialSignInSettingsSchema.shape,
   host: z.string().default('127.0.0.1'),
   port: z.coerce.number().int().min(0).max(65_535).default(3000),
   trustProxy: trustProxySchema.default(0),
@@ -33,9 +35,11 @@ function getVariableName(configKey: string): string {
 /** Throws a `ConfigError` that names every missing or invalid variable. A blank variable counts as unset. */
 export function loadConfig(env: Record<string, string | undefined>): Config {
   const readVariable = (configKey: string) => env[getVariableName(configKey)]?.trim() || undefined;
-  const result = configSchema.safeParse(
-    Object.fromEntries(Object.keys(configSchema.shape).map((configKey) => [configKey, readVariable(configKey)])),
-  );
+  const result = configSchema
+    .superRefine(checkProviderSettings)
+    .safeParse(
+      Object.fromEntries(Object.keys(configSchema.shape).map((configKey) => [configKey, readVariable(configKey)])),
+    );
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => {
     const configKey = String(issue.path[0]);

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import type { MediaStore } from './features/media/mediaStore.ts';
 import type { PhotoProcessor } from './features/media/photoProcessor.ts';
+import type { SignInProviders } from './features/socialSignIn/signInProvider.ts';
 import type { RateLimiter } from './http/rateLimiter.ts';
 import type { Mailer } from './mail/mailer.ts';
 
@@ -14,4 +15,5 @@ export interface Dependencies {
   mediaStore: MediaStore;
   photoProcessor: PhotoProcessor;
   rateLimiter: RateLimiter;
+  signInProviders: SignInProviders;
 }

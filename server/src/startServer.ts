@@ -5,6 +5,7 @@ import { createRequestPool } from './database/pool.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createDirectoryMediaStore } from './features/media/mediaStore.ts';
 import { createPhotoProcessor } from './features/media/photoProcessor.ts';
+import { createSignInProviders } from './features/socialSignIn/settings.ts';
 import { startListener } from './http/listener.ts';
 import { createRateLimiter } from './http/rateLimiter.ts';
 import { startJobRunner } from './jobs/runner.ts';
@@ -39,6 +40,7 @@ export async function startServer(config: ServerConfig, overrides: DependencyOve
     mailer: overrides.mailer ?? createSmtpMailer(config.smtpUrl, config.mailFrom),
     photoProcessor: createPhotoProcessor(),
     rateLimiter: overrides.rateLimiter ?? createRateLimiter(pool),
+    signInProviders: overrides.signInProviders ?? createSignInProviders(config),
   };
   listener.server.on('request', createApp(dependencies));
   const jobRunner = startJobRunner(dependencies);

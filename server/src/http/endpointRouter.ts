@@ -1,5 +1,5 @@
 import type { Endpoint, EndpointRequest, EndpointResponse } from '@hemlore/contract';
-import type { IRouter, Request, Response } from 'express';
+import { urlencoded, type IRouter, type Request, type Response } from 'express';
 import type { z } from 'zod';
 import { ApiError, createValidationError } from './apiError.ts';
 import { getBearerToken, type Viewer } from './viewer.ts';
@@ -47,7 +47,9 @@ export function createEndpointRouter(expressRouter: IRouter, findViewer: FindVie
   return {
     handle<Definition extends Endpoint>(endpoint: Definition, handler: EndpointHandler<Definition>) {
       const routerMethod: Lowercase<Endpoint['method']> = ROUTER_METHODS[endpoint.method];
-      expressRouter.route(endpoint.path)[routerMethod](async (request: Request, response: Response) => {
+      const route = expressRouter.route(endpoint.path);
+      if (endpoint.requestContentType === 'application/x-www-form-urlencoded') route[routerMethod](urlencoded());
+      route[routerMethod](async (request: Request, response: Response) => {
         const isAnonymous = endpoint.access === 'anonymous';
         const context: object = {
           viewer: isAnonymous ? undefined : await authenticateRequest(request, endpoint, findViewer),
