@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './support/chromium.ts';
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.ts',
+  testMatch: '*.spec.ts',
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 20_000,
+    navigationTimeout: 60_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'app', testIgnore: '**/e2e/scratch/**' },
+    // Git ignores scratch/, which holds throwaway specs that take screenshots.
+    { name: 'scratch', testDir: 'scratch', timeout: 600_000 },
+  ],
+});

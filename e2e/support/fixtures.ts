@@ -1,0 +1,78 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { createMember, type Member, type MemberOptions } from '../../dev/api/member.ts';
+import type { DemoMembers } from '../../dev/demoData/members.ts';
+import type { TemporaryServer } from '../../server/test/support/temporaryServer.ts';
+import { startApiServer } from './apiServer.ts';
+import { setUpDevice, type Device } from './device.ts';
+import { serveWebApp } from './webApp.ts';
+
+const WORKER_FIXTURE_OPTIONS = { scope: 'worker', timeout: 300_000 } as const;
+
+interface WorkerFixtures {
+  /** The tests of one worker share this server and its database. */
+  server: TemporaryServer;
+  webAppUrl: string;
+  /** Loads the demo data, which takes several seconds. */
+  demoMembers: DemoMembers;
+}
+
+interface TestFixtures {
+  device: Device;
+  createDevice(): Promise<Device>;
+  createMember(options?: MemberOptions): Promise<Member>;
+  readSignInCode(email: string): Promise<string>;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  webAppUrl: [
+    async ({}, use) => {
+      const webApp = await serveWebApp();
+      await use(webApp.url);
+      webApp.stop();
+    },
+    WORKER_FIXTURE_OPTIONS,
+  ],
+  server: [
+    async ({ webAppUrl }, use) => {
+      const server = await startApiServer(webAppUrl);
+      await use(server);
+      await server.stop();
+    },
+    WORKER_FIXTURE_OPTIONS,
+  ],
+  demoMembers: [
+    async ({ server }, use) => {
+      const { loadDemoData } = await import('../../dev/demoData/index.ts');
+      const { readIllustratedPieces } = await import('../../dev/demoData/pieceSources.ts');
+      await use(await loadDemoData(server, await readIllustratedPieces()));
+    },
+    WORKER_FIXTURE_OPTIONS,
+  ],
+
+  baseURL: ({ webAppUrl }, use) => use(webAppUrl),
+  device: [
+    async ({ page, server }, use) => {
+      const device = await setUpDevice(page, server.url);
+      await use(device);
+      device.expectNoConsoleErrors();
+    },
+    { auto: true },
+  ],
+  createDevice: async ({ browser, server }, use) => {
+    const devices: Device[] = [];
+    await use(async () => {
+      const context = await browser.newContext();
+      const device = await setUpDevice(await context.newPage(), server.url);
+      devices.push(device);
+      return device;
+    });
+    await Promise.all(devices.map((device) => device.page.context().close()));
+    for (const device of devices) device.expectNoConsoleErrors();
+  },
+  createMember: ({ server }, use) => use((options) => createMember(server, options)),
+  readSignInCode: ({ server }, use) =>
+    use(async (email) => {
+      await expect(() => server.smtp.getLatestCode(email)).toPass({ timeout: 20_000 });
+      return server.smtp.getLatestCode(email);
+    }),
+});

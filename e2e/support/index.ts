@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+export type { Member } from '../../dev/api/member.ts';
+export { expectNoAxeViolations } from './accessibility.ts';
+export type { Device } from './device.ts';
+export { test } from './fixtures.ts';
+export { choosePhotos } from './photos.ts';
+export { saveScreenshot } from './screenshots.ts';
