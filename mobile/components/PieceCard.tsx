@@ -18,6 +18,8 @@ export interface PieceCardProps {
   id: string;
   title: string;
   subtitle?: string | null;
+  /** A third caption line. */
+  footnote?: string;
   photoUrl: string | null | undefined;
   thumbhash?: string | null;
   onPress: (id: string) => void;
@@ -37,7 +39,14 @@ export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
   const { id, title, subtitle, onPress, onLongPress, badgeLabel, isPrivate, isInRotation, isSelected, action } = props;
   const styles = useStyles();
   const isSelectable = isSelected !== undefined;
-  const nameParts = [title, subtitle, badgeLabel, isPrivate && 'private', isInRotation && 'in rotation'];
+  const nameParts = [
+    title,
+    subtitle,
+    props.footnote,
+    badgeLabel,
+    isPrivate && 'private',
+    isInRotation && 'in rotation',
+  ];
 
   return (
     <View>
@@ -57,6 +66,11 @@ export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
             <Typography variant="caption" colour="textSubtle" numberOfLines={1}>
               {subtitle || NO_BREAK_SPACE}
             </Typography>
+            {props.footnote ? (
+              <Typography variant="caption" colour="accent" numberOfLines={1}>
+                {props.footnote}
+              </Typography>
+            ) : null}
           </View>
           <View style={[styles.badges, action ? styles.badgesBesideAction : null]}>
             {badgeLabel ? (

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useBottomInset } from '../src/navigation/useBottomInset';
 import { layout } from '../src/styles/layout';
 import { gridStyles, useGridColumnCount } from './gridLayout';
@@ -75,6 +75,8 @@ export function RecyclingList<Item extends object>({
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
+      // A browser treats every scroll event as a drag, so new search results would blur the search field.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
     />
   );
 }

@@ -1,16 +1,13 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { useRouter, type ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { StatusView } from '../../../components/ui/StatusView';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 
-interface RecoveryScreenProps extends ErrorBoundaryProps {
-  hasBackButton?: boolean;
-}
-
 /** The fallback of an error boundary. It reports `error` to the crash reporter. */
-export function RecoveryScreen({ error, retry, hasBackButton }: RecoveryScreenProps) {
+export function RecoveryScreen({ error, retry }: ErrorBoundaryProps) {
+  const router = useRouter();
   const { crashReporter } = usePlatformServices();
 
   useEffect(() => {
@@ -19,7 +16,7 @@ export function RecoveryScreen({ error, retry, hasBackButton }: RecoveryScreenPr
   }, [crashReporter, error]);
 
   return (
-    <ScrollScreen leading={hasBackButton ? 'back' : 'none'}>
+    <ScrollScreen leading={router.canGoBack() ? 'back' : 'none'}>
       <StatusView
         icon="cut-outline"
         title="We’ve hit a snag"

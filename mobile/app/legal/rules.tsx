@@ -1,0 +1,1 @@
+export { CommunityRulesScreen as default } from '../../src/features/legal/CommunityRulesScreen';
