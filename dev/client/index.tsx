@@ -1,0 +1,28 @@
+import '@expo/metro-runtime';
+import { Platform } from 'react-native';
+import { parseApiUrl } from '../../mobile/src/config/apiUrl';
+import { createNativeServices } from '../../mobile/src/platform/nativeServices';
+import type { CrashReporter } from '../../mobile/src/platform/platformServices';
+import { registerApp } from '../../mobile/src/registerApp';
+import { createBrowserServices } from './browserServices';
+import { withInitialSession } from './initialSession';
+
+declare global {
+  /** Set by the page that hosts an export, so that one export works with any API address. */
+  var HEMLORE_API_URL: string | undefined;
+}
+
+const consoleCrashReporter: CrashReporter = {
+  setUserId() {},
+  recordError: (error) => console.warn('Crash report:', error),
+};
+
+const apiUrl = parseApiUrl(globalThis.HEMLORE_API_URL ?? process.env.EXPO_PUBLIC_API_URL);
+
+// Expo Go has every native module that the app uses, except Crashlytics.
+registerApp(
+  apiUrl,
+  Platform.OS === 'web'
+    ? withInitialSession(createBrowserServices(consoleCrashReporter))
+    : createNativeServices(apiUrl, consoleCrashReporter),
+);

@@ -1,0 +1,85 @@
+import { endpoints, type Account, type Session } from '@hemlore/contract';
+import { sessionEnded, sessionStarted } from '../store/sessionSlice';
+import { eraseCachedData, eraseUserData } from '../store/userStorage';
+import type { AppContext } from '../sync/syncContext';
+import { createTaskQueue, ignoreError } from '../sync/tasks';
+import { createUserClient, type UserClient } from '../sync/userClient';
+import type { TokenManager } from './tokenManager';
+
+/** Starts and ends sessions, one transition at a time. */
+export function createSessionController(context: AppContext, tokens: TokenManager) {
+  const { store, queryClient, api, platformServices } = context;
+  const { crashReporter } = platformServices;
+  const transitionQueue = createTaskQueue();
+  /** Stays set after the session ends, because screens render once more before they unmount. */
+  let userClient: UserClient | undefined;
+
+  async function startSession(userId: string, account?: Account): Promise<boolean> {
+    const nextClient = createUserClient(context, userId);
+    if (!(await nextClient.start(account))) return false;
+    userClient = nextClient;
+    crashReporter.setUserId(userId);
+    store.dispatch(sessionStarted());
+    return true;
+  }
+
+  async function stopUserClient(): Promise<void> {
+    tokens.cancelRefresh();
+    await userClient?.stop();
+  }
+
+  async function endSession(hasExpired: boolean): Promise<void> {
+    await tokens.clearTokens();
+    queryClient.clear();
+    crashReporter.setUserId(null);
+    store.dispatch(sessionEnded({ hasExpired }));
+  }
+
+  /** Ends the session but keeps its unsent changes, which sync when the same user signs in again. */
+  async function suspendSession(): Promise<void> {
+    if (!userClient || store.getState().session.status !== 'signedIn') return;
+    await stopUserClient();
+    await eraseCachedData(platformServices, userClient.userId).catch(crashReporter.recordError);
+    await endSession(true);
+  }
+
+  return {
+    getUserClient: () => userClient,
+    expireSession: () => transitionQueue.run(suspendSession),
+    stop: () => transitionQueue.run(stopUserClient),
+
+    restoreSession: () =>
+      transitionQueue.run(async () => {
+        try {
+          const userId = (await tokens.loadTokens())?.userId;
+          if (userId) {
+            if (await startSession(userId)) return;
+            // Tokens without a state remain after an interrupted sign-out, and in the iOS keychain after a reinstall.
+            await eraseUserData(platformServices, userId);
+            await tokens.clearTokens();
+          }
+        } catch (error) {
+          crashReporter.recordError(error);
+        }
+        store.dispatch(sessionEnded({ hasExpired: false }));
+      }),
+
+    signIn: (session: Session) =>
+      transitionQueue.run(async () => {
+        await suspendSession();
+        await tokens.saveSession(session);
+        await startSession(session.user.id, session.user);
+      }),
+
+    /** Erases the user from the device, unsent changes included. Works offline and after account deletion. */
+    signOut: () =>
+      transitionQueue.run(async () => {
+        if (!userClient) return;
+        await stopUserClient();
+        const refreshToken = tokens.getTokens()?.refreshToken;
+        if (refreshToken) api.request(endpoints.signOut, { body: { refreshToken } }).catch(ignoreError);
+        await eraseUserData(platformServices, userClient.userId).catch(crashReporter.recordError);
+        await endSession(false);
+      }),
+  };
+}

@@ -1,0 +1,48 @@
+import type { Visibility } from '@hemlore/contract';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { getMutationPhoto, type MutationFailure, type QueuedMutation } from '../sync/mutations';
+import { correctTimestamps, type ClockCorrection } from '../sync/mutationTimestamps';
+import { appendMutations, discardFailures, failMutation, overrideVisibility, retryFailures } from '../sync/queueRules';
+
+const initialState: QueuedMutation[] = [];
+
+/** The offline queue, in replay order. */
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState,
+  reducers: {
+    mutationsEnqueued: (queue, action: PayloadAction<QueuedMutation[]>) =>
+      appendMutations(current(queue), action.payload),
+    timestampsCorrected: (queue, action: PayloadAction<ClockCorrection>) =>
+      correctTimestamps(current(queue), action.payload),
+    photoUploaded(queue, action: PayloadAction<{ uri: string; photoKey: string }>) {
+      for (const photo of queue.map(getMutationPhoto)) {
+        if (photo?.uri === action.payload.uri) photo.photoKey = action.payload.photoKey;
+      }
+    },
+    mutationAcknowledged(queue, action: PayloadAction<string>) {
+      const mutation = queue.find(({ id }) => id === action.payload);
+      if (mutation) mutation.status = 'acknowledged';
+    },
+    mutationFailed: (queue, action: PayloadAction<{ id: string; failure: MutationFailure }>) =>
+      failMutation(current(queue), action.payload.id, action.payload.failure),
+    mutationsRemoved: (queue, action: PayloadAction<string[]>) =>
+      current(queue).filter(({ id }) => !action.payload.includes(id)),
+    failuresRetried: (queue, action: PayloadAction<string>) => retryFailures(current(queue), action.payload),
+    failuresDiscarded: (queue, action: PayloadAction<string>) => discardFailures(current(queue), action.payload),
+    visibilityAppliedToAll: (queue, action: PayloadAction<{ visibility: Visibility; updates: QueuedMutation[] }>) =>
+      appendMutations(overrideVisibility(current(queue), action.payload.visibility), action.payload.updates),
+  },
+});
+
+export const {
+  mutationsEnqueued,
+  timestampsCorrected,
+  photoUploaded,
+  mutationAcknowledged,
+  mutationFailed,
+  mutationsRemoved,
+  failuresRetried,
+  failuresDiscarded,
+  visibilityAppliedToAll,
+} = queueSlice.actions;

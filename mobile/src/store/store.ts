@@ -1,0 +1,42 @@
+import { combineReducers, configureStore, createAction, type Action } from '@reduxjs/toolkit';
+import { accountSlice } from './accountSlice';
+import { clockSlice } from './clockSlice';
+import { connectionSlice } from './connectionSlice';
+import { queueSlice } from './queueSlice';
+import { sessionEnded, sessionSlice } from './sessionSlice';
+import { themeSlice } from './themeSlice';
+
+/** These slices are stored per user, restored at sign-in and reset at sign-out. */
+const persistedReducers = {
+  account: accountSlice.reducer,
+  clock: clockSlice.reducer,
+  queue: queueSlice.reducer,
+  theme: themeSlice.reducer,
+};
+type PersistedSliceName = keyof typeof persistedReducers;
+export const PERSISTED_SLICE_NAMES = Object.keys(persistedReducers) as PersistedSliceName[];
+
+const reduceSlices = combineReducers({
+  ...persistedReducers,
+  connection: connectionSlice.reducer,
+  session: sessionSlice.reducer,
+});
+export type RootState = ReturnType<typeof reduceSlices>;
+export type PersistedState = Partial<Pick<RootState, PersistedSliceName>>;
+
+export const stateRestored = createAction<PersistedState>('stateRestored');
+
+export function reduceState(state: RootState | undefined, action: Action): RootState {
+  if (stateRestored.match(action)) return reduceSlices({ ...state, ...action.payload }, action);
+  if (sessionEnded.match(action)) return reduceSlices({ connection: state?.connection }, action);
+  return reduceSlices(state, action);
+}
+
+export function createAppStore() {
+  return configureStore({
+    reducer: reduceState,
+    // These development checks traverse the whole queue on every action.
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+  });
+}
+export type AppStore = ReturnType<typeof createAppStore>;

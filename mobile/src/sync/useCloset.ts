@@ -1,0 +1,53 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { ApiError } from '../api/apiError';
+import { useRefresh } from '../query/useRefresh';
+import { useAppSelector } from '../store/hooks';
+import type { ClosetActions } from './closetActions';
+import type { ClosetOutfit, ClosetPiece } from './closetTypes';
+import type { Closet } from './closetView';
+import { useDataClient, useUserClient } from './useDataClient';
+
+/** `select` must return a part of the closet or a primitive, not a new object. */
+export function useClosetSelector<Selection>(select: (closet: Closet) => Selection): Selection {
+  const { closetView } = useDataClient();
+  return useSyncExternalStore(closetView.subscribe, () => select(closetView.getCloset()));
+}
+
+/** `isLoading` and `error` apply only while there is nothing to show. */
+function useLoadState(hasLoaded: boolean) {
+  const code = useAppSelector((state) => (hasLoaded ? null : state.connection.syncErrorCode));
+  const error = useMemo(() => code && new ApiError(code, 'the first closet sync failed'), [code]);
+  return { isLoading: !hasLoaded && !error, error, ...useRefresh(useUserClient().engine.refreshCloset) };
+}
+
+/** Returns every piece, newest first. An unchanged piece keeps its identity. */
+export function usePieces() {
+  const { items, byId } = useClosetSelector((closet) => closet.pieces);
+  return { pieces: items, piecesById: byId, ...useLoadState(useClosetSelector((closet) => closet.hasLoadedPieces)) };
+}
+
+export function usePiece(id: string | undefined): ClosetPiece | undefined {
+  return useClosetSelector((closet) => closet.pieces.byId.get(id ?? ''));
+}
+
+export function useRotation(): ClosetPiece[] {
+  return useClosetSelector((closet) => closet.rotation);
+}
+
+export function useOutfits() {
+  const outfits = useClosetSelector((closet) => closet.outfits.items);
+  return { outfits, ...useLoadState(useClosetSelector((closet) => closet.hasLoadedOutfits)) };
+}
+
+export function useOutfit(id: string | undefined): ClosetOutfit | undefined {
+  return useClosetSelector((closet) => closet.outfits.byId.get(id ?? ''));
+}
+
+export function useClosetActions(): ClosetActions {
+  return useUserClient().closetActions;
+}
+
+/** Returns a function that sends the queued changes and pulls the server's. It never rejects. */
+export function useRefreshCloset(): () => Promise<void> {
+  return useDataClient().synchronize;
+}

@@ -1,0 +1,10 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { createPhotoLoader, type PhotoState } from './photoLoader';
+import { useDataClient } from './useDataClient';
+
+/** Resolves a server URL, a queued photo's URL or a picker URI to the `source` and `onError` props of expo-image. */
+export function usePhotoSource(url: string | null | undefined): PhotoState {
+  const client = useDataClient();
+  const loader = useMemo(() => createPhotoLoader(client, url), [client, url]);
+  return useSyncExternalStore(loader.subscribe, loader.getState);
+}

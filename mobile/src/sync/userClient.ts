@@ -1,0 +1,81 @@
+import type { Account, AccountChanges, ThemeName } from '@hemlore/contract';
+import { queryKeys } from '../query/queryKeys';
+import { createQueryPersistence } from '../query/queryPersistence';
+import { accountReceived } from '../store/accountSlice';
+import { visibilityAppliedToAll } from '../store/queueSlice';
+import { createStatePersistence } from '../store/statePersistence';
+import { stateRestored } from '../store/store';
+import { themeChosen } from '../store/themeSlice';
+import { createAccountSync } from './accountSync';
+import { createClosetActions } from './closetActions';
+import { buildVisibilityUpdates } from './mutationBuilders';
+import { stampMutations } from './mutationTimestamps';
+import { createPhotoStore } from './photoStore';
+import type { AppContext, UserContext } from './syncContext';
+import { createSyncEngine } from './syncEngine';
+
+/** Everything that reads or writes the data of one user. After `stop` it writes nothing more. */
+export function createUserClient(appContext: AppContext, userId: string) {
+  const { store, queryClient, clock, platformServices } = appContext;
+  const abortController = new AbortController();
+  const statePersistence = createStatePersistence(store, platformServices, userId);
+  const queryPersistence = createQueryPersistence(queryClient, platformServices, userId);
+  const { signal } = abortController;
+  const context: UserContext = { ...appContext, userId, signal, statePersistence, queryPersistence };
+  const photoStore = createPhotoStore(context);
+  const accountSync = createAccountSync(context);
+  const engine = createSyncEngine(context, photoStore, accountSync);
+
+  return {
+    userId,
+    engine,
+    photoStore,
+    closetActions: createClosetActions(context, photoStore, engine),
+    dispatchDurably: statePersistence.dispatchDurably,
+
+    setThemeName(name: ThemeName): void {
+      store.dispatch(themeChosen(name));
+      void engine.synchronize();
+    },
+
+    async updateAccount(changes: AccountChanges): Promise<Account> {
+      const earlierQueue = store.getState().queue;
+      const account = await accountSync.sendChanges(changes);
+      if (changes.applyVisibilityToAll) {
+        const visibility = account.defaultVisibility;
+        const mutations = buildVisibilityUpdates(earlierQueue, visibility);
+        const updates = stampMutations(mutations, store.getState().queue, clock, platformServices.createUuid);
+        await statePersistence.dispatchDurably(visibilityAppliedToAll({ visibility, updates }));
+        await engine.refreshCloset();
+      }
+      void queryClient.invalidateQueries({ queryKey: queryKeys.community });
+      return account;
+    },
+
+    /** Restores the stored data and starts syncing. Returns false if there is neither `account` nor a stored one. */
+    async start(account?: Account): Promise<boolean> {
+      const state = await statePersistence.readState();
+      if (!account && !state.account) return false;
+      await queryPersistence.restoreCache();
+      if (state.clock) clock.restoreCalibration(state.clock);
+      store.dispatch(stateRestored({ ...state, clock: clock.getCalibration() }));
+      statePersistence.start();
+      if (account) {
+        store.dispatch(accountReceived(account));
+        await statePersistence.flush().catch(platformServices.crashReporter.recordError);
+      }
+      void photoStore.deleteOrphanedPhotos();
+      accountSync.observeAccount();
+      void engine.synchronize();
+      return true;
+    },
+
+    async stop(): Promise<void> {
+      abortController.abort();
+      await engine.waitUntilIdle();
+      await photoStore.waitUntilIdle();
+      await statePersistence.stop();
+    },
+  };
+}
+export type UserClient = ReturnType<typeof createUserClient>;
