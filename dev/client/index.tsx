@@ -9,7 +9,7 @@ import { withInitialSession } from './initialSession';
 
 declare global {
   /** Set by the page that hosts an export, so that one export works with any API address. */
-  var HEMLORE_API_URL: string | undefined;
+  var hemloreApiUrl: string | undefined;
 }
 
 const consoleCrashReporter: CrashReporter = {
@@ -17,7 +17,7 @@ const consoleCrashReporter: CrashReporter = {
   recordError: (error) => console.warn('Crash report:', error),
 };
 
-const apiUrl = parseApiUrl(globalThis.HEMLORE_API_URL ?? process.env.EXPO_PUBLIC_API_URL);
+const apiUrl = parseApiUrl(globalThis.hemloreApiUrl ?? process.env.EXPO_PUBLIC_API_URL);
 
 // Expo Go has every native module that the app uses, except Crashlytics.
 registerApp(
