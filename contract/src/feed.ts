@@ -25,7 +25,7 @@ const feedItemBaseSchema = z.object({
 });
 
 export const feedItemSchema = z.discriminatedUnion('type', [
-  /** A batch of `pieceCount` pieces. `pieces` holds the newest PREVIEW_PIECE_COUNT, and `id` is that of the oldest. */
+  /** A batch of `pieceCount` pieces. `pieces` holds the newest three, and `id` is that of the oldest. */
   feedItemBaseSchema.extend({ type: z.literal('pieces'), pieceCount: z.int() }),
   feedItemBaseSchema.extend({
     type: z.literal('outfit'),

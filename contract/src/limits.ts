@@ -28,7 +28,6 @@ export const MAX_RATIONALE_LENGTH = 200;
 export const MAX_SUGGESTED_OUTFIT_COUNT = 3;
 export const MAX_DAILY_STYLIST_REQUEST_COUNT = 20;
 
-export const PREVIEW_PIECE_COUNT = 3;
 export const MAX_REPORT_NOTE_LENGTH = 500;
 export const MAX_REPORT_GROUP_NOTE_COUNT = 5;
 export const MAX_FILTER_VALUE_COUNT = 50;
