@@ -30,6 +30,8 @@ export const ERROR_STATUS_BY_CODE = {
   outfit_deleted: 409,
   entry_deleted: 409,
 
+  report_resolved: 409,
+
   not_enough_pieces: 422,
   stylist_limit_reached: 429,
   ai_unavailable: 503,

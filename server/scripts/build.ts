@@ -10,7 +10,7 @@ const outputDirectory = path.join(serverDirectory, 'dist');
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
   absWorkingDir: serverDirectory,
-  entryPoints: ['src/main.ts', 'src/workers/*.ts'],
+  entryPoints: ['src/main.ts', 'src/moderatorCli.ts', 'src/workers/*.ts'],
   outbase: 'src',
   outdir: outputDirectory,
   bundle: true,

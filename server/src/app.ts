@@ -3,11 +3,15 @@ import type { Dependencies } from './dependencies.ts';
 import { registerAccountRoutes } from './features/account/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
 import { findViewer } from './features/auth/sessions.ts';
+import { registerFeedRoutes } from './features/feed/routes.ts';
 import { registerHealthRoutes } from './features/health/routes.ts';
 import { registerMediaRoutes } from './features/media/routes.ts';
+import { registerModerationRoutes } from './features/moderation/routes.ts';
 import { registerOutfitRoutes } from './features/outfits/routes.ts';
 import { registerPieceRoutes } from './features/pieces/routes.ts';
 import { registerSocialSignInRoutes } from './features/socialSignIn/routes.ts';
+import { registerProfileRoutes } from './features/profiles/routes.ts';
+import { registerSocialRoutes } from './features/social/routes.ts';
 import { ApiError } from './http/apiError.ts';
 import { createEndpointRouter } from './http/endpointRouter.ts';
 import { handleError } from './http/errorHandler.ts';
@@ -21,6 +25,10 @@ const FEATURE_ROUTES = [
   registerAccountRoutes,
   registerPieceRoutes,
   registerOutfitRoutes,
+  registerProfileRoutes,
+  registerFeedRoutes,
+  registerSocialRoutes,
+  registerModerationRoutes,
 ];
 
 export function createApp(dependencies: Dependencies): Express {

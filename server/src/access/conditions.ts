@@ -30,13 +30,9 @@ function buildOwnerAccessCondition(ownerIdColumn: string, viewerId: string, owne
     FROM users access_owner WHERE access_owner.id = ${ownerIdColumn})`;
 }
 
-/** True when the owner shows the piece on their profile, whoever the viewer is. */
-export function buildPublishedPieceCondition(pieceAlias: string): string {
-  return `(${pieceAlias}.visibility = 'public' AND ${pieceAlias}.lifecycle_status <> 'retired')`;
-}
-
 function buildSharedPieceCondition(pieceAlias: string, viewerId: string): string {
-  return `(${buildPublishedPieceCondition(pieceAlias)} AND ${buildNotHiddenCondition(pieceAlias, viewerId)})`;
+  return `(${pieceAlias}.visibility = 'public' AND ${pieceAlias}.lifecycle_status <> 'retired'
+    AND ${buildNotHiddenCondition(pieceAlias, viewerId)})`;
 }
 
 export function buildPieceAccessCondition(pieceAlias: string, viewerId: string, ownerAlias?: string): string {
@@ -51,11 +47,6 @@ function buildPublicOutfitCondition(outfitAlias: string, pieceCondition: string)
     AND cardinality(${outfitAlias}.piece_ids) >= ${MIN_OUTFIT_PIECE_COUNT}
     AND (SELECT bool_and(${pieceCondition})
          FROM pieces access_item WHERE access_item.id = ANY (${outfitAlias}.piece_ids)))`;
-}
-
-/** True when the owner shows the outfit on their profile, whoever the viewer is. */
-export function buildPublishedOutfitCondition(outfitAlias: string): string {
-  return buildPublicOutfitCondition(outfitAlias, buildPublishedPieceCondition('access_item'));
 }
 
 export function buildOutfitAccessCondition(outfitAlias: string, viewerId: string, ownerAlias?: string): string {

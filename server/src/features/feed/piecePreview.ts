@@ -1,5 +1,5 @@
 import type { PiecePreview } from '@hemlore/contract';
-import { buildPhotoReference } from '../media/photoUrls.ts';
+import { buildThumbnailUrl } from '../media/photoUrls.ts';
 
 export type PiecePreviewRow = Omit<PiecePreview, 'thumbnailUrl'> & { photoKey: string };
 
@@ -10,6 +10,5 @@ export function buildPiecePreviewColumns(pieceAlias: string): string {
 
 export function toPiecePreview(publicUrl: string, row: PiecePreviewRow): PiecePreview {
   const { id, name, category, brand, photoKey, thumbhash } = row;
-  const { thumbnailUrl } = buildPhotoReference(publicUrl, photoKey, thumbhash);
-  return { id, name, category, brand, thumbnailUrl, thumbhash };
+  return { id, name, category, brand, thumbnailUrl: buildThumbnailUrl(publicUrl, photoKey), thumbhash };
 }

@@ -1,3 +1,4 @@
+import { DISCOVER_PREVIEW_COUNT } from '@hemlore/contract';
 import { buildPieceAccessCondition, buildProfileAccessCondition } from '../../access/conditions.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryRows } from '../../database/queries.ts';
@@ -9,8 +10,6 @@ import {
   type MemberSummaryRow,
 } from '../social/memberRows.ts';
 import { buildPiecePreviewColumns, type PiecePreviewRow } from './piecePreview.ts';
-
-const DISCOVER_PREVIEW_COUNT = 4;
 
 /** The member columns describe the item's owner. */
 export interface FeedItemRow extends MemberSummaryRow {

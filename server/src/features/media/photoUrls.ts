@@ -1,6 +1,6 @@
 import type { PhotoReference } from '@hemlore/contract';
 
-function buildThumbnailUrl(publicUrl: string, photoKey: string): string {
+export function buildThumbnailUrl(publicUrl: string, photoKey: string): string {
   return `${publicUrl}/media/${photoKey}/thumbnail`;
 }
 

@@ -78,7 +78,10 @@ function toPreview(publicUrl: string, { title, description, photoKey, thumbhash 
   return { title, description, photo: hasPhoto ? buildPhotoReference(publicUrl, photoKey, thumbhash) : null };
 }
 
-export function toReportGroup(publicUrl: string, { owner, preview, cursorTime, ...group }: ReportGroupRow): ReportGroup {
+export function toReportGroup(
+  publicUrl: string,
+  { owner, preview, cursorTime, ...group }: ReportGroupRow,
+): ReportGroup {
   return {
     ...group,
     owner: owner && toMemberSummary(publicUrl, owner),

@@ -2,7 +2,8 @@ import type { CreateReportBody, ModerationAction, Report, ReportStatus } from '@
 import type { Pool } from 'pg';
 import { withTransaction, type Database } from '../../database/pool.ts';
 import { ApiError, createFieldError, requireFound } from '../../http/apiError.ts';
-import { lockOwner, markRecordsChanged } from '../sync/changeLog.ts';
+import { lockUsers } from '../social/repository.ts';
+import { markRecordsChanged } from '../sync/changeLog.ts';
 import {
   findReport,
   insertModerationAction,
@@ -32,7 +33,7 @@ export function applyModerationAction(pool: Pool, moderatorId: string, reportId:
     const target = requireFound(await findReport(client, reportId), 'report');
     await lockTargetReports(client, target);
     const { ownerId } = requireFound(await findTarget(client, moderatorId, target), 'report');
-    if (ownerId) await lockOwner(client, ownerId);
+    if (ownerId) await lockUsers(client, [ownerId]);
 
     const report = requireFound(await findReport(client, reportId), 'report');
     if (report.status === to) return;
@@ -42,7 +43,8 @@ export function applyModerationAction(pool: Pool, moderatorId: string, reportId:
 
     if (isHidden !== undefined) {
       await setTargetHidden(client, target, isHidden);
-      if (ownerId && target.targetType === 'piece') await markRecordsChanged(client, 'piece', ownerId, [target.targetId]);
+      if (ownerId && target.targetType === 'piece')
+        await markRecordsChanged(client, 'piece', ownerId, [target.targetId]);
     }
     await updateReportGroupStatus(client, report, to);
     await insertModerationAction(client, moderatorId, action, target);

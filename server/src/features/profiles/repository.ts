@@ -102,7 +102,12 @@ const OUTFITS_STATEMENT = prepareProfileStatement(`
   ORDER BY i.published_at DESC, i.id DESC
   LIMIT $3`);
 
-export function listPublicOutfitRows(database: Database, scope: ProfileScope, limit: number, cursor?: [string, string]) {
+export function listPublicOutfitRows(
+  database: Database,
+  scope: ProfileScope,
+  limit: number,
+  cursor?: [string, string],
+) {
   const values = [limit, cursor?.[0], cursor?.[1]];
   return queryProfileRows<PublicOutfitRow & { cursorTime: string }>(database, OUTFITS_STATEMENT, scope, values);
 }

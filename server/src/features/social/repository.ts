@@ -1,9 +1,11 @@
 import type { Follow } from '@hemlore/contract';
-import { buildBlockCondition, buildProfileAccessCondition } from '../../access/conditions.ts';
+import { buildProfileAccessCondition } from '../../access/conditions.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryOptionalRow, queryRow, queryRows } from '../../database/queries.ts';
 import { formatCursorTimestamp } from '../../http/cursor.ts';
 import { buildMemberSummaryColumns, type MemberSummaryRow } from './memberRows.ts';
+
+const BLOCK_CONDITION = 'EXISTS (SELECT FROM blocks WHERE (blocker_id, blocked_id) IN (($1, $2), ($2, $1)))';
 
 /** Every writer of follow counts locks in id order, which prevents deadlocks between mutual follows. */
 export async function lockUsers(client: Database, userIds: string[]): Promise<void> {
@@ -15,7 +17,7 @@ export function findFollowableMember(database: Database, viewerId: string, userI
   return queryOptionalRow<{ id: string }>(
     database,
     `SELECT u.id FROM users u
-     WHERE u.id = $2 AND ${buildProfileAccessCondition('u', '$1')} AND NOT ${buildBlockCondition('u.id', '$1')}`,
+     WHERE u.id = $2 AND ${buildProfileAccessCondition('u', '$1')} AND NOT ${BLOCK_CONDITION}`,
     [viewerId, userId],
   );
 }
@@ -78,7 +80,7 @@ export function insertBlock(client: Database, blockerId: string, blockedId: stri
     client,
     `INSERT INTO blocks (blocker_id, blocked_id)
      SELECT $1, u.id FROM users u
-     WHERE u.id = $2 AND (${buildProfileAccessCondition('u', '$1')} OR ${buildBlockCondition('$1', 'u.id')})
+     WHERE u.id = $2 AND (${buildProfileAccessCondition('u', '$1')} OR ${BLOCK_CONDITION})
      ON CONFLICT (blocker_id, blocked_id) DO UPDATE SET created_at = blocks.created_at
      RETURNING blocked_id AS "blockedId"`,
     [blockerId, blockedId],
