@@ -1,0 +1,39 @@
+import { useRouter } from 'expo-router';
+import { StatusView } from '../../../components/ui/StatusView';
+import type { PieceFilters } from './pieceFilters';
+
+interface ClosetEmptyStateProps {
+  hasPieces: boolean;
+  isFiltered: boolean;
+  onFiltersChange: (filters: PieceFilters) => void;
+}
+
+export function ClosetEmptyState({ hasPieces, isFiltered, onFiltersChange }: ClosetEmptyStateProps) {
+  const router = useRouter();
+
+  if (!hasPieces) {
+    return (
+      <StatusView
+        icon="shirt-outline"
+        title="Add your first piece"
+        message="Start with something you love wearing. All it needs is a photo, a name and a category."
+        action={{ label: 'Add', icon: 'add', onPress: () => router.push('/pieces/new') }}
+      />
+    );
+  }
+  return isFiltered ? (
+    <StatusView
+      icon="funnel-outline"
+      title="No pieces match"
+      message="Nothing in your closet fits all of these filters."
+      action={{ label: 'Clear filters', onPress: () => onFiltersChange({}) }}
+    />
+  ) : (
+    <StatusView
+      icon="archive-outline"
+      title="Everything is retired"
+      message="Retired pieces keep their history but stay out of this grid."
+      action={{ label: 'Show retired pieces', onPress: () => onFiltersChange({ status: ['retired'] }) }}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useRouter } from 'expo-router';
+import { IconButton } from '../../../components/ui/IconButton';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { formatCount } from '../../format/numbers';
+
+export function ClosetHeader({ pieceCount }: { pieceCount: number }) {
+  const router = useRouter();
+  return (
+    <ScreenHeader
+      title="My Closet"
+      subtitle={pieceCount > 0 ? formatCount(pieceCount, 'piece') : undefined}
+      leading="none"
+      isWide
+      actions={<IconButton icon="add" label="Add piece" variant="primary" onPress={() => router.push('/pieces/new')} />}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { MAX_ROTATION_SIZE } from '@hemlore/contract';
+import { useRouter } from 'expo-router';
+import { View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
+import { Photo } from '../../../components/ui/Photo';
+import { PressableScale } from '../../../components/ui/PressableScale';
+import { Typography } from '../../../components/ui/Typography';
+import { layout } from '../../styles/layout';
+import { PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
+import { useRotation } from '../../sync/useCloset';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+const MAX_THUMBNAIL_COUNT = 4;
+const THUMBNAIL_HEIGHT = 44;
+
+export function ClosetShortcuts() {
+  const styles = useStyles();
+  const router = useRouter();
+  const rotation = useRotation();
+  const summary = rotation.length === 0 ? 'Pick what you wear now' : `${rotation.length} of ${MAX_ROTATION_SIZE}`;
+  return (
+    <View style={layout.row}>
+      <PressableScale
+        aria-label={`Rotation, ${summary}`}
+        style={styles.rotationStrip}
+        onPress={() => router.push('/rotation')}
+      >
+        <View style={styles.labels}>
+          <Typography variant="label">In rotation</Typography>
+          <Typography variant="caption" colour="textSubtle">
+            {summary}
+          </Typography>
+        </View>
+        <View style={styles.thumbnails}>
+          {rotation.slice(0, MAX_THUMBNAIL_COUNT).map((piece) => (
+            <Photo key={piece.id} url={piece.thumbnailUrl} thumbhash={piece.thumbhash} style={styles.thumbnail} />
+          ))}
+        </View>
+        <Icon name="chevron-forward" size={18} />
+      </PressableScale>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  rotationStrip: {
+    ...theme.surfaces.recessed,
+    ...layout.row,
+    flex: 1,
+    borderRadius: theme.radii.lg,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  labels: { flexShrink: 1 },
+  // Thumbnails that do not fit wrap to a second line, which the fixed height clips.
+  thumbnails: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    height: THUMBNAIL_HEIGHT,
+    overflow: 'hidden',
+  },
+  thumbnail: { width: THUMBNAIL_HEIGHT * PHOTO_ASPECT_RATIO, height: THUMBNAIL_HEIGHT, borderRadius: theme.radii.sm },
+}));

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
+import { formatCount } from '../../format/numbers';
+import { layout } from '../../styles/layout';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { PiecePickerGrid } from './PiecePickerGrid';
+import { toggleItem } from './toggleItem';
+
+interface PiecePickerSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  title: string;
+  pieces: readonly ClosetPiece[];
+  /** Receives the ids in the order of selection. */
+  onConfirm: (pieceIds: string[]) => void;
+  initialSelectedIds?: readonly string[];
+  minCount?: number;
+  maxCount?: number;
+  /** Confirms on the first tap. */
+  isSingleChoice?: boolean;
+  confirmLabel?: string;
+  limitMessage?: string;
+  emptyMessage?: string;
+}
+
+export function PiecePickerSheet({
+  pieces,
+  onConfirm,
+  initialSelectedIds = [],
+  minCount = 1,
+  maxCount = Infinity,
+  isSingleChoice = false,
+  confirmLabel = 'Choose',
+  limitMessage = `Choose at most ${formatCount(maxCount, 'piece')}.`,
+  emptyMessage = 'Add pieces to your closet first.',
+  ...sheetProps
+}: PiecePickerSheetProps) {
+  const [draft, setDraft] = useState<{ pieceIds: readonly string[]; isOverLimit: boolean } | null>(null);
+  const selectedIds = draft?.pieceIds ?? initialSelectedIds;
+
+  function confirmSelection(pieceIds: readonly string[]) {
+    // The sheet still receives taps during its closing animation.
+    if (!sheetProps.isVisible) return;
+    onConfirm([...pieceIds]);
+    sheetProps.onClose();
+  }
+
+  function togglePiece(id: string) {
+    const pieceIds = toggleItem(selectedIds, id);
+    const isOverLimit = pieceIds.length > Math.max(maxCount, selectedIds.length);
+    setDraft({ pieceIds: isOverLimit ? selectedIds : pieceIds, isOverLimit });
+  }
+
+  const footer = (
+    <View style={layout.stack}>
+      {draft?.isOverLimit && <Notice tone="error" message={limitMessage} />}
+      <Button
+        label={selectedIds.length > 0 ? `${confirmLabel} (${selectedIds.length})` : confirmLabel}
+        size="large"
+        disabled={selectedIds.length < minCount}
+        onPress={() => confirmSelection(selectedIds)}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet
+      {...sheetProps}
+      isScrollable={false}
+      onClosed={() => setDraft(null)}
+      footer={isSingleChoice || pieces.length === 0 ? undefined : footer}
+    >
+      <PiecePickerGrid
+        pieces={pieces}
+        selectedIds={selectedIds}
+        isSingleChoice={isSingleChoice}
+        emptyMessage={emptyMessage}
+        onPiecePress={isSingleChoice ? (id) => confirmSelection([id]) : togglePiece}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,15 @@
+import { ActionMenu } from '../../../components/ui/ActionMenu';
+import { PHOTO_SOURCES } from './photoSources';
+import type { PhotoSource } from './selectPhotos';
+
+interface PhotoSourceMenuProps {
+  isVisible: boolean;
+  onClose: () => void;
+  onSelect: (source: PhotoSource) => void;
+  title?: string;
+}
+
+export function PhotoSourceMenu({ onSelect, title = 'Choose a photo', ...menuProps }: PhotoSourceMenuProps) {
+  const actions = PHOTO_SOURCES.map(({ source, label, icon }) => ({ label, icon, onPress: () => onSelect(source) }));
+  return <ActionMenu {...menuProps} title={title} actions={actions} />;
+}

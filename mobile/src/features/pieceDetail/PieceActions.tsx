@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { spacing } from '../../styles/tokens';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { useToday } from '../closet/useToday';
+import { useWearToggle } from './useWearToggle';
+
+export function PieceActions({ piece }: { piece: ClosetPiece }) {
+  const today = useToday();
+  const toggleWear = useWearToggle(piece);
+  const isWornToday = piece.wearDates.includes(today);
+  return (
+    <View style={styles.row}>
+      <Button
+        label={isWornToday ? 'Worn today' : 'Mark worn today'}
+        aria-label={isWornToday ? 'Worn today, press to unmark' : undefined}
+        icon={isWornToday ? 'checkmark-done' : 'checkmark-circle'}
+        variant={isWornToday ? 'tonal' : 'primary'}
+        style={styles.button}
+        onPress={() => toggleWear(today)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,35 @@
+import { useRouter } from 'expo-router';
+import { IconButton } from '../../../components/ui/IconButton';
+import { useGoBack } from '../../navigation/useGoBack';
+import { usePiece } from '../../sync/useCloset';
+import { MissingPieceScreen } from '../closet/MissingPieceScreen';
+import { usePieceEdits } from '../closet/usePieceEdits';
+import { PhotoHeaderScreen } from './PhotoHeaderScreen';
+import { PieceDetails } from './PieceDetails';
+
+export function PieceDetailScreen({ pieceId }: { pieceId: string }) {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const piece = usePiece(pieceId);
+  const { confirmDeletion, deletePieces } = usePieceEdits();
+  if (!piece) return <MissingPieceScreen />;
+
+  const deletePiece = async () => {
+    if (!(await confirmDeletion([piece]))) return;
+    // Navigating first keeps `MissingPieceScreen` out of the closing transition.
+    goBack();
+    await deletePieces([piece]);
+  };
+
+  const actions = (
+    <>
+      <IconButton icon="create-outline" label="Edit piece" onPress={() => router.push(`/pieces/${pieceId}/edit`)} />
+      <IconButton icon="trash-outline" label="Delete piece" onPress={deletePiece} />
+    </>
+  );
+  return (
+    <PhotoHeaderScreen title={piece.name} photo={piece} actions={actions}>
+      <PieceDetails piece={piece} />
+    </PhotoHeaderScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { SyncFailureNotice } from '../../../components/sync/SyncFailureNotice';
+import { Badge } from '../../../components/ui/Badge';
+import { Notice } from '../../../components/ui/Notice';
+import { Typography } from '../../../components/ui/Typography';
+import { CATEGORY_LABELS, joinDetails } from '../../format/labels';
+import { spacing } from '../../styles/tokens';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { useClosetActions } from '../../sync/useCloset';
+import { RotationToggle, VisibilityToggle } from '../closet/FieldToggles';
+import { useRunAction } from '../closet/useRunAction';
+import { PieceActions } from './PieceActions';
+import { PieceAttributes } from './PieceAttributes';
+import { WearHistory } from './WearHistory';
+import { WearStats } from './WearStats';
+
+export function PieceDetails({ piece }: { piece: ClosetPiece }) {
+  const { updatePiece } = useClosetActions();
+  const runAction = useRunAction();
+  const { id, lifecycleStatus } = piece;
+  return (
+    <>
+      {piece.syncState === 'pending' && (
+        <View style={styles.pendingBadge}>
+          <Badge label="Pending" icon="cloud-upload-outline" />
+        </View>
+      )}
+      <SyncFailureNotice recordId={id} />
+      {piece.isHidden && (
+        <Notice
+          tone="warning"
+          icon="eye-off-outline"
+          message="A moderator has hidden this piece, so other members can’t see it. It stays in your closet."
+        />
+      )}
+      <View style={styles.title}>
+        <Typography variant="overline" colour="accent">
+          {joinDetails(piece.brand, CATEGORY_LABELS[piece.category])}
+        </Typography>
+        <Typography role="heading" variant="title">
+          {piece.name}
+        </Typography>
+      </View>
+      <WearStats piece={piece} />
+      <PieceActions piece={piece} />
+      <View style={styles.toggles}>
+        <RotationToggle
+          inRotation={piece.inRotation}
+          lifecycleStatus={lifecycleStatus}
+          onChange={(inRotation) => runAction(() => updatePiece(id, { inRotation }))}
+        />
+        <VisibilityToggle
+          visibility={piece.visibility}
+          lifecycleStatus={lifecycleStatus}
+          onChange={(visibility) => runAction(() => updatePiece(id, { visibility }))}
+        />
+      </View>
+      <PieceAttributes piece={piece} />
+      <WearHistory piece={piece} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The badge overlaps the photo, so the content does not move when a change syncs.
+  pendingBadge: { position: 'absolute', left: spacing.lg, bottom: '100%', marginBottom: spacing.xxxl },
+  title: { gap: spacing.xs },
+  toggles: { marginVertical: -spacing.sm },
+});

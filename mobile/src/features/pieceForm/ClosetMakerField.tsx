@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { GarmentTextField } from './GarmentTextField';
+import type { PieceFormValues } from './pieceFormValues';
+import { matchSuggestions } from './suggestions';
+import { useClosetVocabulary } from './useClosetVocabulary';
+
+type MakerFieldName = 'brand' | 'designer';
+
+/** A brand or designer field that suggests the names already in the user's closet. */
+export function ClosetMakerField({ name, adjacentField }: { name: MakerFieldName; adjacentField?: ReactNode }) {
+  const knownNames = useClosetVocabulary()[`${name}s`];
+  const text = useWatch<PieceFormValues, MakerFieldName>({ name }) ?? '';
+  return <GarmentTextField name={name} suggestions={matchSuggestions(knownNames, text)} adjacentField={adjacentField} />;
+}

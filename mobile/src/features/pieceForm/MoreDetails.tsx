@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { Icon } from '../../../components/ui/Icon';
+import { PressableScale } from '../../../components/ui/PressableScale';
+import { RowContent } from '../../../components/ui/RowContent';
+import { useAccount } from '../../auth/useAccount';
+import { spacing } from '../../styles/tokens';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { StatusField } from './ChoiceFields';
+import { ClosetMakerField } from './ClosetMakerField';
+import { GarmentTextField } from './GarmentTextField';
+import type { PieceFormValues } from './pieceFormValues';
+
+const VALIDATED_FIELD_NAMES = ['designer', 'yearOrSeason', 'purchasePrice', 'notes'] as const;
+
+export function MoreDetails() {
+  const styles = useStyles();
+  const { currency } = useAccount();
+  const { errors } = useFormState<PieceFormValues>();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!isExpanded && VALIDATED_FIELD_NAMES.some((name) => errors[name])) setIsExpanded(true);
+
+  return (
+    <>
+      <PressableScale
+        aria-label="More details"
+        aria-expanded={isExpanded}
+        style={styles.disclosure}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <RowContent title="More details" subtitle="Designer, year, price, status and notes">
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+        </RowContent>
+      </PressableScale>
+      {isExpanded && (
+        <>
+          <ClosetMakerField name="designer" />
+          <GarmentTextField name="yearOrSeason" />
+          <GarmentTextField name="purchasePrice" prefix={currency} />
+          <StatusField />
+          <GarmentTextField name="notes" />
+        </>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, surfaces }) => ({
+  disclosure: { ...surfaces.card, borderRadius: radii.lg, paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { CategoryField, ColoursField, SeasonField } from './ChoiceFields';
+import { ClosetMakerField } from './ClosetMakerField';
+import { GarmentFormScreen } from './GarmentFormScreen';
+import { GarmentTextField } from './GarmentTextField';
+import { MoreDetails } from './MoreDetails';
+import { PhotoField } from './PhotoField';
+import { PieceToggles } from './PieceToggles';
+import { TagsField } from './TagsField';
+import { useClosetVocabulary } from './useClosetVocabulary';
+import { usePieceForm } from './usePieceForm';
+
+/** Add Piece, or Edit Piece when `piece` is given. */
+export function PieceForm({ piece }: { piece?: ClosetPiece }) {
+  const { form, submitForm } = usePieceForm(piece);
+  const vocabulary = useClosetVocabulary();
+  const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
+  const saveError = form.formState.errors.root?.message;
+
+  const footer = (
+    <>
+      {saveError !== undefined && <Notice tone="error" message={saveError} />}
+      <Button label="Save" size="large" disabled={isPreparingPhoto} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <GarmentFormScreen title={piece ? 'Edit piece' : 'Add piece'} footer={footer}>
+        <PhotoField onPreparingChange={setIsPreparingPhoto} />
+        <GarmentTextField name="name" />
+        <CategoryField />
+        <ColoursField />
+        <ClosetMakerField name="brand" adjacentField={<GarmentTextField name="size" />} />
+        <SeasonField />
+        <TagsField knownTags={vocabulary.tags} />
+        <PieceToggles piece={piece} />
+        <MoreDetails />
+      </GarmentFormScreen>
+    </FormProvider>
+  );
+}

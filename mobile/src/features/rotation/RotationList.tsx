@@ -1,0 +1,69 @@
+import * as Haptics from 'expo-haptics';
+import { useCallback, useState } from 'react';
+import { Platform } from 'react-native';
+import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
+import { useBottomInset } from '../../navigation/useBottomInset';
+import { layout } from '../../styles/layout';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { useClosetActions } from '../../sync/useCloset';
+import { useRunAction } from '../closet/useRunAction';
+import { RotationRow } from './RotationRow';
+import { RotationRowMenu } from './RotationRowMenu';
+import { RotationSuggestions } from './RotationSuggestions';
+import { RotationSummary } from './RotationSummary';
+
+/**
+ * The vertical distance that starts a drag. On phones it leaves horizontal swipes to the suggestions and the back
+ * gesture; in a browser, a drag with the default distance never starts.
+ */
+const ACTIVATION_DISTANCE = Platform.OS === 'web' ? 1 : 10;
+
+export function RotationList({ rotation }: { rotation: ClosetPiece[] }) {
+  const { reorderRotation } = useClosetActions();
+  const runAction = useRunAction();
+  const paddingBottom = useBottomInset();
+  const [menu, setMenu] = useState<{ pieceId?: string; isVisible: boolean }>({ isVisible: false });
+  // Shown from the drop until the order is stored, so the row does not return to its previous index in between.
+  const [droppedOrder, setDroppedOrder] = useState<ClosetPiece[] | null>(null);
+
+  async function storeOrder({ data, from, to }: DragEndParams<ClosetPiece>) {
+    if (from === to) return;
+    setDroppedOrder(data);
+    await runAction(() => reorderRotation(data.map(({ id }) => id)));
+    setDroppedOrder(null);
+  }
+
+  const renderRow = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<ClosetPiece>) => (
+      <RotationRow
+        piece={item}
+        isDragging={isActive}
+        onDragStart={drag}
+        onMenuOpen={(pieceId) => setMenu({ pieceId, isVisible: true })}
+      />
+    ),
+    [],
+  );
+
+  return (
+    <>
+      <DraggableFlatList
+        data={droppedOrder ?? rotation}
+        keyExtractor={(piece) => piece.id}
+        renderItem={renderRow}
+        activationDistance={ACTIVATION_DISTANCE}
+        onDragEnd={storeOrder}
+        onPlaceholderIndexChange={Platform.OS === 'web' ? undefined : () => Haptics.selectionAsync()}
+        ListHeaderComponent={<RotationSummary rotation={rotation} />}
+        ListFooterComponent={<RotationSuggestions />}
+        containerStyle={layout.fill}
+        contentContainerStyle={[layout.column, { paddingBottom }]}
+      />
+      <RotationRowMenu
+        pieceId={menu.pieceId}
+        isVisible={menu.isVisible}
+        onClose={() => setMenu({ ...menu, isVisible: false })}
+      />
+    </>
+  );
+}
