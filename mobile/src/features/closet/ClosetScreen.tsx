@@ -87,7 +87,11 @@ export function ClosetScreen({ queryParameter }: { queryParameter?: string }) {
         items={visiblePieces}
         renderCard={renderCard}
         header={pieces.length > 0 ? gridHeader : undefined}
-        empty={<ClosetLoadState skeleton={<GridSkeleton />}><ClosetEmptyState hasPieces={pieces.length > 0} isFiltered={isFiltered} onFiltersChange={setFilters} /></ClosetLoadState>}
+        empty={
+          <ClosetLoadState skeleton={<GridSkeleton />}>
+            <ClosetEmptyState hasPieces={pieces.length > 0} isFiltered={isFiltered} onFiltersChange={setFilters} />
+          </ClosetLoadState>
+        }
         onRefresh={refresh}
       />
       {isSelecting && <SelectionBar pieces={selection.selectedPieces} onDeleted={selection.endSelection} />}

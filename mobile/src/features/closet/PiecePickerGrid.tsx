@@ -62,7 +62,9 @@ export function PiecePickerGrid(props: PiecePickerGridProps) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.grid}
-        ListEmptyComponent={<StatusView icon="search" title="No pieces match" message="Try another word or category." />}
+        ListEmptyComponent={
+          <StatusView icon="search" title="No pieces match" message="Try another word or category." />
+        }
         renderItem={({ item: piece }) => (
           <PieceTile
             piece={piece}

@@ -9,8 +9,6 @@ import { BORDER_WIDTH, PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-
-
 interface PieceTileProps {
   piece: ClosetPiece;
   onPress: () => void;
@@ -24,7 +22,15 @@ interface PieceTileProps {
 }
 
 /** A compact photo and name, for choosing among many pieces. */
-export function PieceTile({ piece, role = 'button', label, caption, isSelected = false, actionIcon, ...props }: PieceTileProps) {
+export function PieceTile({
+  piece,
+  role = 'button',
+  label,
+  caption,
+  isSelected = false,
+  actionIcon,
+  ...props
+}: PieceTileProps) {
   const styles = useStyles();
   const isCheckbox = role === 'checkbox';
   return (
@@ -36,7 +42,10 @@ export function PieceTile({ piece, role = 'button', label, caption, isSelected =
     >
       <View style={[styles.frame, isSelected && styles.selectedFrame]}>
         <Photo url={piece.thumbnailUrl} thumbhash={piece.thumbhash} style={StyleSheet.absoluteFill} />
-        <View style={styles.indicator}>{(isCheckbox || isSelected) && <SelectionMark shape="checkbox" isSelected={isSelected} />}{actionIcon && <Badge icon={actionIcon} colour="accent" />}</View>
+        <View style={styles.indicator}>
+          {(isCheckbox || isSelected) && <SelectionMark shape="checkbox" isSelected={isSelected} />}
+          {actionIcon && <Badge icon={actionIcon} colour="accent" />}
+        </View>
       </View>
       <Typography variant="label" numberOfLines={1}>
         {piece.name}

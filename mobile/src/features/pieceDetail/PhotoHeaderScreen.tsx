@@ -42,7 +42,10 @@ export function PhotoHeaderScreen({ title, photo, actions, children }: PhotoHead
     <Screen hasTopInset={false}>
       <View style={[styles.header, { paddingTop: topInset }]}>
         <Animated.View
-          style={[styles.headerFill, { opacity: Number(isHeaderOpaque), transitionProperty: 'opacity', transitionDuration }]}
+          style={[
+            styles.headerFill,
+            { opacity: Number(isHeaderOpaque), transitionProperty: 'opacity', transitionDuration },
+          ]}
         />
         <ScreenHeader actions={actions} />
       </View>

@@ -25,7 +25,10 @@ export function WearHistory({ piece }: { piece: ClosetPiece }) {
 
   return (
     <View>
-      <SectionHeading title="Wear history" action={{ label: 'Add a day', icon: 'add', onPress: () => setIsSheetVisible(true) }} />
+      <SectionHeading
+        title="Wear history"
+        action={{ label: 'Add a day', icon: 'add', onPress: () => setIsSheetVisible(true) }}
+      />
       {visibleDates.length === 0 && (
         <Typography variant="secondary" colour="textSubtle">
           No wears yet. Mark it worn today, or add an earlier day.

@@ -1,7 +1,13 @@
 import { CATEGORIES, LIFECYCLE_STATUSES, SEASONS } from '@hemlore/contract';
 import { View } from 'react-native';
 import { Field } from '../../../components/ui/Field';
-import { CATEGORY_LABELS, COLOUR_LABELS, joinDetails, LIFECYCLE_STATUS_LABELS, SEASON_LABELS } from '../../format/labels';
+import {
+  CATEGORY_LABELS,
+  COLOUR_LABELS,
+  joinDetails,
+  LIFECYCLE_STATUS_LABELS,
+  SEASON_LABELS,
+} from '../../format/labels';
 import { STATUS_DETAILS } from '../closet/fieldDescriptions';
 import { toggleItem } from '../closet/toggleItem';
 import { ChoiceChips } from './ChoiceChips';

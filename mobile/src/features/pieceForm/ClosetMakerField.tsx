@@ -11,5 +11,7 @@ type MakerFieldName = 'brand' | 'designer';
 export function ClosetMakerField({ name, adjacentField }: { name: MakerFieldName; adjacentField?: ReactNode }) {
   const knownNames = useClosetVocabulary()[`${name}s`];
   const text = useWatch<PieceFormValues, MakerFieldName>({ name }) ?? '';
-  return <GarmentTextField name={name} suggestions={matchSuggestions(knownNames, text)} adjacentField={adjacentField} />;
+  return (
+    <GarmentTextField name={name} suggestions={matchSuggestions(knownNames, text)} adjacentField={adjacentField} />
+  );
 }

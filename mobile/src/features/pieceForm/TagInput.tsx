@@ -24,7 +24,8 @@ export function TagInput({ label = 'Tags', tags, knownTags, onChange, ...fieldPr
   const hasPendingText = typedText !== '' && tags[tags.length - 1] === typedText;
   const pendingText = hasPendingText ? typedText : '';
   const committedTags = hasPendingText ? tags.slice(0, -1) : tags;
-  const unusedTags = committedTags.length < MAX_TAG_COUNT ? knownTags.filter((tag) => !committedTags.includes(tag)) : [];
+  const unusedTags =
+    committedTags.length < MAX_TAG_COUNT ? knownTags.filter((tag) => !committedTags.includes(tag)) : [];
 
   function updateTags(nextTags: readonly string[], nextText: string) {
     setTypedText(nextText);

@@ -69,7 +69,13 @@ export function RotationRow({ piece, isDragging, onDragStart, onMenuOpen }: Rota
 }
 
 const useStyles = createThemedStyles(({ colours, radii, surfaces }) => ({
-  row: { ...surfaces.card, flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm, borderRadius: radii.lg },
+  row: {
+    ...surfaces.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radii.lg,
+  },
   draggedRow: { ...surfaces.floating, borderColor: colours.accent, transform: [{ scale: 1.02 }] },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 6, paddingRight: 0 },
   photo: { width: 51, height: 68, borderRadius: radii.md },

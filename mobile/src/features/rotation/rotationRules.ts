@@ -33,7 +33,9 @@ export function suggestRotationPieces(pieces: readonly ClosetPiece[], today: str
 
 export function countCategories(pieces: readonly ClosetPiece[]): { category: Category; count: number }[] {
   const counts = countOccurrences(pieces.map((piece) => piece.category));
-  return CATEGORIES.map((category) => ({ category, count: counts.get(category) ?? 0 })).filter(({ count }) => count > 0);
+  return CATEGORIES.map((category) => ({ category, count: counts.get(category) ?? 0 })).filter(
+    ({ count }) => count > 0,
+  );
 }
 
 /** The categories that `rotation` lacks for one complete outfit. A dress replaces a top and a bottom. */

@@ -8,8 +8,6 @@ import { useRotation } from '../../../sync/useCloset';
 import { INACTIVE_ROTATION_MESSAGE, STATUS_DETAILS, VISIBILITY_DETAILS } from '../fieldDescriptions';
 import { describePieces, usePieceEdits } from '../usePieceEdits';
 
-
-
 /** The actions of the menus that set one field on every selected piece. */
 export function useSelectionMenus(pieces: ClosetPiece[]): Record<'visibility' | 'rotation' | 'status', MenuAction[]> {
   const { editPieces, setInRotation } = usePieceEdits();
@@ -43,12 +41,7 @@ export function useSelectionMenus(pieces: ClosetPiece[]): Record<'visibility' | 
     status: LIFECYCLE_STATUSES.map((lifecycleStatus) => ({
       ...STATUS_DETAILS[lifecycleStatus],
       label: LIFECYCLE_STATUS_LABELS[lifecycleStatus],
-      onPress: () =>
-        editPieces(
-          pieces,
-          () => ({ lifecycleStatus }),
-          `${subject} marked as ${lifecycleStatus}.`,
-        ),
+      onPress: () => editPieces(pieces, () => ({ lifecycleStatus }), `${subject} marked as ${lifecycleStatus}.`),
     })),
   };
 }
