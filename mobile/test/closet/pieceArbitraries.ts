@@ -1,4 +1,11 @@
-import { CATEGORIES, COLOURS, LIFECYCLE_STATUSES, PIECE_FIELD_DEFAULTS, SEASONS, VISIBILITIES } from '@hemlore/contract';
+import {
+  CATEGORIES,
+  COLOURS,
+  LIFECYCLE_STATUSES,
+  PIECE_FIELD_DEFAULTS,
+  SEASONS,
+  VISIBILITIES,
+} from '@hemlore/contract';
 import fc from 'fast-check';
 import type { ClosetPiece } from '../../src/sync/closetTypes';
 
