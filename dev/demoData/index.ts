@@ -1,6 +1,6 @@
 import type { ApiServer } from '../api/member.ts';
-import { renderGarmentPhoto } from '../illustrations/index.ts';
 import type { DemoContext } from './context.ts';
+import { getIllustrationPhoto } from './illustrationCache.ts';
 import { createDemoMembers, mapDemoHandles, type DemoMembers } from './members.ts';
 import { loadOutfits } from './outfits.ts';
 import { loadCloset } from './pieces.ts';
@@ -18,7 +18,7 @@ export async function loadDemoData(server: ApiServer, demoPieces: DemoPiece[]): 
       const ownPieces = demoPieces.filter(({ owner }) => owner === handle);
       return loadCloset(members[handle], ownPieces);
     }),
-    uploadIllustration: async (member, illustration) => member.uploadPhoto(await renderGarmentPhoto(illustration)),
+    uploadIllustration: async (member, illustration) => member.uploadPhoto(await getIllustrationPhoto(illustration)),
   };
   for (const loadFeature of FEATURE_LOADERS) await loadFeature(context);
   return members;

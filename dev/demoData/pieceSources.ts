@@ -3,8 +3,9 @@ import path from 'node:path';
 import { LIFECYCLE_STATUSES, pieceFieldsSchema, type PieceFields } from '@hemlore/contract';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-import { GARMENT_KINDS, renderGarmentPhoto, type GarmentPattern } from '../illustrations/index.ts';
+import { GARMENT_KINDS, type GarmentPattern } from '../illustrations/index.ts';
 import { PATTERN_TILES } from '../illustrations/materials.ts';
+import { getIllustrationPhoto } from './illustrationCache.ts';
 import { DEMO_HANDLES, type DemoHandle } from './members.ts';
 
 export interface DemoPiece {
@@ -62,7 +63,7 @@ export async function readIllustratedPieces(): Promise<DemoPiece[]> {
         visibility: flags.includes('private') ? 'private' : 'public',
         lifecycleStatus: LIFECYCLE_STATUSES.find((status) => flags.includes(status)),
       },
-      readPhoto: () => renderGarmentPhoto({ kind, pattern, colour, secondaryColour }),
+      readPhoto: () => getIllustrationPhoto({ kind, pattern, colour, secondaryColour }),
     };
   });
 }
