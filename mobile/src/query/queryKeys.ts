@@ -3,6 +3,7 @@ const community = ['community'] as const;
 
 export const queryKeys = {
   account: ['account'] as const,
+  handleAvailability: (handle: string | undefined) => ['handleAvailability', handle] as const,
 
   /** The prefix of the queries that are stored on the device. */
   closet,

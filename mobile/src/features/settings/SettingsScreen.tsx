@@ -1,0 +1,67 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/ui/Avatar';
+import { ListRow } from '../../../components/ui/ListRow';
+import { ScrollScreen } from '../../../components/ui/ScrollScreen';
+import { SectionHeading } from '../../../components/ui/SectionHeading';
+import { Surface } from '../../../components/ui/Surface';
+import { useAsyncAction } from '../../../components/ui/useAsyncAction';
+import { useAccount } from '../../auth/useAccount';
+import { useConfirmedSignOut } from '../../auth/useConfirmedSignOut';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { CurrencyRow } from './CurrencyRow';
+import { DefaultVisibilityRow } from './DefaultVisibilityRow';
+import { ThemePicker } from './ThemePicker';
+
+export function SettingsScreen() {
+  const router = useRouter();
+  const account = useAccount();
+  const { runAction: signOut } = useAsyncAction(useConfirmedSignOut());
+
+  return (
+    <ScrollScreen title="Settings">
+      <Surface variant="recessed" style={styles.profileCard}>
+        <ListRow
+          leading={<Avatar name={account.displayName} url={account.avatarUrl} />}
+          title={account.displayName}
+          subtitle="Edit profile"
+          onPress={() => router.push('/settings/profile')}
+        />
+      </Surface>
+
+      <View style={[styles.section, layout.stack]}>
+        <SectionHeading title="Theme" />
+        <ThemePicker />
+      </View>
+
+      <View style={styles.section}>
+        <SectionHeading title="Privacy" />
+        <DefaultVisibilityRow />
+      </View>
+
+      <View style={styles.section}>
+        <SectionHeading title="Account" />
+        <CurrencyRow />
+        <ListRow
+          icon="log-out-outline"
+          title="Sign out"
+          subtitle={account.email}
+          hasChevron={false}
+          onPress={signOut}
+        />
+      </View>
+
+      <View style={styles.section}>
+        <SectionHeading title="About Hemlore" />
+        <ListRow icon="people-outline" title="Community Rules" onPress={() => router.push('/legal/rules')} />
+        <ListRow icon="document-text-outline" title="Privacy" onPress={() => router.push('/legal/privacy')} />
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  profileCard: { paddingVertical: spacing.xs },
+  section: { gap: spacing.xs, marginTop: spacing.xs },
+});
