@@ -73,4 +73,10 @@ export const accountEndpoints = {
     body: accountChangesSchema,
     response: accountSchema,
   },
+  exportAccount: {
+    method: 'GET',
+    path: '/account/export',
+    summary: 'Download the closet as a ZIP of closet.json, pieces.csv and the photos',
+    responseContentType: 'application/zip',
+  },
 } as const satisfies EndpointTable;

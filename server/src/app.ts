@@ -4,6 +4,7 @@ import { registerAccountRoutes } from './features/account/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
 import { findViewer } from './features/auth/sessions.ts';
 import { registerFeedRoutes } from './features/feed/routes.ts';
+import { registerExportRoutes } from './features/export/routes.ts';
 import { registerHealthRoutes } from './features/health/routes.ts';
 import { registerMediaRoutes } from './features/media/routes.ts';
 import { registerModerationRoutes } from './features/moderation/routes.ts';
@@ -25,6 +26,7 @@ const FEATURE_ROUTES = [
   registerAccountRoutes,
   registerPieceRoutes,
   registerOutfitRoutes,
+  registerExportRoutes,
   registerProfileRoutes,
   registerFeedRoutes,
   registerSocialRoutes,

@@ -47,6 +47,7 @@ export async function startServer(config: ServerConfig, overrides: DependencyOve
   logger.info({ url: listener.url }, 'server listening');
 
   async function shutDownServer(): Promise<void> {
+    logger.info('server draining');
     await Promise.all([listener.drain(), jobRunner.stop()]);
     await dependencies.photoProcessor.close();
     await pool.end();

@@ -35,6 +35,14 @@ async function authenticateRequest(request: Request, endpoint: Endpoint, findVie
   return viewer;
 }
 
+/** Without this check, a body of another type would validate as `{}` and be ignored. */
+function requireJsonContentType(request: Request, endpoint: Endpoint): void {
+  const expectsJson = endpoint.body !== undefined && endpoint.requestContentType === undefined;
+  if (expectsJson && request.is('json') === false && request.headers['content-length'] !== '0') {
+    throw new ApiError('validation_failed', 'Content-Type must be application/json');
+  }
+}
+
 function parseRequestPart(request: Request, endpoint: Endpoint, part: 'params' | 'query' | 'body'): unknown {
   const result = endpoint[part]?.safeParse(request[part] ?? {});
   if (!result?.error) return result?.data;
@@ -50,6 +58,7 @@ export function createEndpointRouter(expressRouter: IRouter, findViewer: FindVie
       const route = expressRouter.route(endpoint.path);
       if (endpoint.requestContentType === 'application/x-www-form-urlencoded') route[routerMethod](urlencoded());
       route[routerMethod](async (request: Request, response: Response) => {
+        requireJsonContentType(request, endpoint);
         const isAnonymous = endpoint.access === 'anonymous';
         const context: object = {
           viewer: isAnonymous ? undefined : await authenticateRequest(request, endpoint, findViewer),

@@ -31,7 +31,8 @@ export async function startTemporaryServer({ env, overrides, templateName }: Tem
   };
 
   try {
-    const server = await startServer({ ...loadConfig(serverEnv), publicUrl: env?.PUBLIC_URL }, overrides);
+    const config = loadConfig(serverEnv);
+    const server = await startServer(env?.PUBLIC_URL ? config : { ...config, publicUrl: undefined }, overrides);
     return {
       ...server,
       pool: server.dependencies.pool,

@@ -14,10 +14,14 @@ const GET_ACCOUNT_STATEMENT = prepareStatement(`
     follower_count AS "followerCount", following_count AS "followingCount", created_at AS "createdAt"
   FROM users WHERE id = $1`);
 
-export async function getAccount(database: Database, publicUrl: string, userId: string): Promise<Account> {
+export async function getAccountRow(database: Database, userId: string): Promise<AccountRow> {
   const row = await queryOptionalRow<AccountRow>(database, GET_ACCOUNT_STATEMENT, [userId]);
   if (!row) throw new ApiError('unauthenticated', 'account no longer exists');
-  const { avatarKey, ...account } = row;
+  return row;
+}
+
+export async function getAccount(database: Database, publicUrl: string, userId: string): Promise<Account> {
+  const { avatarKey, ...account } = await getAccountRow(database, userId);
   return { ...account, avatarUrl: buildAvatarUrl(publicUrl, avatarKey) };
 }
 

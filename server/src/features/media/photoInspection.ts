@@ -1,8 +1,6 @@
-import { MAX_PHOTO_PIXEL_COUNT } from '@hemlore/contract';
+import { detectPhotoFormat, isPhotoComplete, MAX_PHOTO_PIXEL_COUNT, type PhotoFormat } from '@hemlore/contract';
 import sharp from 'sharp';
 import { ApiError } from '../../http/apiError.ts';
-
-type PhotoFormat = 'jpeg' | 'png' | 'heic';
 
 export interface PhotoProperties {
   format: PhotoFormat;
@@ -10,29 +8,21 @@ export interface PhotoProperties {
   iccProfile: Buffer | undefined;
 }
 
-const HEIC_FILE_TYPE_PATTERN = /^ftyp(heic|heix|hevc|hevx|mif1|msf1)$/;
-
-/** Reads the signature, so that the other parsers in sharp, such as SVG and TIFF, never see an upload. */
-function detectFormat(content: Buffer): PhotoFormat | undefined {
-  if (content.toString('hex', 0, 3) === 'ffd8ff') return 'jpeg';
-  if (content.toString('hex', 0, 8) === '89504e470d0a1a0a') return 'png';
-  return HEIC_FILE_TYPE_PATTERN.test(content.toString('latin1', 4, 12)) ? 'heic' : undefined;
-}
-
-export function throwCorruptPhotoError(cause: unknown): never {
+export function throwCorruptPhotoError(cause?: unknown): never {
   throw new ApiError('photo_corrupt', 'photo is truncated or corrupt', { cause });
 }
 
-/** Checks an upload from its header, without decoding its pixels. */
+/** Checks an upload without decoding its pixels. */
 export async function inspectPhoto(content: Buffer): Promise<PhotoProperties> {
   if (content.length === 0) throw new ApiError('photo_empty', 'photo is empty (0 bytes)');
-  const format = detectFormat(content);
-  const metadata =
-    format && (await sharp(content, { limitInputPixels: false }).metadata().catch(throwCorruptPhotoError));
-  // The generic `mif1` brand also covers AVIF.
-  if (!format || !metadata || metadata.compression === 'av1') {
-    throw new ApiError('photo_format_unsupported', 'photo is not a JPEG, PNG or HEIC file');
-  }
+  // Checked first, so that sharp's other parsers, such as SVG and TIFF, never see an upload.
+  const format = detectPhotoFormat(content);
+  if (!format) throw new ApiError('photo_format_unsupported', 'photo is not a JPEG, PNG or HEIC file');
+  if (!isPhotoComplete(content, format)) throwCorruptPhotoError();
+
+  const metadata = await sharp(content, { limitInputPixels: false, failOn: 'error' })
+    .metadata()
+    .catch(throwCorruptPhotoError);
   const pixelCount = metadata.width * metadata.height;
   if (pixelCount > MAX_PHOTO_PIXEL_COUNT) {
     const message = `pixel count ${pixelCount} exceeds MAX_PHOTO_PIXEL_COUNT (${MAX_PHOTO_PIXEL_COUNT})`;

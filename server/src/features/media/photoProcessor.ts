@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
+import { ApiError } from '../../http/apiError.ts';
 import { resolveWorker } from '../../runtimePaths.ts';
 import { convertToPng, encodePhoto, type EncodedPhoto, type RgbaImage } from './photoEncoding.ts';
 import { inspectPhoto, throwCorruptPhotoError, type PhotoProperties } from './photoInspection.ts';
@@ -10,6 +11,7 @@ const HEIC_CONCURRENCY = 2;
 const HEIC_WORKER_IDLE_TIMEOUT_MS = 5000;
 /** Photos above this pixel count are processed one at a time, which bounds peak memory. */
 const LARGE_PHOTO_PIXEL_COUNT = 13_000_000;
+const MAX_PENDING_BYTES = 200_000_000;
 
 export interface PhotoProcessor {
   /** Throws an `ApiError` whose code names the reason for refusing `content`. */
@@ -20,36 +22,47 @@ export interface PhotoProcessor {
 export function createPhotoProcessor(): PhotoProcessor {
   const { path: filename, execArgv } = resolveWorker('heicDecoder');
   // Idle workers exit, because WebAssembly memory never shrinks.
-  const heicWorkerPool = new Piscina<Uint8Array, RgbaImage>({
+  const heicWorkerPool = new Piscina<Uint8Array, RgbaImage | undefined>({
     filename,
     execArgv,
     name: 'decodeHeic',
     minThreads: 0,
     maxThreads: HEIC_CONCURRENCY,
     idleTimeout: HEIC_WORKER_IDLE_TIMEOUT_MS,
-    niceIncrement: 10,
+    // Requests take priority over decoding. Only Linux applies a nice value to a single thread.
+    niceIncrement: process.platform === 'linux' ? 10 : 0,
   });
   const limitSharpConcurrency = pLimit(SHARP_CONCURRENCY);
   const limitHeicConcurrency = pLimit(HEIC_CONCURRENCY);
   const limitLargePhotoConcurrency = pLimit(1);
+  let pendingByteCount = 0;
 
   function convertPhoto(content: Buffer, { format, iccProfile }: PhotoProperties): Promise<EncodedPhoto> {
-    if (format !== 'heic') return limitSharpConcurrency(() => encodePhoto(content));
+    if (format !== 'heic') return limitSharpConcurrency(() => encodePhoto(content).catch(throwCorruptPhotoError));
     // The limit spans decoding and encoding, so decoded pixels never accumulate in a queue.
     return limitHeicConcurrency(async () => {
-      const image = await heicWorkerPool.run(content);
-      return limitSharpConcurrency(async () => encodePhoto(await convertToPng(image, iccProfile)));
+      const image = (await heicWorkerPool.run(content)) ?? throwCorruptPhotoError();
+      return limitSharpConcurrency(() =>
+        convertToPng(image, iccProfile).then(encodePhoto).catch(throwCorruptPhotoError),
+      );
     });
+  }
+
+  async function processPhoto(content: Buffer): Promise<EncodedPhoto> {
+    const properties = await inspectPhoto(content);
+    return properties.pixelCount > LARGE_PHOTO_PIXEL_COUNT
+      ? limitLargePhotoConcurrency(() => convertPhoto(content, properties))
+      : convertPhoto(content, properties);
   }
 
   return {
     async process(content) {
-      const properties = await inspectPhoto(content);
-      const conversion =
-        properties.pixelCount > LARGE_PHOTO_PIXEL_COUNT
-          ? limitLargePhotoConcurrency(() => convertPhoto(content, properties))
-          : convertPhoto(content, properties);
-      return conversion.catch(throwCorruptPhotoError);
+      if (pendingByteCount > MAX_PENDING_BYTES) {
+        const message = `queued photos exceed MAX_PENDING_BYTES (${MAX_PENDING_BYTES})`;
+        throw new ApiError('service_unavailable', message, { retryAfterSeconds: 10 });
+      }
+      pendingByteCount += content.length;
+      return processPhoto(content).finally(() => (pendingByteCount -= content.length));
     },
     close: () => heicWorkerPool.destroy(),
   };

@@ -20,6 +20,8 @@ import {
   type RecordType,
 } from './changeLog.ts';
 
+const ITERATION_BATCH_SIZE = 500;
+
 export interface RecordMetadata {
   id: string;
   ownerId: string;
@@ -92,6 +94,23 @@ export function createRecordStore<Fields extends { visibility: Visibility }, Row
   return {
     findRow,
     requireRow,
+
+    /** Returns the ids of the owner's records, oldest first. */
+    async listIds(database: Database, ownerId: string): Promise<string[]> {
+      const statement = `SELECT id FROM ${tableName} WHERE owner_id = $1 ORDER BY created_at, id`;
+      return (await queryRows<{ id: string }>(database, statement, [ownerId])).map((row) => row.id);
+    },
+
+    /** Yields the rows of `ids` from `listIds`, holding one batch in memory and no connection between batches. */
+    async *iterateRows(database: Database, ownerId: string, ids: string[]): AsyncGenerator<Row> {
+      for (let offset = 0; offset < ids.length; offset += ITERATION_BATCH_SIZE) {
+        yield* await queryRows<Row>(
+          database,
+          `SELECT ${selectList} FROM ${tableName} r WHERE owner_id = $1 AND id = ANY ($2) ORDER BY created_at, id`,
+          [ownerId, ids.slice(offset, offset + ITERATION_BATCH_SIZE)],
+        );
+      }
+    },
 
     async listChanges<Item>(
       database: Database,
