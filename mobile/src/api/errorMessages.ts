@@ -39,6 +39,8 @@ const MESSAGE_BY_CODE: Record<ApiErrorCode, string> = {
   outfit_deleted: 'This outfit has been deleted.',
   entry_deleted: 'This archive entry has been deleted.',
 
+  report_resolved: 'Another moderator has already dealt with this.',
+
   not_enough_pieces: 'Add at least two pieces first.',
   stylist_limit_reached: 'Daily styling limit reached, try tomorrow.',
   ai_unavailable: 'That isn’t available just now. Please try again.',

@@ -1,0 +1,5 @@
+import { OwnProfileScreen } from '../../src/features/profile/OwnProfileScreen';
+
+export default function OwnProfileRoute() {
+  return <OwnProfileScreen />;
+}

@@ -1,0 +1,5 @@
+import { ModerationScreen } from '../src/features/moderation/ModerationScreen';
+
+export default function ModerationRoute() {
+  return <ModerationScreen />;
+}

@@ -1,0 +1,5 @@
+import { BlockedMembersScreen } from '../../src/features/social/BlockedMembersScreen';
+
+export default function BlockedMembersRoute() {
+  return <BlockedMembersScreen />;
+}

@@ -1,0 +1,46 @@
+import { endpoints, type MemberListItem } from '@hemlore/contract';
+import { PagedList } from '../../../components/PagedList';
+import { Screen } from '../../../components/ui/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { useApi } from '../../api/useApi';
+import { queryKeys } from '../../query/queryKeys';
+import { usePagedQuery } from '../../query/usePagedQuery';
+import type { FollowDirection } from '../social/memberNavigation';
+import { MemberRow } from '../social/MemberRow';
+
+const LIST_DEFINITIONS = {
+  followers: {
+    endpoint: endpoints.listFollowers,
+    title: 'Followers',
+    emptyTitle: 'No followers yet',
+    getEmptyMessage: (handle: string) => `People who follow @${handle} appear here.`,
+  },
+  following: {
+    endpoint: endpoints.listFollowing,
+    title: 'Following',
+    emptyTitle: 'Not following anyone yet',
+    getEmptyMessage: (handle: string) => `People that @${handle} follows appear here.`,
+  },
+};
+
+const renderMember = (member: MemberListItem) => <MemberRow member={member} />;
+
+export function FollowListScreen({ handle, direction }: { handle: string; direction: FollowDirection }) {
+  const api = useApi();
+  const { endpoint, title, emptyTitle, getEmptyMessage } = LIST_DEFINITIONS[direction];
+  const query = usePagedQuery({
+    queryKey: [...queryKeys.profile(handle), direction],
+    fetchPage: ({ cursor, signal }) => api.request(endpoint, { params: { handle }, query: { cursor } }, { signal }),
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} subtitle={`@${handle}`} />
+      <PagedList
+        query={query}
+        renderItem={renderMember}
+        empty={{ icon: 'people-outline', title: emptyTitle, message: getEmptyMessage(handle) }}
+      />
+    </Screen>
+  );
+}

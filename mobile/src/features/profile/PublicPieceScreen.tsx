@@ -1,0 +1,69 @@
+import { endpoints } from '@hemlore/contract';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/ui/Chip';
+import { Notice } from '../../../components/ui/Notice';
+import { Typography } from '../../../components/ui/Typography';
+import { useApi } from '../../api/useApi';
+import { CATEGORY_LABELS, COLOUR_LABELS, joinDetails, SEASON_LABELS } from '../../format/labels';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { PhotoHeaderScreen } from '../pieceDetail/PhotoHeaderScreen';
+import { MemberMenuButton } from '../social/MemberMenuButton';
+import { MissingItemScreen } from './MissingItemScreen';
+import { OwnerCard } from './OwnerCard';
+import { usePublicItem } from './usePublicItem';
+
+export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId: string }) {
+  const api = useApi();
+  const {
+    item: piece,
+    owner,
+    error,
+    retry,
+  } = usePublicItem(handle, 'pieces', pieceId, (signal) =>
+    api.request(endpoints.getPiece, { params: { id: pieceId } }, { signal }),
+  );
+  if (!piece) return <MissingItemScreen itemName="piece" error={error} onRetry={retry} />;
+
+  const provenance = joinDetails(piece.designer, piece.yearOrSeason);
+  const attributeLabels = [
+    ...piece.colours.map((colour) => COLOUR_LABELS[colour]),
+    ...piece.season.map((season) => SEASON_LABELS[season]),
+    ...piece.tags,
+  ];
+
+  return (
+    <PhotoHeaderScreen
+      title={piece.name}
+      photo={piece}
+      actions={owner && <MemberMenuButton member={owner} pieceId={piece.id} />}
+    >
+      {piece.isHidden && (
+        <Notice
+          tone="warning"
+          icon="eye-off-outline"
+          message="Hidden. Only its owner and moderators can see this piece."
+        />
+      )}
+      <View style={styles.title}>
+        <Typography variant="overline" colour="accent">
+          {joinDetails(piece.brand, CATEGORY_LABELS[piece.category])}
+        </Typography>
+        <Typography role="heading" variant="title">
+          {piece.name}
+        </Typography>
+        {provenance !== '' && <Typography colour="textSubtle">{provenance}</Typography>}
+      </View>
+      {attributeLabels.length > 0 && (
+        <View style={layout.wrap}>
+          {attributeLabels.map((label) => (
+            <Chip key={label} label={label} />
+          ))}
+        </View>
+      )}
+      {owner && <OwnerCard owner={owner} />}
+    </PhotoHeaderScreen>
+  );
+}
+
+const styles = StyleSheet.create({ title: { gap: spacing.xs } });

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+
+export type FollowDirection = 'followers' | 'following';
+
+export function openProfile(handle: string): void {
+  router.push(`/members/${handle}`);
+}
+
+export function openFollowList(handle: string, direction: FollowDirection): void {
+  router.push(`/members/${handle}/${direction}`);
+}
+
+export function openPublicPiece(handle: string, pieceId: string): void {
+  router.push(`/members/${handle}/pieces/${pieceId}`);
+}
+
+export function openPublicOutfit(handle: string, outfitId: string): void {
+  router.push(`/members/${handle}/outfits/${outfitId}`);
+}
