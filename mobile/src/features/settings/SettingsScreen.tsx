@@ -38,6 +38,20 @@ export function SettingsScreen() {
       <View style={styles.section}>
         <SectionHeading title="Privacy" />
         <DefaultVisibilityRow />
+        <ListRow
+          icon="eye-outline"
+          title="View my profile as others see it"
+          onPress={() => router.push(`/members/${account.handle}`)}
+        />
+        <ListRow icon="ban-outline" title="Blocked people" onPress={() => router.push('/settings/blocked')} />
+        {account.isModerator && (
+          <ListRow
+            icon="shield-checkmark-outline"
+            title="Moderation"
+            subtitle="Review reports from members"
+            onPress={() => router.push('/moderation')}
+          />
+        )}
       </View>
 
       <View style={styles.section}>
