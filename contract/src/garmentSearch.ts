@@ -1,7 +1,7 @@
 import type { GarmentFields } from './garment.ts';
 import { tokenizeMakerName } from './maker.ts';
 import { tokenizeQuery, tokenizeText } from './searchTokens.ts';
-import { rankCorrections } from './typoCorrection.ts';
+import { correctQuery } from './typoCorrection.ts';
 import { parseYear } from './year.ts';
 
 /** An archive entry or a piece. Only a piece in its owner's closet has `notes`. */
@@ -56,15 +56,9 @@ export function searchGarments<Garment extends SearchableGarment>(
   query: string,
 ): { items: Garment[]; correctedQuery: string | null } {
   const items = filterGarments(garments, query);
-  const [queryTokens] = tokenizeQuery(query);
-  if (items.length > 0 || !queryTokens) return { items, correctedQuery: null };
+  if (items.length > 0 || tokenizeQuery(query).length === 0) return { items, correctedQuery: null };
 
-  const words = [...new Set(garments.flatMap(getCachedTokens))];
-  const correctedQuery = queryTokens
-    .map((token) =>
-      words.some((word) => word.startsWith(token)) ? token : (rankCorrections(token, words)[0] ?? token),
-    )
-    .join(' ');
+  const correctedQuery = correctQuery(query, [...new Set(garments.flatMap(getCachedTokens))]);
   const correctedItems = filterGarments(garments, correctedQuery);
   return { items: correctedItems, correctedQuery: correctedItems.length > 0 ? correctedQuery : null };
 }

@@ -4,6 +4,7 @@ import { photoReferenceSchema } from './media.ts';
 import { createPageSchema, pageQuerySchema } from './paging.ts';
 import { searchQueryTextSchema } from './searchQuery.ts';
 import { compactText, tokenizeText } from './searchTokens.ts';
+import { normalizeText } from './text.ts';
 
 /** A maker is a brand or a designer; the archive indexes both in the same way. */
 export const MAKER_KINDS = ['brand', 'designer'] as const;
@@ -14,7 +15,8 @@ const MAX_MAKER_KEY_LENGTH = 120;
 /** Maps every spelling of a name ("A.P.C.", "apc") to one key. A name made of symbols is keyed by its code points. */
 export function createMakerKey(name: string): string {
   const key =
-    compactText(name) || Array.from(name.trim(), (symbol) => `0x${symbol.codePointAt(0)?.toString(16)}`).join('');
+    compactText(name) ||
+    Array.from(normalizeText(name), (symbol) => `0x${symbol.codePointAt(0)?.toString(16)}`).join('');
   return Array.from(key.normalize('NFC')).slice(0, MAX_MAKER_KEY_LENGTH).join('');
 }
 

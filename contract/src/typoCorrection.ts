@@ -1,3 +1,5 @@
+import { tokenizeQuery } from './searchTokens.ts';
+
 const MIN_CORRECTABLE_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 7;
 
@@ -28,4 +30,11 @@ export function rankCorrections(token: string, words: string[]): string[] {
     .filter(({ distance }) => distance <= maxDistance)
     .sort((left, right) => left.distance - right.distance || left.index - right.index)
     .map(({ word }) => word);
+}
+
+/** Replaces each token of `query` that is not a prefix of one of `words` by its closest correction, if it has one. */
+export function correctQuery(query: string, words: string[]): string {
+  const [tokens = []] = tokenizeQuery(query);
+  const isKnownToken = (token: string) => words.some((word) => word.startsWith(token));
+  return tokens.map((token) => (isKnownToken(token) ? token : (rankCorrections(token, words)[0] ?? token))).join(' ');
 }

@@ -2,6 +2,7 @@
 CREATE EXTENSION IF NOT EXISTS btree_gin;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
+ALTER TABLE pieces ADD COLUMN search_text text NOT NULL DEFAULT '';
 ALTER TABLE users ADD COLUMN search_prefixes text[] COLLATE "C" NOT NULL DEFAULT '{}';
 CREATE INDEX users_search_index ON users USING gin (search_prefixes) WITH (fastupdate = off);
 
@@ -92,6 +93,8 @@ LANGUAGE sql IMMUTABLE AS $$
   UNION ALL SELECT 'colour', unnest(entry.colours), ''
   UNION ALL SELECT 'tag', unnest(entry.tags), ''
   UNION ALL SELECT 'word', unnest(entry.search_words), ''
+  -- PostgreSQL 15 fails to plan some joins when it flattens this UNION into them.
+  OFFSET 0
 $$;
 
 CREATE FUNCTION update_archive_counts() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,6 +1,7 @@
 import express, { type Express } from 'express';
 import type { Dependencies } from './dependencies.ts';
 import { registerAccountRoutes } from './features/account/routes.ts';
+import { registerArchiveRoutes } from './features/archive/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
 import { findViewer } from './features/auth/sessions.ts';
 import { registerFeedRoutes } from './features/feed/routes.ts';
@@ -13,6 +14,8 @@ import { registerPieceRoutes } from './features/pieces/routes.ts';
 import { registerSocialSignInRoutes } from './features/socialSignIn/routes.ts';
 import { registerProfileRoutes } from './features/profiles/routes.ts';
 import { registerSocialRoutes } from './features/social/routes.ts';
+import { registerSearchRoutes } from './features/search/routes.ts';
+import { registerWishlistRoutes } from './features/wishlist/routes.ts';
 import { ApiError } from './http/apiError.ts';
 import { createEndpointRouter } from './http/endpointRouter.ts';
 import { handleError } from './http/errorHandler.ts';
@@ -31,6 +34,9 @@ const FEATURE_ROUTES = [
   registerFeedRoutes,
   registerSocialRoutes,
   registerModerationRoutes,
+  registerArchiveRoutes,
+  registerWishlistRoutes,
+  registerSearchRoutes,
 ];
 
 export function createApp(dependencies: Dependencies): Express {

@@ -1,4 +1,4 @@
-import { applyLifecycleRule, summarizeWears, type Piece, type PieceFields } from '@hemlore/contract';
+import { applyLifecycleRule, summarizeWears, tokenizeGarment, type Piece, type PieceFields } from '@hemlore/contract';
 import type { Database } from '../../database/pool.ts';
 import type { ColumnValues } from '../../database/rowWrites.ts';
 import { requireOwnPhoto } from '../media/service.ts';
@@ -36,6 +36,7 @@ async function buildColumnValues(
     photo_key: photo.photoKey,
     thumbhash: photo.thumbhash,
     rotation_order: rotationOrder,
+    search_text: ` ${tokenizeGarment(fields).join(' ')}`,
   };
 }
 

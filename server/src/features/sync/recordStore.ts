@@ -92,6 +92,7 @@ export function createRecordStore<Fields extends { visibility: Visibility }, Row
   }
 
   return {
+    selectList,
     findRow,
     requireRow,
 

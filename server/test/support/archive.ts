@@ -1,0 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import type { TestMember } from './testServer.ts';
+
+const uploadsByMember = new WeakMap<TestMember, ReturnType<TestMember['uploadPhoto']>>();
+
+/** Publishes an entry. The server copies the photo, so each member uploads only one. */
+export async function contributeEntry(member: TestMember, fields = {}) {
+  const upload = uploadsByMember.get(member) ?? member.uploadPhoto();
+  uploadsByMember.set(member, upload);
+  const { photoKey } = await upload;
+  const entry = { id: randomUUID(), name: 'Wool coat', category: 'outerwear', brand: 'Tern', photoKey, ...fields };
+  return (await member.post('/archive', entry).expect(201)).body;
+}
