@@ -12,6 +12,7 @@ import { openDevStorage } from './launcher/storage.ts';
 import { formatSummary } from './launcher/summary.ts';
 import { startInbox } from './standIns/inbox.ts';
 import { createSignInPageRouter, SIGN_IN_PAGE_PATH } from './standIns/signInPage.ts';
+import { startVisionWithFallback } from './standIns/visionFallback.ts';
 
 const runningServices: { stop(): unknown }[] = [];
 let isStopping = false;
@@ -49,7 +50,9 @@ async function runDevEnvironment(): Promise<number> {
     MAIL_FROM: 'Hemlore <hello@example.com>',
     APP_REDIRECT_URIS: settings.appRedirectUris.join(','),
   });
-  const server = await startServer(config, { signInProviders: openIdProvider.signInProviders });
+  const aiProvider = startVisionWithFallback(config);
+  runningServices.push({ stop: aiProvider.close });
+  const server = await startServer(config, { aiProvider, signInProviders: openIdProvider.signInProviders });
   runningServices.push(server);
   await storage.populateIfEmpty(server.dependencies.pool, () => {
     console.log('Loading the demo data. This happens once.');

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { visionSettingsSchema } from './ai/vision/settings.ts';
 import { checkProviderSettings, socialSignInSettingsSchema } from './features/socialSignIn/settings.ts';
 
 /** Maps `TRUST_PROXY` to Express's `trust proxy` value: a hop count or a list of addresses and subnets. */
@@ -18,6 +19,7 @@ const configSchema = z.object({
   mailFrom: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
   mediaDirectory: z.string().transform((directory) => path.resolve(directory)),
   ...socialSignInSettingsSchema.shape,
+  ...visionSettingsSchema.shape,
   host: z.string().default('127.0.0.1'),
   port: z.coerce.number().int().min(0).max(65_535).default(3000),
   trustProxy: trustProxySchema.default(0),

@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import type { AiProvider } from './ai/aiProvider.ts';
 import type { Config } from './config.ts';
 import type { MediaStore } from './features/media/mediaStore.ts';
 import type { PhotoProcessor } from './features/media/photoProcessor.ts';
@@ -11,6 +12,7 @@ export interface Dependencies {
   config: Config;
   logger: Logger;
   pool: pg.Pool;
+  aiProvider: AiProvider;
   mailer: Mailer;
   mediaStore: MediaStore;
   photoProcessor: PhotoProcessor;

@@ -1,3 +1,4 @@
+import { startVisionProvider } from './ai/vision/visionProvider.ts';
 import { createApp } from './app.ts';
 import type { Config } from './config.ts';
 import { migrateDatabase } from './database/migrations.ts';
@@ -6,6 +7,7 @@ import type { Dependencies } from './dependencies.ts';
 import { createDirectoryMediaStore } from './features/media/mediaStore.ts';
 import { createPhotoProcessor } from './features/media/photoProcessor.ts';
 import { createSignInProviders } from './features/socialSignIn/settings.ts';
+import { scheduleBackfills } from './features/vision/jobs.ts';
 import { startListener } from './http/listener.ts';
 import { createRateLimiter } from './http/rateLimiter.ts';
 import { startJobRunner } from './jobs/runner.ts';
@@ -32,11 +34,14 @@ export async function startServer(config: ServerConfig, overrides: DependencyOve
 
   const listener = await startListener(config.host, config.port);
   const pool = createRequestPool(config.databaseUrl, config.databasePoolSize, logger);
+  let ownVisionProvider: ReturnType<typeof startVisionProvider> | undefined;
+  const visionProvider = overrides.aiProvider ?? (ownVisionProvider = startVisionProvider(config, logger));
   const dependencies: Dependencies = {
     config: { ...config, publicUrl: config.publicUrl ?? listener.url },
     logger,
     pool,
     mediaStore,
+    aiProvider: visionProvider,
     mailer: overrides.mailer ?? createSmtpMailer(config.smtpUrl, config.mailFrom),
     photoProcessor: createPhotoProcessor(),
     rateLimiter: overrides.rateLimiter ?? createRateLimiter(pool),
@@ -44,12 +49,14 @@ export async function startServer(config: ServerConfig, overrides: DependencyOve
   };
   listener.server.on('request', createApp(dependencies));
   const jobRunner = startJobRunner(dependencies);
+  const cancelBackfills = scheduleBackfills(dependencies);
   logger.info({ url: listener.url }, 'server listening');
 
   async function shutDownServer(): Promise<void> {
     logger.info('server draining');
     await Promise.all([listener.drain(), jobRunner.stop()]);
-    await dependencies.photoProcessor.close();
+    cancelBackfills();
+    await Promise.all([dependencies.photoProcessor.close(), ownVisionProvider?.close()]);
     await pool.end();
     logger.info('server stopped');
   }

@@ -37,3 +37,8 @@ export function encodeVector(vector: Float32Array): Buffer {
 export function decodeVector(bytes: Uint8Array): Float32Array {
   return new Float32Array(new Uint8Array(bytes).buffer);
 }
+
+/** Returns a PostgreSQL bit string with a 1 for each positive component. */
+export function encodeSignBits(vector: Float32Array): string {
+  return Array.from(vector, (value) => (value > 0 ? '1' : '0')).join('');
+}

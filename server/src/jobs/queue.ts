@@ -7,6 +7,8 @@ interface JobOptions {
   queueName?: string;
   delaySeconds?: number;
   maxAttempts?: number;
+  /** Lower values run first. Defaults to 0. */
+  priority?: number;
 }
 
 /** Adds a job for a task in `createTaskList`. Given a transaction's client, the job commits with that transaction. */
@@ -14,11 +16,11 @@ export async function enqueueJob(
   database: Database,
   taskName: string,
   payload: object,
-  { jobKey, queueName, delaySeconds = 0, maxAttempts }: JobOptions = {},
+  { jobKey, queueName, delaySeconds = 0, maxAttempts, priority }: JobOptions = {},
 ): Promise<void> {
   await database.query(
     `SELECT FROM graphile_worker.add_job($1, $2::json, job_key => $3, queue_name => $4,
-       run_at => now() + make_interval(secs => $5), max_attempts => $6)`,
-    [taskName, JSON.stringify(payload), jobKey, queueName, delaySeconds, maxAttempts],
+       run_at => now() + make_interval(secs => $5), max_attempts => $6, priority => $7)`,
+    [taskName, JSON.stringify(payload), jobKey, queueName, delaySeconds, maxAttempts, priority],
   );
 }

@@ -3,14 +3,21 @@ import type { Dependencies } from '../dependencies.ts';
 import { deleteExpiredCredentials } from '../features/auth/cleanup.ts';
 import { deletePhotoFiles, deleteUnattachedPhotos } from '../features/media/cleanup.ts';
 import { deleteExpiredMutationIds } from '../features/sync/changeLog.ts';
+import { analysePhoto, backfillPhotoAnalyses } from '../features/vision/jobs.ts';
 import { deleteExpiredRateLimits } from '../http/rateLimiter.ts';
 
 /** Scheduled tasks in graphile-worker's crontab format, in UTC. */
-export const CRONTAB_LINES = ['17 * * * * deleteExpiredRows', '43 3 * * * deleteUnattachedPhotos ?fill=1d'];
+export const CRONTAB_LINES = [
+  '17 * * * * deleteExpiredRows',
+  '43 3 * * * deleteUnattachedPhotos ?fill=1d',
+  '29 * * * * backfillPhotoAnalyses',
+];
 
 export function createTaskList(dependencies: Dependencies): TaskList {
   const { pool } = dependencies;
   return {
+    analysePhoto: (payload) => analysePhoto(dependencies, payload),
+    backfillPhotoAnalyses: (payload) => backfillPhotoAnalyses(dependencies, payload),
     deletePhotoFiles: (payload) => deletePhotoFiles(dependencies, payload),
     deleteUnattachedPhotos: () => deleteUnattachedPhotos(pool),
     deleteExpiredRows: async () => {

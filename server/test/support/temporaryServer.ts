@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { loadConfig } from '../../src/config.ts';
 import { startServer, type DependencyOverrides } from '../../src/startServer.ts';
+import { createFakeAiProvider } from './fakeAiProvider.ts';
 import { createTemporaryDatabase } from './postgres.ts';
 import { startSmtpServer } from './smtpServer.ts';
 
@@ -32,7 +33,10 @@ export async function startTemporaryServer({ env, overrides, templateName }: Tem
 
   try {
     const config = loadConfig(serverEnv);
-    const server = await startServer(env?.PUBLIC_URL ? config : { ...config, publicUrl: undefined }, overrides);
+    const server = await startServer(env?.PUBLIC_URL ? config : { ...config, publicUrl: undefined }, {
+      aiProvider: createFakeAiProvider(),
+      ...overrides,
+    });
     return {
       ...server,
       pool: server.dependencies.pool,

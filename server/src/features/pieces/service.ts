@@ -9,16 +9,19 @@ import type pg from 'pg';
 import { releasePhotos } from '../media/service.ts';
 import { removePieceFromOutfits } from '../outfits/repository.ts';
 import { withOwnerLock } from '../sync/changeLog.ts';
+import { enqueuePhotoAnalysis } from '../vision/jobs.ts';
 import { pieceStore, type PieceRow } from './repository.ts';
 
 export function createPiece(pool: pg.Pool, ownerId: string, body: CreatePieceBody): Promise<PieceRow> {
   const { id, updatedAt, name, category, photoKey, ...optionalFields } = body;
-  return withOwnerLock(pool, ownerId, (client, owner) => {
+  return withOwnerLock(pool, ownerId, async (client, owner) => {
     const fields = applyFieldChanges<PieceFields>(
       { ...PIECE_FIELD_DEFAULTS, name, category, photoKey, visibility: owner.defaultVisibility },
       optionalFields,
     );
-    return pieceStore.createRecord(client, owner, id, fields, updatedAt);
+    const createdRow = await pieceStore.createRecord(client, owner, id, fields, updatedAt);
+    await enqueuePhotoAnalysis(client, createdRow.photoKey);
+    return createdRow;
   });
 }
 
@@ -27,7 +30,10 @@ export function updatePiece(pool: pg.Pool, ownerId: string, pieceId: string, bod
   return withOwnerLock(pool, ownerId, async (client, owner) => {
     const currentRow = await pieceStore.requireRow(client, ownerId, pieceId);
     const updatedRow = await pieceStore.updateRecord(client, owner, currentRow, changes, { updatedAt, mutationId });
-    if (updatedRow.photoKey !== currentRow.photoKey) await releasePhotos(client, [currentRow.photoKey]);
+    if (updatedRow.photoKey !== currentRow.photoKey) {
+      await releasePhotos(client, [currentRow.photoKey]);
+      await enqueuePhotoAnalysis(client, updatedRow.photoKey);
+    }
     return updatedRow;
   });
 }
