@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { parseApiUrl } from '../../mobile/src/config/apiUrl';
 import { createNativeServices } from '../../mobile/src/platform/nativeServices';
@@ -16,6 +17,9 @@ const consoleCrashReporter: CrashReporter = {
   setUserId() {},
   recordError: (error) => console.warn('Crash report:', error),
 };
+
+// In a browser, social sign-in ends with this page in a popup, which passes its URL to the page that opened it.
+maybeCompleteAuthSession();
 
 const apiUrl = parseApiUrl(globalThis.hemloreApiUrl ?? process.env.EXPO_PUBLIC_API_URL);
 

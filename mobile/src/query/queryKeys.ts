@@ -3,6 +3,7 @@ const community = ['community'] as const;
 const profiles = [...community, 'profiles'] as const;
 
 export const queryKeys = {
+  signInProviders: ['signInProviders'],
   account: ['account'] as const,
   handleAvailability: (handle: string | undefined) => ['handleAvailability', handle] as const,
 

@@ -11,6 +11,7 @@ import { useSession } from '../../auth/useSession';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
+import { SocialSignInButtons } from '../socialSignIn/SocialSignInButtons';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { SignInHero } from './SignInHero';
@@ -60,6 +61,7 @@ export function SignInScreen() {
           ) : (
             <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
           )}
+          {!isCodeSent && <SocialSignInButtons />}
         </Surface>
       </KeyboardAwareScrollView>
     </Screen>
