@@ -1,4 +1,5 @@
 import type { ApiServer } from '../api/member.ts';
+import { loadArchive } from './archive.ts';
 import type { DemoContext } from './context.ts';
 import { getIllustrationPhoto } from './illustrationCache.ts';
 import { createDemoMembers, mapDemoHandles, type DemoMembers } from './members.ts';
@@ -7,7 +8,7 @@ import { loadCloset } from './pieces.ts';
 import type { DemoPiece } from './pieceSources.ts';
 
 /** These run in order, after the members and their closets exist. */
-const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [loadOutfits];
+const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [loadOutfits, loadArchive];
 
 /** Fills an empty server with demo data through its HTTP API. */
 export async function loadDemoData(server: ApiServer, demoPieces: DemoPiece[]): Promise<DemoMembers> {

@@ -28,7 +28,7 @@ const labelRowSchema = z.object({
   seasons: z.preprocess(splitList, shape.season),
 });
 
-const illustrationRowSchema = labelRowSchema.extend({
+export const illustrationRowSchema = labelRowSchema.extend({
   owner: z.enum(DEMO_HANDLES),
   kind: z.enum(GARMENT_KINDS),
   pattern: z.enum(Object.keys(PATTERN_TILES) as GarmentPattern[]),
@@ -38,7 +38,7 @@ const illustrationRowSchema = labelRowSchema.extend({
   flags: z.preprocess(splitList, z.array(z.enum(['rotation', 'private', ...LIFECYCLE_STATUSES]))),
 });
 
-async function readCsvRows<Row>(filePath: string, rowSchema: z.ZodType<Row>): Promise<Row[]> {
+export async function readCsvRows<Row>(filePath: string, rowSchema: z.ZodType<Row>): Promise<Row[]> {
   const records = parse(await readFile(filePath), { columns: true, bom: true, skip_empty_lines: true });
   return records.map((record, recordIndex) => {
     const result = rowSchema.safeParse(record);

@@ -1,5 +1,6 @@
 const closet = ['closet'] as const;
 const community = ['community'] as const;
+const archive = [...community, 'archive'] as const;
 const profiles = [...community, 'profiles'] as const;
 
 export const queryKeys = {
@@ -14,6 +15,14 @@ export const queryKeys = {
 
   /** The prefix of the queries that can show the user's public content, invalidated when the user's changes sync. */
   community,
+  archive,
+  archiveFacets: [...archive, 'facets'] as const,
+  archiveEntries: (query: object) => [...archive, 'entries', query] as const,
+  archiveEntry: (id: string) => [...archive, 'entry', id] as const,
+  makers: (kind: string, query: object) => [...archive, 'makers', kind, query] as const,
+  maker: (kind: string, name: string) => [...archive, 'maker', kind, name] as const,
+  wishlist: [...community, 'wishlist'] as const,
+  search: (query: object) => [...community, 'search', query] as const,
   feed: [...community, 'feed'] as const,
   discover: [...community, 'discover'] as const,
   profiles,

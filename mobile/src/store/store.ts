@@ -3,6 +3,7 @@ import { accountSlice } from './accountSlice';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
 import { queueSlice } from './queueSlice';
+import { recentSearchesSlice } from './recentSearchesSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
 import { themeSlice } from './themeSlice';
 
@@ -11,6 +12,7 @@ const persistedReducers = {
   account: accountSlice.reducer,
   clock: clockSlice.reducer,
   queue: queueSlice.reducer,
+  recentSearches: recentSearchesSlice.reducer,
   theme: themeSlice.reducer,
 };
 type PersistedSliceName = keyof typeof persistedReducers;

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { formatCount } from '../../format/numbers';
+import { SearchButton } from '../search/SearchButton';
 
 export function ClosetHeader({ pieceCount }: { pieceCount: number }) {
   const router = useRouter();
@@ -11,7 +12,12 @@ export function ClosetHeader({ pieceCount }: { pieceCount: number }) {
       subtitle={pieceCount > 0 ? formatCount(pieceCount, 'piece') : undefined}
       leading="none"
       isWide
-      actions={<IconButton icon="add" label="Add piece" variant="primary" onPress={() => router.push('/pieces/new')} />}
+      actions={
+        <>
+          <SearchButton scope="closet" />
+          <IconButton icon="add" label="Add piece" variant="primary" onPress={() => router.push('/pieces/new')} />
+        </>
+      }
     />
   );
 }

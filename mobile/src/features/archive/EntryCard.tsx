@@ -1,0 +1,34 @@
+import type { ArchiveEntry } from '@hemlore/contract';
+import { memo } from 'react';
+import { PieceCard } from '../../../components/PieceCard';
+import { joinDetails } from '../../format/labels';
+import { formatContributor, formatTags } from './entryLabels';
+import { useOpenEntry } from './useOpenEntry';
+import { WishlistButton } from './WishlistButton';
+
+const HIDDEN_BADGE = { badgeLabel: 'Hidden', badgeIcon: 'eye-off-outline', badgeColour: 'warning' } as const;
+
+interface EntryCardProps {
+  entry: ArchiveEntry;
+  /** Replaces the year or season. */
+  badgeLabel?: string;
+}
+
+export const EntryCard = memo(function EntryCard({ entry, badgeLabel }: EntryCardProps) {
+  return (
+    <PieceCard
+      id={entry.id}
+      title={entry.name}
+      subtitle={joinDetails(...new Set([entry.brand, entry.designer]))}
+      footnote={joinDetails(formatContributor(entry), formatTags(entry))}
+      photoUrl={entry.thumbnailUrl}
+      thumbhash={entry.thumbhash}
+      badgeLabel={badgeLabel ?? entry.yearOrSeason}
+      {...(entry.status === 'hidden' && HIDDEN_BADGE)}
+      action={<WishlistButton entry={entry} />}
+      onPress={useOpenEntry(entry)}
+    />
+  );
+});
+
+export const renderEntryCard = (entry: ArchiveEntry) => <EntryCard entry={entry} />;

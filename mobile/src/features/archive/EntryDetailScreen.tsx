@@ -1,0 +1,109 @@
+import type { ArchiveEntry } from '@hemlore/contract';
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Button } from '../../../components/ui/Button';
+import { Chip } from '../../../components/ui/Chip';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Notice } from '../../../components/ui/Notice';
+import { SectionHeading } from '../../../components/ui/SectionHeading';
+import { Typography } from '../../../components/ui/Typography';
+import { hasErrorCode } from '../../api/apiError';
+import { useAccount } from '../../auth/useAccount';
+import { formatDate } from '../../format/dates';
+import { joinDetails } from '../../format/labels';
+import { formatCount } from '../../format/numbers';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { PhotoHeaderScreen } from '../pieceDetail/PhotoHeaderScreen';
+import { useArchiveEntry } from './archiveQueries';
+import { EntryAttributes } from './EntryAttributes';
+import { formatCatalogueNumber, formatContributor } from './entryLabels';
+import { EntryOwnerActions } from './EntryOwnerActions';
+import { EntryStatusScreen } from './EntryStatusScreen';
+import { RelatedEntries } from './RelatedEntries';
+import { useWishlistToggle } from './useWishlistToggle';
+
+function EntryHeading({ entry }: { entry: ArchiveEntry }) {
+  const { isSaved, saveCount, toggle } = useWishlistToggle(entry);
+  return (
+    <>
+      <View style={styles.title}>
+        <Typography variant="overline" colour="accent">
+          {joinDetails(formatCatalogueNumber(entry), entry.brand)}
+        </Typography>
+        <Typography role="heading" variant="title">
+          {entry.name}
+        </Typography>
+        <Typography variant="secondary" colour="textSubtle">
+          {saveCount === 0 ? 'No saves yet' : `Saved by ${formatCount(saveCount, 'member')}`}
+        </Typography>
+      </View>
+      <Button
+        label={isSaved ? 'Saved to Wishlist' : 'Save to Wishlist'}
+        icon={isSaved ? 'heart' : 'heart-outline'}
+        variant={isSaved ? 'tonal' : 'primary'}
+        onPress={toggle}
+      />
+    </>
+  );
+}
+
+function ContributorRow({ entry }: { entry: ArchiveEntry }) {
+  const router = useRouter();
+  const { contributor } = entry;
+  const date = formatDate(entry.createdAt);
+  if (!contributor) return <ListRow icon="person-outline" title={formatContributor(entry)} subtitle={date} />;
+  return (
+    <ListRow
+      leading={<Avatar name={contributor.displayName} url={contributor.avatarUrl} />}
+      title={contributor.displayName}
+      subtitle={joinDetails(formatContributor(entry), date)}
+      onPress={() => router.push(`/members/${contributor.handle}`)}
+    />
+  );
+}
+
+export function EntryDetailScreen({ entryId }: { entryId: string }) {
+  const router = useRouter();
+  const account = useAccount();
+  const { data: entry, error, refetch } = useArchiveEntry(entryId);
+  if (!entry || hasErrorCode(error, 'not_found')) return <EntryStatusScreen error={error} onRetry={refetch} />;
+
+  const isOwnEntry = entry.contributorId === account.id;
+  return (
+    <PhotoHeaderScreen title={entry.name} photo={entry} actions={isOwnEntry && <EntryOwnerActions entry={entry} />}>
+      {entry.status === 'hidden' && (
+        <Notice
+          tone="warning"
+          icon="eye-off-outline"
+          message="A moderator has hidden this entry. Only its contributor and moderators can see it."
+        />
+      )}
+      <EntryHeading entry={entry} />
+      <EntryAttributes entry={entry} />
+      {entry.tags.length > 0 && (
+        <View style={layout.wrap}>
+          {entry.tags.map((tag) => (
+            <Chip
+              key={tag}
+              label={tag}
+              aria-label={`${tag}, search the archive`}
+              onPress={() => router.push({ pathname: '/search', params: { scope: 'archive', q: tag } })}
+            />
+          ))}
+        </View>
+      )}
+      <View style={styles.contributor}>
+        <SectionHeading title="Contributed by" />
+        <ContributorRow entry={entry} />
+      </View>
+      <RelatedEntries entry={entry} />
+    </PhotoHeaderScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { gap: spacing.xs },
+  contributor: { marginTop: spacing.sm, marginBottom: -spacing.md },
+});

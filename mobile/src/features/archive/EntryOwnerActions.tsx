@@ -1,0 +1,48 @@
+import { endpoints, type ArchiveEntry } from '@hemlore/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { IconButton } from '../../../components/ui/IconButton';
+import { useErrorToast, useToast } from '../../../components/ui/ToastProvider';
+import { hasErrorCode } from '../../api/apiError';
+import { useApi } from '../../api/useApi';
+import { useGoBack } from '../../navigation/useGoBack';
+import { queryKeys } from '../../query/queryKeys';
+import { useRefreshCloset } from '../../sync/useCloset';
+
+export function EntryOwnerActions({ entry }: { entry: ArchiveEntry }) {
+  const api = useApi();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const confirm = useConfirm();
+  const queryClient = useQueryClient();
+  const refreshCloset = useRefreshCloset();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+
+  async function deleteEntry() {
+    const isConfirmed = await confirm({
+      title: 'Delete this entry?',
+      message: `It leaves the archive and every Wishlist for good.${entry.sourcePieceId ? ' The piece stays in your closet.' : ''}`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await api.request(endpoints.deleteArchiveEntry, { params: { id: entry.id } });
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found')) return showErrorToast(error);
+    }
+    goBack();
+    showToast({ message: 'Entry deleted.' });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.community });
+    void refreshCloset();
+  }
+
+  return (
+    <>
+      <IconButton icon="create-outline" label="Edit entry" onPress={() => router.push(`/entries/${entry.id}/edit`)} />
+      <IconButton icon="trash-outline" label="Delete entry" onPress={deleteEntry} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { searchGarments } from '@hemlore/contract';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { CardGrid } from '../../../components/CardGrid';
+import { GridSkeleton } from '../../../components/GridSkeleton';
+import { QueryStatus } from '../../../components/ui/QueryStatus';
+import { StatusView } from '../../../components/ui/StatusView';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { usePieces } from '../../sync/useCloset';
+import { ClosetPieceCard } from '../closet/ClosetPieceCard';
+import { CorrectionNote } from './CorrectionNote';
+import { getNoResultsState } from './searchScopes';
+import { useScrollReset } from './useScrollReset';
+
+const openPiece = (pieceId: string) => router.push(`/pieces/${pieceId}`);
+const renderPieceCard = (piece: ClosetPiece) => <ClosetPieceCard piece={piece} onPress={openPiece} />;
+
+/** Searches the closet on the device, which also covers unsynced pieces and works offline. */
+export function ClosetResults({ query }: { query: string }) {
+  const { pieces, isLoading, error, refresh } = usePieces();
+  const { items, correctedQuery } = useMemo(() => searchGarments(pieces, query), [pieces, query]);
+  return (
+    <CardGrid
+      ref={useScrollReset<ClosetPiece>(query)}
+      items={items}
+      renderCard={renderPieceCard}
+      header={correctedQuery && <CorrectionNote correctedQuery={correctedQuery} />}
+      empty={
+        isLoading || error ? (
+          <QueryStatus error={error} onRetry={refresh} skeleton={<GridSkeleton />} />
+        ) : (
+          <StatusView {...getNoResultsState(query)} />
+        )
+      }
+      onRefresh={refresh}
+    />
+  );
+}
