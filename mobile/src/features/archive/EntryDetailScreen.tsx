@@ -16,6 +16,7 @@ import { formatCount } from '../../format/numbers';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { PhotoHeaderScreen } from '../pieceDetail/PhotoHeaderScreen';
+import { MemberMenuButton } from '../social/MemberMenuButton';
 import { useArchiveEntry } from './archiveQueries';
 import { EntryAttributes } from './EntryAttributes';
 import { formatCatalogueNumber, formatContributor } from './entryLabels';
@@ -70,9 +71,14 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
   const { data: entry, error, refetch } = useArchiveEntry(entryId);
   if (!entry || hasErrorCode(error, 'not_found')) return <EntryStatusScreen error={error} onRetry={refetch} />;
 
-  const isOwnEntry = entry.contributorId === account.id;
+  const actions =
+    entry.contributorId === account.id ? (
+      <EntryOwnerActions entry={entry} />
+    ) : (
+      <MemberMenuButton member={entry.contributor} content={{ targetType: 'entry', targetId: entry.id }} />
+    );
   return (
-    <PhotoHeaderScreen title={entry.name} photo={entry} actions={isOwnEntry && <EntryOwnerActions entry={entry} />}>
+    <PhotoHeaderScreen title={entry.name} photo={entry} actions={actions}>
       {entry.status === 'hidden' && (
         <Notice
           tone="warning"

@@ -12,6 +12,7 @@ import { CATEGORY_LABELS } from '../../format/labels';
 import { queryKeys } from '../../query/queryKeys';
 import { layout } from '../../styles/layout';
 import { MAX_CONTENT_WIDTH, spacing } from '../../styles/tokens';
+import { EntryCard } from '../archive/EntryCard';
 import { openPublicPiece } from '../social/memberNavigation';
 import { PublicOutfitCard } from '../social/PublicOutfitCard';
 import { useRefetchOnFocus } from '../social/useRefetchOnFocus';
@@ -31,6 +32,7 @@ const isHiddenEntry = (item: ProfileItem) => 'contributor' in item && item.statu
 
 function ProfileItemCard({ handle, item }: { handle: string; item: ProfileItem }) {
   const openPiece = useCallback((pieceId: string) => openPublicPiece(handle, pieceId), [handle]);
+  if ('contributor' in item) return <EntryCard entry={item} />;
   if ('pieces' in item) return <PublicOutfitCard ownerHandle={handle} outfit={item} />;
   return (
     <PieceCard

@@ -36,7 +36,7 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
     <PhotoHeaderScreen
       title={piece.name}
       photo={piece}
-      actions={owner && <MemberMenuButton member={owner} pieceId={piece.id} />}
+      actions={owner && <MemberMenuButton member={owner} content={{ targetType: 'piece', targetId: piece.id }} />}
     >
       {piece.isHidden && (
         <Notice

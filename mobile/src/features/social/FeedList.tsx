@@ -66,7 +66,7 @@ export function FeedList() {
       {menu && (
         <MemberMenu
           member={menu.item.owner}
-          pieceId={menu.item.pieces.length === 1 ? menu.item.id : undefined}
+          content={menu.item.pieces.length === 1 ? { targetType: 'piece', targetId: menu.item.id } : undefined}
           leadingActions={[
             {
               label: 'Unfollow',

@@ -4,10 +4,14 @@ import { ActionMenu, type MenuAction } from '../../../components/ui/ActionMenu';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { useBlockActions } from './useBlockActions';
 
-interface MemberMenuProps {
-  member: MemberSummary;
-  /** A piece of the member's that the menu offers to report. */
-  pieceId?: string;
+export interface MemberMenuSubject {
+  /** `null` for an archive entry whose contributor deleted their account. */
+  member: MemberSummary | null;
+  /** A piece or archive entry of the member's that the menu offers to report. */
+  content?: ReportTarget;
+}
+
+interface MemberMenuProps extends MemberMenuSubject {
   /** Shown above Report and Block. */
   leadingActions?: MenuAction[];
   isVisible: boolean;
@@ -15,32 +19,32 @@ interface MemberMenuProps {
   onBlocked?: () => void;
 }
 
-export function MemberMenu({ member, pieceId, leadingActions = [], isVisible, onClose, onBlocked }: MemberMenuProps) {
+export function MemberMenu({ member, content, leadingActions = [], isVisible, onClose, onBlocked }: MemberMenuProps) {
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const { blockMember } = useBlockActions();
 
-  const createReportAction = (targetType: 'piece' | 'profile', targetId: string): MenuAction => ({
-    label: `Report ${targetType}`,
+  const createReportAction = (target: ReportTarget): MenuAction => ({
+    label: `Report ${target.targetType}`,
     icon: 'flag-outline',
-    onPress: () => setReportTarget({ targetType, targetId }),
+    onPress: () => setReportTarget(target),
   });
-  const actions: MenuAction[] = [
-    ...leadingActions,
-    ...(pieceId ? [createReportAction('piece', pieceId)] : []),
-    createReportAction('profile', member.id),
-    {
+
+  const actions = [...leadingActions];
+  if (content) actions.push(createReportAction(content));
+  if (member) {
+    actions.push(createReportAction({ targetType: 'profile', targetId: member.id }), {
       label: `Block @${member.handle}`,
       icon: 'ban-outline',
       isDestructive: true,
       onPress: async () => {
         if (await blockMember(member)) onBlocked?.();
       },
-    },
-  ];
+    });
+  }
 
   return (
     <>
-      <ActionMenu isVisible={isVisible} onClose={onClose} title={member.displayName} actions={actions} />
+      <ActionMenu isVisible={isVisible} onClose={onClose} title={member?.displayName ?? 'Options'} actions={actions} />
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
     </>
   );

@@ -1,22 +1,21 @@
-import type { MemberSummary } from '@hemlore/contract';
 import { useState } from 'react';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useAccount } from '../../auth/useAccount';
 import { useGoBack } from '../../navigation/useGoBack';
-import { MemberMenu } from './MemberMenu';
+import { MemberMenu, type MemberMenuSubject } from './MemberMenu';
 
 /** The header menu of a screen that shows another member's content. Blocking the member leaves the screen. */
-export function MemberMenuButton({ member, pieceId }: { member: MemberSummary; pieceId?: string }) {
+export function MemberMenuButton({ member, content }: MemberMenuSubject) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const goBack = useGoBack();
-  if (useAccount().id === member.id) return null;
+  if (useAccount().id === member?.id) return null;
 
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label="More options" onPress={() => setIsMenuVisible(true)} />
       <MemberMenu
         member={member}
-        pieceId={pieceId}
+        content={content}
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
         onBlocked={goBack}
