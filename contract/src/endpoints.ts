@@ -1,4 +1,5 @@
 import { accountEndpoints } from './account.ts';
+import { accountDeletionEndpoints } from './accountDeletion.ts';
 import { archiveEndpoints } from './archive.ts';
 import { authEndpoints } from './auth.ts';
 import { feedEndpoints } from './feed.ts';
@@ -19,6 +20,7 @@ import { wishlistEndpoints } from './wishlist.ts';
 /** Every route of the HTTP API, by operation name. */
 export const endpoints = {
   ...accountEndpoints,
+  ...accountDeletionEndpoints,
   ...archiveEndpoints,
   ...authEndpoints,
   ...feedEndpoints,

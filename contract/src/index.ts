@@ -1,4 +1,5 @@
 export * from './account.ts';
+export * from './accountDeletion.ts';
 export * from './archive.ts';
 export * from './archiveEntry.ts';
 export * from './auth.ts';

@@ -1,6 +1,7 @@
 import express, { type Express } from 'express';
 import type { Dependencies } from './dependencies.ts';
 import { registerAccountRoutes } from './features/account/routes.ts';
+import { registerAccountDeletionRoutes } from './features/accountDeletion/routes.ts';
 import { registerArchiveRoutes } from './features/archive/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
 import { findViewer } from './features/auth/sessions.ts';
@@ -27,6 +28,7 @@ const FEATURE_ROUTES = [
   registerAuthRoutes,
   registerSocialSignInRoutes,
   registerAccountRoutes,
+  registerAccountDeletionRoutes,
   registerPieceRoutes,
   registerOutfitRoutes,
   registerExportRoutes,

@@ -2,6 +2,8 @@ import type { TaskList } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
 import { deleteExpiredCredentials } from '../features/auth/cleanup.ts';
 import { deletePhotoFiles, deleteUnattachedPhotos } from '../features/media/cleanup.ts';
+import { deleteExpiredAuthorizations } from '../features/socialSignIn/repository.ts';
+import { revokeProviderToken } from '../features/socialSignIn/revocation.ts';
 import { deleteExpiredMutationIds } from '../features/sync/changeLog.ts';
 import { analysePhoto, backfillPhotoAnalyses } from '../features/vision/jobs.ts';
 import { deleteExpiredRateLimits } from '../http/rateLimiter.ts';
@@ -20,8 +22,10 @@ export function createTaskList(dependencies: Dependencies): TaskList {
     backfillPhotoAnalyses: (payload) => backfillPhotoAnalyses(dependencies, payload),
     deletePhotoFiles: (payload) => deletePhotoFiles(dependencies, payload),
     deleteUnattachedPhotos: () => deleteUnattachedPhotos(pool),
+    revokeProviderToken: (payload) => revokeProviderToken(dependencies, payload),
     deleteExpiredRows: async () => {
       await deleteExpiredCredentials(pool);
+      await deleteExpiredAuthorizations(pool);
       await deleteExpiredMutationIds(pool);
       await deleteExpiredRateLimits(pool);
     },

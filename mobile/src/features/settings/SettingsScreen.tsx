@@ -64,6 +64,12 @@ export function SettingsScreen() {
           hasChevron={false}
           onPress={signOut}
         />
+        <ListRow
+          icon="trash-outline"
+          title="Delete account"
+          isDestructive
+          onPress={() => router.push('/settings/delete-account')}
+        />
       </View>
 
       <View style={styles.section}>

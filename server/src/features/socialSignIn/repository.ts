@@ -80,7 +80,7 @@ export async function upsertIdentity(
   database: Database,
   userId: string,
   provider: SignInProviderName,
-  { subject, refreshToken }: ProviderIdentity,
+  { subject, refreshToken }: Pick<ProviderIdentity, 'subject' | 'refreshToken'>,
 ): Promise<void> {
   await database.query(
     `INSERT INTO provider_identities (provider, subject, user_id, refresh_token) VALUES ($1, $2, $3, $4)

@@ -18,7 +18,7 @@ export interface ProviderProfile {
 
 export interface ProviderIdentity extends ProviderProfile {
   subject: string;
-  refreshToken: string | undefined;
+  refreshToken?: string;
 }
 
 export interface AuthorizationServer {
