@@ -8,6 +8,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useAccount } from '../../auth/useAccount';
 import { layout } from '../../styles/layout';
+import { SearchButton } from '../search/SearchButton';
 import { openProfile } from '../social/memberNavigation';
 import { ProfileView } from './ProfileView';
 
@@ -50,6 +51,7 @@ export function OwnProfileScreen() {
         isWide
         actions={
           <>
+            <SearchButton scope="people" />
             {isModerator && (
               <IconButton
                 icon="shield-checkmark-outline"

@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { TabStrip } from '../../../components/ui/TabStrip';
 import { queryKeys } from '../../query/queryKeys';
 import { layout } from '../../styles/layout';
+import { SearchButton } from '../search/SearchButton';
 import { DiscoverList } from './DiscoverList';
 import { FeedList } from './FeedList';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
@@ -22,7 +23,7 @@ export function SocialScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title="Social" leading="none" />
+      <ScreenHeader title="Social" leading="none" actions={<SearchButton scope="people" />} />
       <View style={layout.column}>
         <TabStrip tabs={TABS} value={tab} onChange={setTab} />
       </View>
