@@ -27,6 +27,7 @@ export const MAX_MOOD_LENGTH = 40;
 export const MAX_RATIONALE_LENGTH = 200;
 export const MAX_SUGGESTED_OUTFIT_COUNT = 3;
 export const MAX_DAILY_STYLIST_REQUEST_COUNT = 20;
+export const STYLIST_TIMEOUT_MS = 60_000;
 
 export const DISCOVER_PREVIEW_COUNT = 4;
 export const MAX_REPORT_NOTE_LENGTH = 500;

@@ -17,6 +17,7 @@ import { registerProfileRoutes } from './features/profiles/routes.ts';
 import { registerSocialRoutes } from './features/social/routes.ts';
 import { registerSearchRoutes } from './features/search/routes.ts';
 import { registerWishlistRoutes } from './features/wishlist/routes.ts';
+import { registerStylistRoutes } from './features/stylist/routes.ts';
 import { ApiError } from './http/apiError.ts';
 import { createEndpointRouter } from './http/endpointRouter.ts';
 import { handleError } from './http/errorHandler.ts';
@@ -31,6 +32,7 @@ const FEATURE_ROUTES = [
   registerAccountDeletionRoutes,
   registerPieceRoutes,
   registerOutfitRoutes,
+  registerStylistRoutes,
   registerExportRoutes,
   registerProfileRoutes,
   registerFeedRoutes,

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { chatSettingsSchema, checkChatSettings } from './ai/chat/settings.ts';
 import { visionSettingsSchema } from './ai/vision/settings.ts';
 import { checkProviderSettings, socialSignInSettingsSchema } from './features/socialSignIn/settings.ts';
 
@@ -20,6 +21,7 @@ const configSchema = z.object({
   mediaDirectory: z.string().transform((directory) => path.resolve(directory)),
   ...socialSignInSettingsSchema.shape,
   ...visionSettingsSchema.shape,
+  ...chatSettingsSchema.shape,
   host: z.string().default('127.0.0.1'),
   port: z.coerce.number().int().min(0).max(65_535).default(3000),
   trustProxy: trustProxySchema.default(0),
@@ -39,6 +41,7 @@ export function loadConfig(env: Record<string, string | undefined>): Config {
   const readVariable = (configKey: string) => env[getVariableName(configKey)]?.trim() || undefined;
   const result = configSchema
     .superRefine(checkProviderSettings)
+    .superRefine(checkChatSettings)
     .safeParse(
       Object.fromEntries(Object.keys(configSchema.shape).map((configKey) => [configKey, readVariable(configKey)])),
     );

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import type { AiProvider } from './ai/aiProvider.ts';
+import type { AiProvider } from './ai/createAiProvider.ts';
 import type { Config } from './config.ts';
 import type { MediaStore } from './features/media/mediaStore.ts';
 import type { PhotoProcessor } from './features/media/photoProcessor.ts';

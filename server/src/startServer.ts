@@ -1,3 +1,6 @@
+import type { VisionProvider } from './ai/aiProvider.ts';
+import { createChatModel } from './ai/chat/chatModel.ts';
+import { createAiProvider } from './ai/createAiProvider.ts';
 import { startVisionProvider } from './ai/vision/visionProvider.ts';
 import { createApp } from './app.ts';
 import type { Config } from './config.ts';
@@ -16,7 +19,9 @@ import { createSmtpMailer } from './mail/mailer.ts';
 
 /** `publicUrl` defaults to the bound address, which is not known in advance when `port` is 0. */
 export type ServerConfig = Omit<Config, 'publicUrl'> & { publicUrl?: string };
-export type DependencyOverrides = Partial<Omit<Dependencies, 'config' | 'pool' | 'photoProcessor'>>;
+export type DependencyOverrides = Partial<
+  Omit<Dependencies, 'config' | 'pool' | 'photoProcessor' | 'aiProvider'> & { aiProvider: VisionProvider }
+>;
 
 export interface RunningServer {
   url: string;
@@ -41,7 +46,7 @@ export async function startServer(config: ServerConfig, overrides: DependencyOve
     logger,
     pool,
     mediaStore,
-    aiProvider: visionProvider,
+    aiProvider: createAiProvider(visionProvider, createChatModel(config), logger),
     mailer: overrides.mailer ?? createSmtpMailer(config.smtpUrl, config.mailFrom),
     photoProcessor: createPhotoProcessor(),
     rateLimiter: overrides.rateLimiter ?? createRateLimiter(pool),

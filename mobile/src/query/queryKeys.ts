@@ -7,6 +7,7 @@ export const queryKeys = {
   signInProviders: ['signInProviders'],
   account: ['account'] as const,
   handleAvailability: (handle: string | undefined) => ['handleAvailability', handle] as const,
+  stylistStatus: ['stylistStatus'] as const,
 
   /** The prefix of the queries that are stored on the device. */
   closet,

@@ -54,8 +54,6 @@ export interface VisionProvider {
   suggestPieceDetails(request: PieceSuggestionRequest): Promise<PieceSuggestion>;
 }
 
-export type AiProvider = VisionProvider;
-
 export class ModelUnavailableError extends Error {
   override name = 'ModelUnavailableError';
 }

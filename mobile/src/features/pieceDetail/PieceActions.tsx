@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { spacing } from '../../styles/tokens';
@@ -19,6 +20,15 @@ export function PieceActions({ piece }: { piece: ClosetPiece }) {
         style={styles.button}
         onPress={() => toggleWear(today)}
       />
+      {piece.lifecycleStatus === 'active' && (
+        <Button
+          label="Style this"
+          icon="sparkles-outline"
+          variant="recessed"
+          style={styles.button}
+          onPress={() => router.dismissTo(`/stylist?anchorPieceId=${piece.id}`)}
+        />
+      )}
     </View>
   );
 }

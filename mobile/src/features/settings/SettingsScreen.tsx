@@ -10,6 +10,7 @@ import { useAccount } from '../../auth/useAccount';
 import { useConfirmedSignOut } from '../../auth/useConfirmedSignOut';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
+import { ChatModelConsentToggle } from '../stylist/ChatModelConsentToggle';
 import { CurrencyRow } from './CurrencyRow';
 import { DefaultVisibilityRow } from './DefaultVisibilityRow';
 import { ThemePicker } from './ThemePicker';
@@ -44,6 +45,7 @@ export function SettingsScreen() {
           onPress={() => router.push(`/members/${account.handle}`)}
         />
         <ListRow icon="ban-outline" title="Blocked people" onPress={() => router.push('/settings/blocked')} />
+        <ChatModelConsentToggle />
         {account.isModerator && (
           <ListRow
             icon="shield-checkmark-outline"

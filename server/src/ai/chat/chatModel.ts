@@ -1,12 +1,6 @@
 import OpenAI from 'openai';
 import { z } from 'zod';
-
-export interface ChatModelSettings {
-  /** The base URL of an OpenAI-compatible API, such as `http://localhost:11434/v1`. */
-  url: string;
-  name: string;
-  apiKey: string | undefined;
-}
+import type { ChatSettings } from './settings.ts';
 
 interface JsonRequest<Schema extends z.ZodType> {
   instructions: string;
@@ -22,14 +16,16 @@ export interface ChatModel {
 
 const MAX_RESPONSE_TOKEN_COUNT = 700;
 
-export function createChatModel({ url, name, apiKey }: ChatModelSettings): ChatModel {
+/** Returns `undefined` when no chat model is configured. */
+export function createChatModel({ chatModelUrl, chatModelName, chatModelApiKey }: ChatSettings): ChatModel | undefined {
+  if (!chatModelUrl || !chatModelName) return undefined;
   // The client requires a key; servers without authentication ignore its value.
-  const client = new OpenAI({ baseURL: url, apiKey: apiKey ?? 'none', maxRetries: 0 });
+  const client = new OpenAI({ baseURL: chatModelUrl, apiKey: chatModelApiKey ?? 'none', maxRetries: 0 });
   return {
     async requestJson({ instructions, content, responseSchema, signal }) {
       const completion = await client.chat.completions.create(
         {
-          model: name,
+          model: chatModelName,
           max_tokens: MAX_RESPONSE_TOKEN_COUNT,
           messages: [
             { role: 'system', content: instructions },

@@ -40,12 +40,12 @@ function listOptions(pieces: ScoredPiece[], category: Category, anchor: ScoredPi
     .map((piece) => [piece]);
 }
 
-/** Lists dresses and top-and-bottom pairs: suitable ones, else any, else single garments when `pieces` has no pair. */
-function listBases(
+/** Lists, in order of preference: suitable dresses and top-and-bottom pairs, any of those, and single garments. */
+function listBaseTiers(
   pieces: ScoredPiece[],
   suitablePieces: ScoredPiece[],
   anchor: ScoredPiece | undefined,
-): Combination[] {
+): Combination[][] {
   const listCompleteBases = (candidates: ScoredPiece[]) => [
     ...listOptions(candidates, 'dress', anchor),
     ...combineOptions(listOptions(candidates, 'top', anchor), listOptions(candidates, 'bottom', anchor)),
@@ -54,7 +54,7 @@ function listBases(
   const respectsAnchor = (base: Combination) =>
     !anchor || !BASE_CATEGORIES.includes(anchor.category) || base.includes(anchor);
   const tiers = [listCompleteBases(suitablePieces), listCompleteBases(pieces), singleGarments];
-  return tiers.map((bases) => bases.filter(respectsAnchor)).find((bases) => bases.length > 0) ?? [];
+  return tiers.map((bases) => bases.filter(respectsAnchor));
 }
 
 function scoreCombination(pieces: Combination, target: StyleTarget): number {
@@ -103,10 +103,18 @@ export function searchOutfits(request: OutfitRequest, target: StyleTarget, maxCo
 
   const shoeOptions = listOptions(suitablePieces, 'shoes', anchor);
   const layerOptions = listOptions(target.warmth >= MIN_LAYERING_WARMTH ? suitablePieces : [], 'outerwear', anchor);
-  const layeredBases = combineOptions(
-    listBases(pieces, suitablePieces, anchor),
-    anchor?.category === 'outerwear' ? layerOptions : [[], ...layerOptions],
-  );
+  const expandBases = (bases: Combination[]) => {
+    const layeredBases = combineOptions(bases, anchor?.category === 'outerwear' ? layerOptions : [[], ...layerOptions]);
+    return combineOptions(layeredBases, shoeOptions.length > 0 ? shoeOptions : [[]]).filter(
+      (clothing) =>
+        clothing.length >= MIN_OUTFIT_PIECE_COUNT ||
+        finishOutfit(clothing, suitablePieces, anchor, []).length >= MIN_OUTFIT_PIECE_COUNT,
+    );
+  };
+  const combinations =
+    listBaseTiers(pieces, suitablePieces, anchor)
+      .map(expandBases)
+      .find((tier) => tier.length > 0) ?? [];
 
   const clothingIds = new Set(
     pieces.filter(({ category }) => CLOTHING_CATEGORIES.includes(category)).map(({ id }) => id),
@@ -114,7 +122,7 @@ export function searchOutfits(request: OutfitRequest, target: StyleTarget, maxCo
   const excludedKeys = new Set(
     request.excludedOutfits.map((pieceIds) => getOutfitKey(pieceIds.filter((id) => clothingIds.has(id)))),
   );
-  const candidates = combineOptions(layeredBases, shoeOptions.length > 0 ? shoeOptions : [[]])
+  const candidates = combinations
     .filter((clothing) => !excludedKeys.has(getOutfitKey(clothing.map(({ id }) => id))))
     .map((clothing) => ({ clothing, score: scoreCombination(clothing, target) }));
 
@@ -123,7 +131,6 @@ export function searchOutfits(request: OutfitRequest, target: StyleTarget, maxCo
     const best = candidates.sort((first, second) => second.score - first.score).shift();
     if (!best) break;
     const outfit = finishOutfit(best.clothing, suitablePieces, anchor, outfits.flat());
-    if (outfit.length < MIN_OUTFIT_PIECE_COUNT) continue;
     outfits.push(outfit);
     for (const candidate of candidates) candidate.score -= measureOverlap(candidate.clothing, outfit);
   }

@@ -1,0 +1,135 @@
+import {
+  MAX_OCCASION_LENGTH,
+  MOOD_PRESETS,
+  OCCASION_PRESETS,
+  selectStylistSource,
+  STYLIST_SOURCES,
+  type StylistBody,
+  stylistBodySchema,
+} from '@hemlore/contract';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Chip } from '../../../components/ui/Chip';
+import { Field } from '../../../components/ui/Field';
+import { TextField } from '../../../components/ui/TextField';
+import { useScrollContentStyle } from '../../../components/ui/useScrollContentStyle';
+import { joinDetails } from '../../format/labels';
+import { formatNumber } from '../../format/numbers';
+import { layout } from '../../styles/layout';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { usePieces } from '../../sync/useCloset';
+import { AnchorField } from './AnchorField';
+import { ChatModelConsentToggle } from './ChatModelConsentToggle';
+import { SOURCE_LABELS } from './sourceLabels';
+import { StylistAction, StylistActionSpacer } from './StylistAction';
+import type { Stylist } from './useStylist';
+
+export type StylistOptions = Pick<StylistBody, 'occasion' | 'mood' | 'source'>;
+
+interface StylistFormProps {
+  stylist: Stylist;
+  options: StylistOptions;
+  onOptionsChange: (options: StylistOptions) => void;
+  anchor: ClosetPiece | undefined;
+  onAnchorChange: (pieceId: string | undefined) => void;
+}
+
+export function StylistForm({ stylist, options, onOptionsChange, anchor, onAnchorChange }: StylistFormProps) {
+  const { pieces } = usePieces();
+  const contentStyle = useScrollContentStyle(false);
+  const [occasionError, setOccasionError] = useState<string>();
+  const [isOccasionTyped, setIsOccasionTyped] = useState(
+    () => !OCCASION_PRESETS.some((preset) => preset === options.occasion),
+  );
+
+  function updateOptions(changes: Partial<StylistOptions>) {
+    onOptionsChange({ ...options, ...changes });
+    if (!stylist.isGenerating) stylist.clearResult();
+  }
+
+  function updateOccasion(occasion: string, isTyped: boolean) {
+    setIsOccasionTyped(isTyped);
+    setOccasionError(undefined);
+    updateOptions({ occasion });
+  }
+
+  function submitForm() {
+    const { data: body, error } = stylistBodySchema.safeParse({ ...options, anchorPieceId: anchor?.id });
+    setOccasionError(error?.issues[0]?.message);
+    if (!body) return;
+    Keyboard.dismiss();
+    stylist.generateOutfits(body);
+  }
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={48}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      >
+        <AnchorField anchor={anchor} onChange={onAnchorChange} />
+        <Field label="What’s the occasion?" role="radiogroup">
+          <View style={layout.wrap}>
+            {OCCASION_PRESETS.map((preset) => (
+              <Chip
+                key={preset}
+                role="radio"
+                label={preset}
+                isSelected={!isOccasionTyped && preset === options.occasion}
+                onPress={() => updateOccasion(preset, false)}
+              />
+            ))}
+          </View>
+        </Field>
+        <TextField
+          label="Or describe it"
+          placeholder="Summer dinner on a terrace"
+          value={isOccasionTyped ? options.occasion : ''}
+          onChangeText={(text) => updateOccasion(text, true)}
+          onSubmitEditing={submitForm}
+          returnKeyType="go"
+          maxCharacterCount={MAX_OCCASION_LENGTH}
+          error={occasionError}
+        />
+        <Field label="Mood">
+          <View style={layout.wrap}>
+            {MOOD_PRESETS.map((mood) => (
+              <Chip
+                key={mood}
+                role="checkbox"
+                label={mood}
+                isSelected={mood === options.mood}
+                onPress={() => updateOptions({ mood: mood === options.mood ? null : mood })}
+              />
+            ))}
+          </View>
+        </Field>
+        <Field label="Choose from" role="radiogroup">
+          <View style={layout.wrap}>
+            {STYLIST_SOURCES.map((source) => (
+              <Chip
+                key={source}
+                role="radio"
+                label={joinDetails(SOURCE_LABELS[source], formatNumber(selectStylistSource(pieces, { source }).length))}
+                isSelected={source === options.source}
+                onPress={() => updateOptions({ source })}
+              />
+            ))}
+          </View>
+        </Field>
+        <ChatModelConsentToggle />
+        <StylistActionSpacer />
+      </KeyboardAwareScrollView>
+      <StylistAction
+        stylist={stylist}
+        label="Style me"
+        icon="sparkles"
+        variant="primary"
+        onPress={submitForm}
+        emptyMessage="These pieces don’t make an outfit for this occasion. Add a top and a bottom, or a dress and shoes."
+      />
+    </>
+  );
+}
