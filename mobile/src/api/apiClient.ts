@@ -37,7 +37,8 @@ export function buildPath(endpoint: Endpoint, params: Record<string, string> = {
 /** The HTTP client, typed from the contract's `endpoints`. Every method rejects with an `ApiError`. */
 export function createApiClient(transport: HttpTransport, tokens: TokenManager, platformServices: PlatformServices) {
   async function sendAuthorizedRequest<Body>(config: AxiosRequestConfig, signal?: AbortSignal): Promise<Body> {
-    const sendRequest = () => transport.sendRequest<Body>({ ...config, signal, headers: tokens.getHeaders() });
+    const sendRequest = () =>
+      transport.sendRequest<Body>({ ...config, signal, headers: { ...config.headers, ...tokens.getHeaders() } });
     const sentTokens = tokens.getTokens();
     if (!sentTokens) throw new ApiError('unauthenticated', `${config.url} requires a signed-in user`);
     try {
@@ -94,7 +95,9 @@ export function createApiClient(transport: HttpTransport, tokens: TokenManager, 
 
     async downloadThumbnail(photoKey: string, signal: AbortSignal): Promise<Uint8Array<ArrayBuffer>> {
       const url = buildPath(endpoints.getThumbnail, { photoKey });
-      const config = { url, responseType: 'arraybuffer', timeout: DEFAULT_TIMEOUT_MS } as const;
+      // The caller stores the file. A copy in the platform's HTTP cache would outlive the sign-out.
+      const headers = { 'Cache-Control': 'no-store' };
+      const config = { url, headers, responseType: 'arraybuffer', timeout: DEFAULT_TIMEOUT_MS } as const;
       return new Uint8Array(await sendAuthorizedRequest<ArrayBuffer>(config, signal));
     },
 

@@ -19,8 +19,9 @@ function createResponseError({ status, headers, data }: AxiosResponse<Partial<Er
   });
 }
 
-function createNetworkError(cause: unknown): ApiError {
-  const isTimeout = isAxiosError(cause) && cause.code === AxiosError.ETIMEDOUT;
+function createNetworkError(cause: unknown, elapsedMs: number, timeoutMs = Infinity): ApiError {
+  // React Native on Android reports an expired timeout as a network error.
+  const isTimeout = elapsedMs >= timeoutMs || (isAxiosError(cause) && cause.code === AxiosError.ETIMEDOUT);
   return new ApiError(isTimeout ? 'timeout' : 'offline', 'request received no response', { cause });
 }
 
@@ -45,7 +46,7 @@ export function createHttpTransport({ baseUrl, clock, onSettled }: HttpTransport
     const response = await client.request(config).catch((cause: unknown) => {
       if (isCancel(cause)) throw new ApiError('cancelled', 'request was cancelled', { cause });
       onSettled(false);
-      throw createNetworkError(cause);
+      throw createNetworkError(cause, clock.getDeviceTime() - sentAt, config.timeout);
     });
 
     // A captive portal answers every request with its own page, which must not acknowledge a write.

@@ -2,6 +2,7 @@ import { endpoints, type Account, type Session } from '@hemlore/contract';
 import { sessionEnded, sessionStarted } from '../store/sessionSlice';
 import { eraseCachedData, eraseUserData } from '../store/userStorage';
 import type { AppContext } from '../sync/syncContext';
+import { selectUnsentChangeCount } from '../sync/syncStatus';
 import { createTaskQueue, ignoreError } from '../sync/tasks';
 import { createUserClient, type UserClient } from '../sync/userClient';
 import type { TokenManager } from './tokenManager';
@@ -39,7 +40,8 @@ export function createSessionController(context: AppContext, tokens: TokenManage
   async function suspendSession(): Promise<void> {
     if (!userClient || store.getState().session.status !== 'signedIn') return;
     await stopUserClient();
-    await eraseCachedData(platformServices, userClient.userId).catch(crashReporter.recordError);
+    const eraseData = selectUnsentChangeCount(store.getState()) > 0 ? eraseCachedData : eraseUserData;
+    await eraseData(platformServices, userClient.userId).catch(crashReporter.recordError);
     await endSession(true);
   }
 

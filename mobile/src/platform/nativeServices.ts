@@ -47,10 +47,14 @@ async function shareDownload({ url, headers, fileName, mimeType }: FileDownload)
 }
 
 async function clearCaches(): Promise<void> {
+  // On iOS, expo-image-picker can also write to the root of the cache directory.
+  const entries = Paths.cache
+    .list()
+    .filter((entry) => entry instanceof File || CACHE_DIRECTORY_NAMES.includes(entry.name));
   await Promise.all([
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
-    ...CACHE_DIRECTORY_NAMES.map((name) => deleteAsync(Paths.join(Paths.cache, name), { idempotent: true })),
+    ...entries.map(({ uri }) => deleteAsync(uri, { idempotent: true })),
   ]);
 }
 

@@ -22,7 +22,7 @@ export function DataProvider({ platformServices, apiUrl, children }: DataProvide
     );
     const subscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
-      if (appState === 'active') void client.synchronize();
+      if (appState === 'active') client.startSync();
     });
     void client.start();
     return () => {

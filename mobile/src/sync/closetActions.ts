@@ -151,10 +151,8 @@ export function createClosetActions(context: UserContext, photoStore: PhotoStore
 
     /** Drops the failed changes of a piece or outfit. A record that never reached the server disappears. */
     async discardChanges(recordId: string): Promise<void> {
-      const mutations = store.getState().queue.filter((mutation) => mutation.recordId === recordId);
       await statePersistence.dispatchDurably(failuresDiscarded(recordId));
       void engine.synchronize();
-      await photoStore.releasePhotos(listMutationPhotos(mutations));
     },
   };
 }

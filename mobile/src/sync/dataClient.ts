@@ -31,16 +31,16 @@ export function createDataClient({ platformServices, apiUrl, getDeviceTime = () 
   const api = createApiClient(transport, tokens, platformServices);
   const context: AppContext = { platformServices, store, queryClient, api, clock, closetView };
   const session = createSessionController(context, tokens);
-  const connectivity = createConnectivity(context, () => void synchronize());
+  const connectivity = createConnectivity(context, startSync);
 
-  async function synchronize(): Promise<void> {
-    await session.getUserClient()?.engine.synchronize();
+  function startSync(): void {
+    void session.getUserClient()?.engine.refreshCloset();
   }
 
   return {
     ...context,
     session,
-    synchronize,
+    startSync,
 
     start(): Promise<void> {
       connectivity.start();

@@ -1,12 +1,13 @@
 import { ApiError, throwIfAborted } from '../api/apiError';
 import type { LocalPhoto } from '../platform/platformServices';
 import { getUserPaths } from '../store/userStorage';
+import { listMutationPhotos } from './mutations';
 import { createStoredPhotoUri, parseStoredPhotoUri } from './photoPaths';
 import type { UserContext } from './syncContext';
 import { createTaskQueue, ignoreError } from './tasks';
 
 /** Keeps the photos that the server does not have yet outside the cache directory, which the system may clear. */
-export function createPhotoStore({ platformServices, statePersistence, userId, signal }: UserContext) {
+export function createPhotoStore({ platformServices, store, statePersistence, userId, signal }: UserContext) {
   const { fileStore, crashReporter } = platformServices;
   const { photoDirectory } = getUserPaths(userId);
   const taskQueue = createTaskQueue();
@@ -24,6 +25,11 @@ export function createPhotoStore({ platformServices, statePersistence, userId, s
     return taskQueue.run(deleteFiles).catch(crashReporter.recordError);
   }
 
+  /** Deletes those of `photos` that no persisted slice refers to. */
+  function releasePhotos(photos: LocalPhoto[]): Promise<void> {
+    return deleteUnreferencedFiles(async () => photos.flatMap(({ uri }) => parseStoredPhotoUri(uri) ?? []));
+  }
+
   return {
     /** Copies the photo, unless it is stored already. The result stays valid across restarts and app updates. */
     storePhoto: ({ uri, mimeType, photoKey }: LocalPhoto): Promise<LocalPhoto> =>
@@ -38,15 +44,23 @@ export function createPhotoStore({ platformServices, statePersistence, userId, s
         return { uri: createStoredPhotoUri(path), mimeType, photoKey };
       }),
 
-    /** Deletes those of `photos` that no persisted slice refers to. */
-    releasePhotos: (photos: LocalPhoto[]): Promise<void> =>
-      deleteUnreferencedFiles(async () => photos.flatMap(({ uri }) => parseStoredPhotoUri(uri) ?? [])),
+    releasePhotos,
 
-    /** Deletes the files that an interrupted save left. Call it before any `storePhoto`. */
-    deleteOrphanedPhotos: (): Promise<void> =>
-      deleteUnreferencedFiles(async () =>
+    /** Deletes the files that an interrupted save left, then each photo that leaves the queue. Call it first. */
+    startCleanup(): void {
+      void deleteUnreferencedFiles(async () =>
         (await fileStore.listFileNames(photoDirectory)).map((fileName) => `${photoDirectory}/${fileName}`),
-      ),
+      );
+      let previousQueue = store.getState().queue;
+      const unsubscribe = store.subscribe(() => {
+        const { queue } = store.getState();
+        if (queue === previousQueue) return;
+        const queuedUris = new Set(listMutationPhotos(queue).map(({ uri }) => uri));
+        void releasePhotos(listMutationPhotos(previousQueue).filter(({ uri }) => !queuedUris.has(uri)));
+        previousQueue = queue;
+      });
+      signal.addEventListener('abort', unsubscribe);
+    },
 
     waitUntilIdle: taskQueue.waitUntilIdle,
   };

@@ -2,8 +2,7 @@ import { DEFAULT_DELTA_PAGE_SIZE, endpoints, MAX_DELTA_PAGE_SIZE, type Delta } f
 import { queryKeys } from '../query/queryKeys';
 import { clockCalibrated } from '../store/clockSlice';
 import { mutationsRemoved } from '../store/queueSlice';
-import { getRecordType, listMutationPhotos, type QueuedMutation } from './mutations';
-import type { PhotoStore } from './photoStore';
+import { getRecordType, type QueuedMutation } from './mutations';
 import { applyDelta, createRecordSet, type RecordSet } from './recordSet';
 import type { UserContext } from './syncContext';
 
@@ -35,7 +34,7 @@ async function pullFeed(
  * Brings the cached closet up to date. Server data enters the cache only here. An acknowledged mutation leaves the
  * queue after the cache that includes it has been stored, so a restart at any point still shows the edit.
  */
-export async function pullChanges(context: UserContext, photoStore: PhotoStore): Promise<void> {
+export async function pullChanges(context: UserContext): Promise<void> {
   const { store, queryClient, clock } = context;
   const mutations = store.getState().queue.filter(({ status }) => status === 'acknowledged');
   const outfitMutations = mutations.filter((mutation) => getRecordType(mutation) === 'outfit');
@@ -48,5 +47,4 @@ export async function pullChanges(context: UserContext, photoStore: PhotoStore):
 
   store.dispatch(mutationsRemoved(mutations.map(({ id }) => id)));
   void queryClient.invalidateQueries({ queryKey: queryKeys.community });
-  await photoStore.releasePhotos(listMutationPhotos(mutations));
 }

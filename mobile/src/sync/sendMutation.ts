@@ -1,12 +1,12 @@
 import { endpoints } from '@hemlore/contract';
-import { hasErrorCode, type ApiErrorCode } from '../api/apiError';
+import { ApiError, hasErrorCode, type ApiErrorCode } from '../api/apiError';
 import type { LocalPhoto } from '../platform/platformServices';
 import { photoUploaded } from '../store/queueSlice';
 import { formatUpdatedAt, type QueuedMutation } from './mutations';
 import type { UserContext } from './syncContext';
 
 function ignoreErrorCode(code: ApiErrorCode) {
-  return (error: unknown) => {
+  return (error: unknown): undefined => {
     if (!hasErrorCode(error, code)) throw error;
   };
 }
@@ -26,7 +26,10 @@ async function sendWithPhoto(
 
 /** Copies the piece as the server holds it, which includes every mutation queued before the contribution. */
 async function sendContribution({ api, signal }: UserContext, entryId: string, pieceId: string): Promise<void> {
-  const piece = await api.request(endpoints.getPiece, { params: { id: pieceId } }, { signal });
+  const piece = await api
+    .request(endpoints.getPiece, { params: { id: pieceId } }, { signal })
+    .catch(ignoreErrorCode('not_found'));
+  if (!piece) throw new ApiError('piece_deleted', `piece ${pieceId} no longer exists`, { status: 404 });
   if (!('photoKey' in piece) || piece.archiveEntryId) return;
   const { name, category, brand, designer, yearOrSeason, colours, tags, photoKey } = piece;
   const fields = { name, category, brand: brand ?? '', designer, yearOrSeason, colours, tags, photoKey };

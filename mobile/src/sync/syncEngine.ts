@@ -1,12 +1,11 @@
 import { ApiError, hasErrorCode } from '../api/apiError';
 import { syncErrorChanged } from '../store/connectionSlice';
 import type { AccountSync } from './accountSync';
-import type { PhotoStore } from './photoStore';
 import { pullChanges } from './pullChanges';
 import { replayQueue } from './replayQueue';
 import type { UserContext } from './syncContext';
 import { createCoalescingTask, createRetryTimer, ignoreError } from './tasks';
-import { createThumbnailSync } from './thumbnailSync';
+import { createThumbnailStore } from './thumbnailStore';
 
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -27,18 +26,19 @@ function createRetryingTask(signal: AbortSignal, operation: () => Promise<void>)
 }
 
 /** Schedules the replay of the queue, the pull of changes and the download of thumbnails for one user. */
-export function createSyncEngine(context: UserContext, photoStore: PhotoStore, accountSync: AccountSync) {
+export function createSyncEngine(context: UserContext, accountSync: AccountSync) {
   const { store, platformServices, signal } = context;
 
-  const thumbnailTask = createRetryingTask(signal, createThumbnailSync(context));
+  const thumbnailStore = createThumbnailStore(context);
+  const thumbnailTask = createRetryingTask(signal, thumbnailStore.syncThumbnails);
   const pullTask = createCoalescingTask(async () => {
-    await pullChanges(context, photoStore);
+    await pullChanges(context);
     void thumbnailTask.run();
   });
 
   async function pushChanges(): Promise<void> {
     try {
-      await replayQueue(context);
+      await replayQueue(context, thumbnailStore);
       await accountSync.sendTheme();
     } catch (error) {
       // A write that the server cannot take yet does not hold back changes from other devices.

@@ -49,5 +49,5 @@ export function useClosetActions(): ClosetActions {
 
 /** Returns a function that sends the queued changes and pulls the server's. It never rejects. */
 export function useRefreshCloset(): () => Promise<void> {
-  return useDataClient().synchronize;
+  return useUserClient().engine.synchronize;
 }

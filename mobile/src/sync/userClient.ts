@@ -24,7 +24,7 @@ export function createUserClient(appContext: AppContext, userId: string) {
   const context: UserContext = { ...appContext, userId, signal, statePersistence, queryPersistence };
   const photoStore = createPhotoStore(context);
   const accountSync = createAccountSync(context);
-  const engine = createSyncEngine(context, photoStore, accountSync);
+  const engine = createSyncEngine(context, accountSync);
 
   return {
     userId,
@@ -64,9 +64,9 @@ export function createUserClient(appContext: AppContext, userId: string) {
         store.dispatch(accountReceived(account));
         await statePersistence.flush().catch(platformServices.crashReporter.recordError);
       }
-      void photoStore.deleteOrphanedPhotos();
+      photoStore.startCleanup();
       accountSync.observeAccount();
-      void engine.synchronize();
+      void engine.refreshCloset();
       return true;
     },
 
