@@ -18,6 +18,7 @@ import { registerSocialRoutes } from './features/social/routes.ts';
 import { registerSearchRoutes } from './features/search/routes.ts';
 import { registerWishlistRoutes } from './features/wishlist/routes.ts';
 import { registerStylistRoutes } from './features/stylist/routes.ts';
+import { registerVisionRoutes } from './features/vision/routes.ts';
 import { ApiError } from './http/apiError.ts';
 import { createEndpointRouter } from './http/endpointRouter.ts';
 import { handleError } from './http/errorHandler.ts';
@@ -41,6 +42,7 @@ const FEATURE_ROUTES = [
   registerArchiveRoutes,
   registerWishlistRoutes,
   registerSearchRoutes,
+  registerVisionRoutes,
 ];
 
 export function createApp(dependencies: Dependencies): Express {

@@ -6,6 +6,7 @@ const profiles = [...community, 'profiles'] as const;
 export const queryKeys = {
   signInProviders: ['signInProviders'],
   account: ['account'] as const,
+  aiStatus: ['aiStatus'] as const,
   handleAvailability: (handle: string | undefined) => ['handleAvailability', handle] as const,
   stylistStatus: ['stylistStatus'] as const,
 
@@ -24,6 +25,7 @@ export const queryKeys = {
   maker: (kind: string, name: string) => [...archive, 'maker', kind, name] as const,
   wishlist: [...community, 'wishlist'] as const,
   search: (query: object) => [...community, 'search', query] as const,
+  imageMatches: (photoId: string | null) => [...community, 'imageMatches', photoId] as const,
   feed: [...community, 'feed'] as const,
   discover: [...community, 'discover'] as const,
   profiles,

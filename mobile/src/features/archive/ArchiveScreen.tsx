@@ -1,6 +1,7 @@
 import type { ArchiveFilters } from '@hemlore/contract';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { PagedList } from '../../../components/PagedList';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen } from '../../../components/ui/Screen';
@@ -10,6 +11,7 @@ import type { StatusViewProps } from '../../../components/ui/StatusView';
 import { TabStrip } from '../../../components/ui/TabStrip';
 import { formatCount } from '../../format/numbers';
 import { queryKeys } from '../../query/queryKeys';
+import { layout } from '../../styles/layout';
 import { SEARCH_SCOPE_DETAILS } from '../search/searchScopes';
 import { useRefetchOnFocus } from '../social/useRefetchOnFocus';
 import { ArchiveFilterChips, getFilteredEmptyState } from './ArchiveFilterChips';
@@ -48,10 +50,15 @@ export function ArchiveScreen() {
   };
   const navigation = (
     <>
-      <SearchFieldButton
-        placeholder={SEARCH_SCOPE_DETAILS.archive.placeholder}
-        onPress={() => router.push('/search?scope=archive')}
-      />
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <SearchFieldButton
+            placeholder={SEARCH_SCOPE_DETAILS.archive.placeholder}
+            onPress={() => router.push('/search?scope=archive')}
+          />
+        </View>
+        <IconButton icon="scan-outline" label="Image match" onPress={() => router.push('/match')} />
+      </View>
       <TabStrip tabs={SECTIONS} value={section} onChange={setSection} />
     </>
   );

@@ -12,15 +12,17 @@ interface EntryCardProps {
   entry: ArchiveEntry;
   /** Replaces the year or season. */
   badgeLabel?: string;
+  /** Replaces the contributor and tags. */
+  footnote?: string;
 }
 
-export const EntryCard = memo(function EntryCard({ entry, badgeLabel }: EntryCardProps) {
+export const EntryCard = memo(function EntryCard({ entry, badgeLabel, footnote }: EntryCardProps) {
   return (
     <PieceCard
       id={entry.id}
       title={entry.name}
       subtitle={joinDetails(...new Set([entry.brand, entry.designer]))}
-      footnote={joinDetails(formatContributor(entry), formatTags(entry))}
+      footnote={footnote ?? joinDetails(formatContributor(entry), formatTags(entry))}
       photoUrl={entry.thumbnailUrl}
       thumbhash={entry.thumbhash}
       badgeLabel={badgeLabel ?? entry.yearOrSeason}

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
+import { AutofillFields } from '../autofill/AutofillFields';
 import { CategoryField, ColoursField } from '../pieceForm/ChoiceFields';
 import type { GarmentFormValues } from '../pieceForm/garmentForm';
 import { GarmentFormScreen } from '../pieceForm/GarmentFormScreen';
 import { GarmentTextField } from '../pieceForm/GarmentTextField';
-import { PhotoField } from '../pieceForm/PhotoField';
 import { TagsField } from '../pieceForm/TagsField';
 import { useArchiveFacets } from './archiveQueries';
 import { useEntryForm, type EntryFormOptions } from './useEntryForm';
@@ -41,14 +41,15 @@ export function EntryForm(options: EntryFormOptions) {
         subtitle="Every member can see it, photo included"
         footer={footer}
       >
-        <PhotoField onPreparingChange={setIsPreparingPhoto} />
-        <GarmentTextField name="name" placeholder="Such as Bias-cut slip dress" />
-        <ArchiveMakerField kind="brand" placeholder="The name on the label" />
-        <ArchiveMakerField kind="designer" placeholder="If you know" />
-        <GarmentTextField name="yearOrSeason" />
-        <CategoryField />
-        <ColoursField />
-        <TagsField knownTags={facets?.tag.map(({ value }) => value) ?? []} />
+        <AutofillFields onPreparingChange={setIsPreparingPhoto}>
+          <GarmentTextField name="name" placeholder="Such as Bias-cut slip dress" />
+          <ArchiveMakerField kind="brand" placeholder="The name on the label" />
+          <ArchiveMakerField kind="designer" placeholder="If you know" />
+          <GarmentTextField name="yearOrSeason" />
+          <CategoryField />
+          <ColoursField />
+          <TagsField knownTags={facets?.tag.map(({ value }) => value) ?? []} />
+        </AutofillFields>
       </GarmentFormScreen>
     </FormProvider>
   );

@@ -20,6 +20,13 @@ export function PieceActions({ piece }: { piece: ClosetPiece }) {
         style={styles.button}
         onPress={() => toggleWear(today)}
       />
+      <Button
+        label="Find match"
+        icon="scan-outline"
+        variant="recessed"
+        style={styles.button}
+        onPress={() => router.push(`/match?pieceId=${piece.id}`)}
+      />
       {piece.lifecycleStatus === 'active' && (
         <Button
           label="Style this"

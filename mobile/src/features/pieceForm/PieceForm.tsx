@@ -3,12 +3,12 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import type { ClosetPiece } from '../../sync/closetTypes';
+import { AutofillFields } from '../autofill/AutofillFields';
 import { CategoryField, ColoursField, SeasonField } from './ChoiceFields';
 import { ClosetMakerField } from './ClosetMakerField';
 import { GarmentFormScreen } from './GarmentFormScreen';
 import { GarmentTextField } from './GarmentTextField';
 import { MoreDetails } from './MoreDetails';
-import { PhotoField } from './PhotoField';
 import { PieceToggles } from './PieceToggles';
 import { TagsField } from './TagsField';
 import { useClosetVocabulary } from './useClosetVocabulary';
@@ -31,13 +31,14 @@ export function PieceForm({ piece }: { piece?: ClosetPiece }) {
   return (
     <FormProvider {...form}>
       <GarmentFormScreen title={piece ? 'Edit piece' : 'Add piece'} footer={footer}>
-        <PhotoField onPreparingChange={setIsPreparingPhoto} />
-        <GarmentTextField name="name" />
-        <CategoryField />
-        <ColoursField />
-        <ClosetMakerField name="brand" adjacentField={<GarmentTextField name="size" />} />
-        <SeasonField />
-        <TagsField knownTags={vocabulary.tags} />
+        <AutofillFields storedPhotoKey={piece?.photoKey} onPreparingChange={setIsPreparingPhoto}>
+          <GarmentTextField name="name" />
+          <CategoryField />
+          <ColoursField />
+          <ClosetMakerField name="brand" adjacentField={<GarmentTextField name="size" />} />
+          <SeasonField />
+          <TagsField knownTags={vocabulary.tags} />
+        </AutofillFields>
         <PieceToggles piece={piece} />
         <MoreDetails />
       </GarmentFormScreen>

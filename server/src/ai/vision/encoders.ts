@@ -36,7 +36,7 @@ function readPooledVector(output: { pooler_output: { data: Float32Array } }): Fl
 /** `onProgress` receives the loaded share of the model files, in [0, 1]. */
 export async function loadEncoders(
   settings: VisionSettings,
-  onProgress: (progress: number) => void,
+  onProgress?: (progress: number) => void,
 ): Promise<Encoders> {
   env.cacheDir = settings.modelCacheDirectory;
   env.allowRemoteModels = settings.visionModelDirectory === undefined;
@@ -51,7 +51,7 @@ export async function loadEncoders(
     },
     progress_callback: (event) => {
       if (event.status === 'progress' && event.file.endsWith('.onnx')) {
-        onProgress((encoderIndex + event.progress / 100) / 2);
+        onProgress?.((encoderIndex + event.progress / 100) / 2);
       }
     },
   });

@@ -6,6 +6,7 @@ import type { RateLimit } from '../../http/rateLimiter.ts';
 import { copyPhoto, releasePhotos } from '../media/service.ts';
 import { pieceStore } from '../pieces/repository.ts';
 import { markRecordsChanged, withOwnerLock } from '../sync/changeLog.ts';
+import { enqueuePhotoAnalysis } from '../vision/jobs.ts';
 import type { EntryRow } from './entryRows.ts';
 import { upsertMakers } from './makerRepository.ts';
 import {
@@ -57,6 +58,7 @@ export async function createEntry(
     await upsertMakers(client, entry);
     if (!(await insertEntry(client, contributorId, entry)))
       throw createFieldError('id', 'id must be a newly generated UUID');
+    await enqueuePhotoAnalysis(client, photo.photoKey);
     return requireFound(await findEntry(client, contributorId, entry.id), 'archive entry');
   });
 }
@@ -74,7 +76,10 @@ export async function updateEntry(
     const content = applyFieldChanges(previousContent, { ...fieldChanges, ...photo });
     await upsertMakers(client, content);
     await updateEntryContent(client, id, content);
-    if (photo) await releasePhotos(client, [previousContent.photoKey]);
+    if (photo) {
+      await releasePhotos(client, [previousContent.photoKey]);
+      await enqueuePhotoAnalysis(client, photo.photoKey);
+    }
     return requireFound(await findEntry(client, contributorId, id), 'archive entry');
   });
 }
