@@ -16,6 +16,7 @@ export function MatchFailure({ onRetry }: { onRetry: () => unknown }) {
   const { data: status } = useQuery({
     queryKey: queryKeys.aiStatus,
     queryFn: ({ signal }) => api.request(endpoints.getAiStatus, {}, { signal }),
+    staleTime: 0,
     gcTime: 0,
     refetchInterval: ({ state }) => state.data?.state === 'loading' && STATUS_POLL_INTERVAL_MS,
   });

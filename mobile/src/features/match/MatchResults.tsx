@@ -1,6 +1,7 @@
 import type { ImageMatch } from '@hemlore/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { CardGrid } from '../../../components/CardGrid';
 import { GridSkeleton } from '../../../components/GridSkeleton';
 import { Notice } from '../../../components/ui/Notice';
@@ -9,6 +10,7 @@ import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { StatusView } from '../../../components/ui/StatusView';
 import { hasErrorCode } from '../../api/apiError';
 import { formatCount, formatNumber } from '../../format/numbers';
+import { layout } from '../../styles/layout';
 import { useIsOnline } from '../../sync/useIsOnline';
 import { EntryCard } from '../archive/EntryCard';
 import { MatchFailure } from './MatchFailure';
@@ -64,13 +66,13 @@ export function MatchResults({ source, header }: { source: MatchSource; header: 
       keyExtractor={getMatchKey}
       renderCard={renderMatchCard}
       header={
-        <>
+        <View style={layout.stack}>
           {header}
           {!isOnline && query.data && <Notice icon="cloud-offline-outline" message={OFFLINE_TITLE} />}
           {matches.length > 0 && (
             <SectionHeading title={`${formatCount(matches.length, 'match', 'matches')} in the archive`} />
           )}
-        </>
+        </View>
       }
       empty={<EmptyResults source={source} query={query} />}
       onRefresh={query.isEnabled ? () => query.refetch() : undefined}

@@ -88,3 +88,15 @@ export const WARMTH_PROMPTS = [
   ...buildAdjectivePrompts(true, ['warm thick winter']),
   ...buildAdjectivePrompts(false, ['lightweight summer']),
 ];
+
+export const PHRASE_COUNT = [
+  TYPE_PROMPTS,
+  COLOUR_PROMPTS,
+  PALETTE_PROMPTS,
+  PATTERN_PROMPTS,
+  MATERIAL_PROMPTS,
+  FORMALITY_PROMPTS,
+  WARMTH_PROMPTS,
+]
+  .flat()
+  .flatMap(({ phrases }) => phrases).length;
