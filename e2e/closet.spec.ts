@@ -147,6 +147,6 @@ test('multi-select changes and deletes only the selected pieces', async ({ page,
   await expect(page.getByRole('tab', { name: 'Closet' })).toBeVisible();
 
   await getButton(page, 'Select').click();
-  await getButton(page, 'Select all').press('Enter');
+  await getButton(page, 'Select all').click();
   await expect(page.getByRole('checkbox', { name: /^Piece 1,/ })).toBeChecked();
 });

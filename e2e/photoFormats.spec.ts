@@ -8,7 +8,7 @@ import { expect, test, type Member } from './support/index.ts';
 
 /** Saves `file` through Add Piece and returns the photo that the server stored. */
 async function addPieceWithPhoto(page: Page, member: Member, file: Parameters<typeof choosePhoto>[1]) {
-  await getButton(page, 'Add piece').press('Enter');
+  await getButton(page, 'Add piece').click();
   await choosePhoto(page, file);
   await expect(getButton(page, 'Change photo')).toBeVisible();
   await fillRequiredFields(page, 'Sample');
@@ -77,7 +77,7 @@ test('every file in PHOTO_FORMATS_DIRECTORY gives its documented result', async 
     }
   }
 
-  await getButton(page, 'Add piece').press('Enter');
+  await getButton(page, 'Add piece').click();
   await choosePhoto(page, path.join(directory, 'garment-unsupported.webp'));
   await expect(page.getByText(/isn’t a JPEG, PNG or HEIC/)).toBeVisible();
 });

@@ -46,9 +46,9 @@ test('Piece Detail logs wears, toggles fields, shows the photo and deletes', asy
     ]);
   await expectNoAxeViolations(page);
 
-  await getButton(page, 'Delete piece').press('Enter');
+  await getButton(page, 'Delete piece').click();
   await pressSheetButton(page, 'Cancel');
-  await getButton(page, 'Delete piece').press('Enter');
+  await getButton(page, 'Delete piece').click();
   await pressSheetButton(page, 'Delete');
   await expect(page.getByRole('heading', { name: 'Add your first piece' })).toBeVisible();
   await expect.poll(() => listServerPieces(member)).toEqual([]);

@@ -103,7 +103,7 @@ test('refused photos and invalid fields name their cause, and the form keeps its
       archiveEntryId: expect.any(String),
     });
   await getPieceCards(page, 'Wool coat').click();
-  await getButton(page, 'Edit piece').press('Enter');
+  await getButton(page, 'Edit piece').click();
   await expect(page.getByText('Contributed to the archive')).toBeVisible();
 });
 

@@ -35,7 +35,7 @@ async function dragRow(page: Page, pointerType: 'mouse' | 'touch', fromIndex: nu
   else await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('a rotation is built with the picker and reordered by mouse, touch and menu', async ({
+test('a rotation is built with the picker and reordered through the row menu', async ({
   page,
   device,
   createMember,
@@ -70,18 +70,32 @@ test('a rotation is built with the picker and reordered by mouse, touch and menu
   await getButton(page, 'Add Boots to rotation').click();
   await expectOrder(['Tee', 'Jeans', 'Shirt', 'Boots']);
 
-  await dragRow(page, 'mouse', 0, 2);
-  await expectOrder(['Jeans', 'Shirt', 'Tee', 'Boots']);
-  await dragRow(page, 'touch', 3, 1);
-  await expectOrder(['Jeans', 'Boots', 'Shirt', 'Tee']);
-  await runRowAction('Tee', 'Move up');
-  await runRowAction('Jeans', 'Move down');
-  await expectOrder(['Boots', 'Jeans', 'Tee', 'Shirt']);
+  await runRowAction('Boots', 'Move to top');
+  await runRowAction('Shirt', 'Move up');
+  await runRowAction('Tee', 'Move down');
+  await expectOrder(['Boots', 'Shirt', 'Tee', 'Jeans']);
 
-  await runRowAction('Jeans', 'Remove from rotation');
-  await expect(page.getByText('“Jeans” removed from your rotation.')).toBeVisible();
+  await runRowAction('Shirt', 'Remove from rotation');
+  await expect(page.getByText('“Shirt” removed from your rotation.')).toBeVisible();
   await getButton(page, 'Undo').click();
-  await expectOrder(['Boots', 'Jeans', 'Tee', 'Shirt']);
+  await expectOrder(['Boots', 'Shirt', 'Tee', 'Jeans']);
+});
+
+test('rows of a scrolled rotation are dragged by mouse and by touch', async ({ page, device, createMember }) => {
+  const member = await createMember();
+  const expectedNames = (await member.createPieces(14, { inRotation: true })).map(({ name }) => name);
+  await device.openApp(member, '/rotation');
+  await getPieceCards(page, 'Piece 14').scrollIntoViewIfNeeded();
+
+  for (const [pointerType, fromIndex, toIndex] of [
+    ['mouse', 8, 10],
+    ['touch', 11, 8],
+  ] as const) {
+    await dragRow(page, pointerType, fromIndex, toIndex);
+    expectedNames.splice(toIndex, 0, ...expectedNames.splice(fromIndex, 1));
+    await expect(getPieceCards(page)).toContainText(expectedNames);
+    await expect.poll(() => listRotationNames(member)).toEqual(expectedNames);
+  }
 });
 
 test('acceptance check 12: rotation cap', async ({ page, device, createMember }) => {

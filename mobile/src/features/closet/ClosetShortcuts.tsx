@@ -1,6 +1,6 @@
 import { MAX_ROTATION_SIZE } from '@hemlore/contract';
 import { useRouter } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Photo } from '../../../components/ui/Photo';
 import { PressableScale } from '../../../components/ui/PressableScale';
@@ -10,13 +10,14 @@ import { PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import { useRotation } from '../../sync/useCloset';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-const MAX_THUMBNAIL_COUNT = 4;
+const WINDOW_WIDTH_PER_THUMBNAIL = 100;
 const THUMBNAIL_HEIGHT = 44;
 
 export function ClosetShortcuts() {
   const styles = useStyles();
   const router = useRouter();
   const rotation = useRotation();
+  const thumbnailCount = Math.ceil(useWindowDimensions().width / WINDOW_WIDTH_PER_THUMBNAIL);
   const summary = rotation.length === 0 ? 'Pick what you wear now' : `${rotation.length} of ${MAX_ROTATION_SIZE}`;
   return (
     <View style={layout.row}>
@@ -26,13 +27,13 @@ export function ClosetShortcuts() {
         onPress={() => router.push('/rotation')}
       >
         <View style={styles.labels}>
-          <Typography variant="label">In rotation</Typography>
+          <Typography variant="secondaryStrong">In rotation</Typography>
           <Typography variant="caption" colour="textSubtle">
             {summary}
           </Typography>
         </View>
         <View style={styles.thumbnails}>
-          {rotation.slice(0, MAX_THUMBNAIL_COUNT).map((piece) => (
+          {rotation.slice(0, thumbnailCount).map((piece) => (
             <Photo key={piece.id} url={piece.thumbnailUrl} thumbhash={piece.thumbhash} style={styles.thumbnail} />
           ))}
         </View>

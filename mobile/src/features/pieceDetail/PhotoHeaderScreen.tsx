@@ -3,11 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../../components/ui/IconButton';
 import { Photo } from '../../../components/ui/Photo';
 import { PhotoViewer } from '../../../components/ui/PhotoViewer';
 import { Screen } from '../../../components/ui/Screen';
-import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { Typography } from '../../../components/ui/Typography';
 import { useScrollContentStyle } from '../../../components/ui/useScrollContentStyle';
+import { useGoBack } from '../../navigation/useGoBack';
 import { layout } from '../../styles/layout';
 import { useDurationMs } from '../../styles/motion';
 import { BORDER_WIDTH, HEADER_HEIGHT, MAX_CONTENT_WIDTH, PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
@@ -26,6 +28,7 @@ interface PhotoHeaderScreenProps {
 /** A screen that starts with a large photo. Its header floats over the photo and turns opaque once that scrolls away. */
 export function PhotoHeaderScreen({ title, photo, actions, children }: PhotoHeaderScreenProps) {
   const styles = useStyles();
+  const goBack = useGoBack();
   const contentStyle = useScrollContentStyle(false);
   const transitionDuration = useDurationMs('selection');
   const { width } = useWindowDimensions();
@@ -47,7 +50,13 @@ export function PhotoHeaderScreen({ title, photo, actions, children }: PhotoHead
             { opacity: Number(isHeaderOpaque), transitionProperty: 'opacity', transitionDuration },
           ]}
         />
-        <ScreenHeader actions={actions} />
+        <View style={[layout.column, layout.row, styles.headerRow]}>
+          <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+          <Typography variant="strong" numberOfLines={1} style={styles.headerTitle}>
+            {isHeaderOpaque ? title : null}
+          </Typography>
+          {actions}
+        </View>
       </View>
       <ScrollView
         scrollEventThrottle={32}
@@ -70,6 +79,8 @@ export function PhotoHeaderScreen({ title, photo, actions, children }: PhotoHead
 
 const useStyles = createThemedStyles(({ colours, radii }) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  headerRow: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  headerTitle: { flex: 1, paddingLeft: spacing.xs },
   headerFill: {
     position: 'absolute',
     inset: 0,

@@ -1,8 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { Icon } from '../../../components/ui/Icon';
-import { Photo } from '../../../components/ui/Photo';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { Spinner } from '../../../components/ui/Spinner';
 import { Typography } from '../../../components/ui/Typography';
@@ -14,8 +12,8 @@ import { PhotoErrorNotice } from '../photoPicker/PhotoErrorNotice';
 import { PhotoSourceButtons } from '../photoPicker/PhotoSourceButtons';
 import { PhotoSourceMenu } from '../photoPicker/PhotoSourceMenu';
 import { usePhotoPicker } from '../photoPicker/usePhotoPicker';
-import type { FormPhoto } from './garmentForm';
 import { useScrollOnFocus } from './GarmentFormScreen';
+import { PhotoPreview } from './PhotoPreview';
 import { useFormField } from './useFormField';
 
 interface PhotoFieldProps {
@@ -25,15 +23,6 @@ interface PhotoFieldProps {
   note?: ReactNode;
   /** A form that saves while a photo is being prepared would keep the previous photo. */
   onPreparingChange?: (isPreparing: boolean) => void;
-}
-
-function PhotoPreview({ photo }: { photo: FormPhoto | undefined }) {
-  if (!photo) return <Icon name="shirt-outline" size={44} colour="textSubtle" />;
-  const source =
-    'localPhoto' in photo
-      ? { url: photo.localPhoto.uri }
-      : { url: photo.storedPhoto.thumbnailUrl, thumbhash: photo.storedPhoto.thumbhash };
-  return <Photo {...source} style={StyleSheet.absoluteFill} />;
 }
 
 export function PhotoField({ action, note, onPreparingChange }: PhotoFieldProps) {

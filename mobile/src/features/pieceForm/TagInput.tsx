@@ -1,17 +1,17 @@
 import { MAX_TAG_COUNT, normalizeTag } from '@hemlore/contract';
-import { useState, type ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Chip } from '../../../components/ui/Chip';
-import { TextField } from '../../../components/ui/TextField';
+import { Field, type FieldProps } from '../../../components/ui/Field';
+import { InputBox, type InputBoxProps } from '../../../components/ui/InputBox';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
 import { SuggestionChips } from './SuggestionChips';
 import { matchSuggestions } from './suggestions';
 
 /** Commas in any script, semicolons, line breaks, and the space between two hashtags. */
 const TAG_SEPARATOR_PATTERN = /[,，、،;\n]|\s(?=#)/;
 
-interface TagInputProps extends Pick<ComponentProps<typeof TextField>, 'error' | 'isSuggested' | 'ref'> {
+interface TagInputProps extends Pick<FieldProps, 'error' | 'isSuggested'>, Pick<InputBoxProps, 'ref'> {
   label?: string;
   /** Text that is still in the field is the last item, as typed. Parse the list with the contract's schema to save it. */
   tags: readonly string[];
@@ -19,7 +19,7 @@ interface TagInputProps extends Pick<ComponentProps<typeof TextField>, 'error' |
   onChange: (tags: string[]) => void;
 }
 
-export function TagInput({ label = 'Tags', tags, knownTags, onChange, ...fieldProps }: TagInputProps) {
+export function TagInput({ label = 'Tags', tags, knownTags, onChange, error, isSuggested, ref }: TagInputProps) {
   const [typedText, setTypedText] = useState('');
   const hasPendingText = typedText !== '' && tags[tags.length - 1] === typedText;
   const pendingText = hasPendingText ? typedText : '';
@@ -44,10 +44,25 @@ export function TagInput({ label = 'Tags', tags, knownTags, onChange, ...fieldPr
   }
 
   return (
-    <View style={styles.container}>
-      <TextField
-        {...fieldProps}
-        label={label}
+    <Field role="none" label={label} error={error} isSuggested={isSuggested}>
+      {committedTags.length > 0 && (
+        <View style={layout.wrap}>
+          {committedTags.map((tag) => (
+            <Chip
+              key={tag}
+              label={tag}
+              aria-label={`Remove tag ${tag}`}
+              trailingIcon="close"
+              onPress={() => removeTag(tag)}
+            />
+          ))}
+        </View>
+      )}
+      <InputBox
+        ref={ref}
+        aria-label={label}
+        accessibilityHint={error}
+        isInvalid={error !== undefined}
         placeholder="Separate tags with commas"
         value={pendingText}
         onChangeText={splitText}
@@ -57,27 +72,11 @@ export function TagInput({ label = 'Tags', tags, knownTags, onChange, ...fieldPr
         autoCapitalize="none"
         returnKeyType="done"
       />
-      {committedTags.length > 0 && (
-        <View style={layout.wrap}>
-          {committedTags.map((tag) => (
-            <Chip
-              key={tag}
-              label={tag}
-              aria-label={`Remove tag ${tag}`}
-              isSelected
-              trailingIcon="close"
-              onPress={() => removeTag(tag)}
-            />
-          ))}
-        </View>
-      )}
       <SuggestionChips
         icon="add"
         suggestions={matchSuggestions(unusedTags, pendingText)}
         onSelect={(tag) => updateTags([...committedTags, tag], '')}
       />
-    </View>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({ container: { gap: spacing.sm } });

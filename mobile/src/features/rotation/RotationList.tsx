@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { useCallback, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import { layout } from '../../styles/layout';
@@ -17,6 +17,12 @@ import { RotationSummary } from './RotationSummary';
  * gesture; in a browser, a drag with the default distance never starts.
  */
 const ACTIVATION_DISTANCE = Platform.OS === 'web' ? 1 : 10;
+
+/**
+ * The list expects each row's offset in the content, but react-native-web subtracts the scroll offset of every
+ * positioned or transformed ancestor. Without this style, a row measured after scrolling drops at a wrong index.
+ */
+const BROWSER_LIST_STYLE = Platform.select<ViewStyle>({ web: { position: 'static', transform: 'none' } });
 
 export function RotationList({ rotation }: { rotation: ClosetPiece[] }) {
   const { reorderRotation } = useClosetActions();
@@ -56,6 +62,7 @@ export function RotationList({ rotation }: { rotation: ClosetPiece[] }) {
         onPlaceholderIndexChange={Platform.OS === 'web' ? undefined : () => Haptics.selectionAsync()}
         ListHeaderComponent={<RotationSummary rotation={rotation} />}
         ListFooterComponent={<RotationSuggestions />}
+        style={BROWSER_LIST_STYLE}
         containerStyle={layout.fill}
         contentContainerStyle={[layout.column, { paddingBottom }]}
       />

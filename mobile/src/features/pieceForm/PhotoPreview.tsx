@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
+import { Photo } from '../../../components/ui/Photo';
+import { Typography } from '../../../components/ui/Typography';
+import { spacing } from '../../styles/tokens';
+import type { FormPhoto } from './garmentForm';
+
+/** The content of a form's photo tile. */
+export function PhotoPreview({ photo }: { photo: FormPhoto | undefined }) {
+  if (!photo) return <Icon name="shirt-outline" size={44} colour="textSubtle" />;
+  if ('storedPhoto' in photo) {
+    const { thumbnailUrl, thumbhash } = photo.storedPhoto;
+    return <Photo url={thumbnailUrl} thumbhash={thumbhash} style={styles.photo} />;
+  }
+  return (
+    <>
+      {/* Wherever the platform can decode HEIC, the photo covers this fallback. */}
+      {photo.localPhoto.mimeType === 'image/heic' && (
+        <>
+          <Icon name="checkmark-circle" size={32} colour="success" />
+          <Typography variant="caption" colour="textSubtle" align="center" style={styles.fallbackText}>
+            Photo added. You’ll see it once saved.
+          </Typography>
+        </>
+      )}
+      <Photo url={photo.localPhoto.uri} style={styles.photo} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
+  fallbackText: { padding: spacing.sm },
+});
