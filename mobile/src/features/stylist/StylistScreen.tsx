@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { usePiece } from '../../sync/useCloset';
+import { SearchButton } from '../search/SearchButton';
 import { StylistForm, type StylistOptions } from './StylistForm';
 import { StylistResults } from './StylistResults';
 import { useStylist, useStylistStatus } from './useStylist';
@@ -21,6 +22,7 @@ export function StylistScreen({ anchorPieceId = '' }: { anchorPieceId?: string }
       <ScreenHeader
         title="Stylist"
         leading="none"
+        actions={<SearchButton scope="closet" />}
         subtitle={
           status
             ? `${status.remainingRequestCount} of ${MAX_DAILY_STYLIST_REQUEST_COUNT} requests left today`

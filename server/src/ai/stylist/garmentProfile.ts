@@ -74,7 +74,7 @@ const PATTERN_KEYWORDS = parseKeywords(
 export const SEASON_WARMTH: Record<Season, number> = { spring: 0.42, summer: 0.15, autumn: 0.62, winter: 0.85 };
 const NEUTRAL_TRAITS = { formality: 0.45, warmth: 0.5 };
 const KEYWORD_ADJUSTMENT = 0.14;
-const MIN_NOUN_CONFIDENCE = 0.85;
+const MIN_NOUN_CONFIDENCE = 0.6;
 
 function findTypePhrase(words: string, category: Category) {
   return TYPE_PHRASES.find(

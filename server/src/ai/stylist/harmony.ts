@@ -14,6 +14,9 @@ const HARMONIOUS_ACCENTS: Partial<Record<Colour, Colour[]>> = {
   pink: ['green', 'purple'],
 };
 
+const SKIRT_KEYWORDS = parseKeywords('skirt');
+const LACE_UP_KEYWORDS = parseKeywords('dress shoes,lace-up');
+
 const MAX_COMPATIBLE_CLASH = 0.12;
 
 /** Returns the main colour of `garment` unless it is neutral. Blue denim counts as neutral. */
@@ -32,10 +35,16 @@ function measureColourClash(first: GarmentProfile, second: GarmentProfile): numb
   return isHarmonious ? 0.08 : 0.4;
 }
 
-/** Measures how badly two garments combine in colour, pattern, formality and warmth; 0 is no clash. */
+function isSkirtWithLaceUps(garment: GarmentProfile, shoes: GarmentProfile): boolean {
+  const hasSkirt = garment.category === 'dress' || hasKeyword(garment.words, SKIRT_KEYWORDS);
+  return hasSkirt && shoes.category === 'shoes' && hasKeyword(shoes.words, LACE_UP_KEYWORDS);
+}
+
+/** Measures how badly two garments combine in colour, shape, pattern, formality and warmth; 0 is no clash. */
 export function measureClash(first: GarmentProfile, second: GarmentProfile): number {
   return (
     measureColourClash(first, second) +
+    (isSkirtWithLaceUps(first, second) || isSkirtWithLaceUps(second, first) ? 0.15 : 0) +
     (first.isPatterned && second.isPatterned ? 0.4 : 0) +
     Math.max(0, Math.abs(first.formality - second.formality) - 0.3) +
     Math.max(0, Math.abs(first.warmth - second.warmth) - 0.45)

@@ -10,6 +10,8 @@ export interface OccasionStyle {
   warmth?: number;
   /** Caps the current season's warmth. */
   maxWarmth?: number;
+  /** True for a dressy occasion, which favours dresses and leaves the cold to the outer layer. */
+  isDressy?: boolean;
   preferredKeywords?: string[];
   avoidedKeywords?: string[];
   preferredColours?: Colour[];
@@ -32,14 +34,16 @@ const STYLES_BY_OCCASION = {
   'Wedding guest': {
     phrases: 'wedding,ceremony,christening,baptism,graduation,engagement,races',
     formality: 0.88,
+    isDressy: true,
     avoidedDressColour: 'white',
-    preferredKeywords: parseKeywords('elegant,formal,cocktail,silk,satin,heels,dress shoes'),
+    preferredKeywords: parseKeywords('elegant,formal,cocktail,silk,satin,heels,floral,pleated'),
     avoidedKeywords: parseKeywords('denim,jeans,shorts,trainers,t-shirt'),
     nameEndings: ['for the ceremony', 'for the toast', 'for the first dance'],
   },
   'Black tie': {
-    phrases: 'black tie,white tie,gala,opera,ball,formal,prom,awards',
+    phrases: 'black tie,white tie,gala,opera,ball,formal,prom,awards,red carpet',
     formality: 0.95,
+    isDressy: true,
     preferredKeywords: parseKeywords('evening,formal,elegant,silk,satin,velvet'),
     avoidedKeywords: parseKeywords('denim,jeans,shorts,trainers,t-shirt'),
     nameEndings: ['for the big night', 'under the lights', 'at its finest'],
@@ -53,12 +57,12 @@ const STYLES_BY_OCCASION = {
     nameEndings: ['and ready', 'for a first impression', 'with confidence'],
   },
   Workout: {
-    phrases: 'workout,work out,working out,gym,yoga,jog,jogging,running,tennis,pilates,sport,exercise,cycling',
+    phrases: 'workout,work out,working out,gym,yoga,jog,jogging,marathon,running,tennis,pilates,sport,exercise,cycling',
     formality: 0.03,
     maxWarmth: 0.45,
     preferredKeywords: parseKeywords('sporty,sports,gym,running,training,leggings,joggers,trainers,drawstring'),
     avoidedKeywords: parseKeywords(
-      'denim,jeans,dress,sundress,skirt,slides,sandals,slippers,boots,sequin,leather,cargo',
+      'denim,jeans,dress,sundress,skirt,slides,sandals,slippers,boots,sequin,leather,trousers,chinos',
     ),
     nameEndings: ['on the move', 'for the warm-up', 'at full pace'],
   },
@@ -67,7 +71,7 @@ const STYLES_BY_OCCASION = {
     formality: 0.15,
     warmth: 0.05,
     preferredKeywords: parseKeywords('beach,holiday,shorts,sundress,sandals,slides,linen,sun hat,sunglasses,tote'),
-    avoidedKeywords: parseKeywords(`${EVENING_KEYWORDS},boots`),
+    avoidedKeywords: parseKeywords(`${EVENING_KEYWORDS},boots,jeans`),
     nameEndings: ['by the sea', 'in the sun', 'on the sand'],
   },
   'Country walk': {
@@ -87,19 +91,21 @@ const STYLES_BY_OCCASION = {
   },
   Party: {
     phrases: 'party,club,clubbing,birthday,dancing,cocktail,night out,celebration,new year',
-    formality: 0.72,
+    formality: 0.8,
+    isDressy: true,
     preferredKeywords: parseKeywords(`${EVENING_KEYWORDS},satin,velvet,heels,leather jacket`),
     nameEndings: ['after dark', 'on the dance floor', 'until late'],
   },
   'Date night': {
     phrases: 'date,dinner,anniversary,restaurant,drinks,valentine',
-    formality: 0.66,
+    formality: 0.7,
+    isDressy: true,
     preferredKeywords: parseKeywords('romantic,evening,elegant,satin,silk,leather jacket'),
     avoidedKeywords: parseKeywords('shorts'),
     nameEndings: ['by candlelight', 'for two', 'for the evening'],
   },
   'Gallery opening': {
-    phrases: 'gallery,museum,exhibition,theatre,theater,launch,premiere,smart casual',
+    phrases: 'gallery,museum,exhibition,theatre,theater,ballet,launch,premiere,smart casual',
     formality: 0.64,
     preferredKeywords: parseKeywords('minimal,roll-neck,pleated,blazer,leather,bold'),
     avoidedKeywords: parseKeywords('shorts'),
@@ -120,7 +126,7 @@ const STYLES_BY_OCCASION = {
     nameEndings: ['in transit', 'for the journey', 'on arrival'],
   },
   Weekend: {
-    phrases: 'weekend,brunch,market,picnic,pub,coffee,cinema,barbecue,festival,concert,gig,shopping',
+    phrases: 'weekend,brunch,market,picnic,pub,coffee,cinema,bowling,barbecue,festival,concert,gig,shopping',
     formality: 0.33,
     preferredKeywords: parseKeywords('casual,denim,jeans'),
     avoidedKeywords: parseKeywords(`${EVENING_KEYWORDS},slippers`),

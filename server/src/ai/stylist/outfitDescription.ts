@@ -66,9 +66,10 @@ export function describeOutfit(pieces: ScoredPiece[], target: StyleTarget, outfi
     describeColourRepeat(pieces) ??
     describePalette(pieces) ??
     `Your ${listFormat.format(pieces.map(formatPiece))}, worn together.`;
+  const unmentionedPieces = pieces.filter(({ noun }) => !colourSentence.includes(noun));
   return {
     name: capitalizeText([leadColour, target.occasion.nameEndings[outfitIndex]].join(' ')),
     pieceIds: pieces.map(({ id }) => id),
-    rationale: `${colourSentence} ${describePracticalBenefit(pieces, target)}`.trim(),
+    rationale: `${colourSentence} ${describePracticalBenefit(unmentionedPieces, target)}`.trim(),
   };
 }

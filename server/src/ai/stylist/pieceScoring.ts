@@ -27,6 +27,7 @@ const WEATHER_KEYWORDS = [
   { keywords: parseKeywords('beach,pool'), warmth: 0.05 },
 ];
 
+const INDOOR_WARMTH = 0.45;
 const MAX_SUITABLE_MISMATCH = 0.75;
 const FULL_RECENCY_SCORE_DAYS = 30;
 const REPEAT_PENALTY = 0.12;
@@ -43,7 +44,10 @@ export function buildStyleTarget(request: OutfitRequest, occasion: OccasionStyle
   };
 }
 
-function measureMismatch(piece: GarmentProfile, { occasion, formality, warmth }: StyleTarget): number {
+function measureMismatch(piece: GarmentProfile, target: StyleTarget): number {
+  const { occasion, formality } = target;
+  const isWornIndoors = occasion.isDressy && piece.category !== 'outerwear';
+  const warmth = isWornIndoors ? Math.min(target.warmth, INDOOR_WARMTH) : target.warmth;
   const formalityMismatch = 2.4 * Math.max(0, Math.abs(piece.formality - formality) - 0.08);
   // A piece that is too light can be layered, so it is tolerated more than one that is too warm.
   const warmthMismatch =
@@ -57,12 +61,13 @@ function measureMismatch(piece: GarmentProfile, { occasion, formality, warmth }:
 }
 
 function scorePreferences(
-  { words, colours: [mainColour], isPatterned }: GarmentProfile,
+  { category, words, colours: [mainColour], isPatterned }: GarmentProfile,
   { occasion, mood }: StyleTarget,
 ): number {
   const hasColour = (colours: readonly string[] = []) => mainColour !== undefined && colours.includes(mainColour);
   return (
     0.2 * Number(hasKeyword(words, occasion.preferredKeywords)) +
+    0.1 * Number(occasion.isDressy === true && category === 'dress') +
     0.5 * Number(hasColour(occasion.preferredColours)) +
     0.22 * Number(hasKeyword(words, mood?.preferredKeywords)) +
     0.25 * Number(hasColour(mood?.preferredColours)) +
