@@ -55,7 +55,9 @@ function splitWords(text: string): string[][] {
 }
 
 function listSuffixes(segment: string): string[] {
-  return Array.from(segment).map((_, index, characters) => characters.slice(index).join(''));
+  return Array.from(segment).map((_, index, characters) =>
+    characters.slice(index, index + MAX_SEARCH_PREFIX_LENGTH).join(''),
+  );
 }
 
 /** Lists the tokens under which `text` is found: joined and split forms of each word, and suffixes of CJK segments. */

@@ -1,6 +1,7 @@
 import { tokenizeQuery } from './searchTokens.ts';
 
 const MIN_CORRECTABLE_LENGTH = 4;
+const MIN_INCOMPLETE_WORD_LENGTH = 6;
 const MIN_TWO_EDIT_LENGTH = 7;
 
 /** Short tokens and tokens with digits have too many valid neighbours to correct. */
@@ -21,15 +22,22 @@ function computeEditDistance(source: string, target: string, maxDistance: number
   return 1 + Math.min(computeRemainder(1, 0), computeRemainder(0, 1), computeRemainder(replacedLength, replacedLength));
 }
 
+/** True when `token` is one edit away from the beginning of `word`, as it is while the user still types. */
+function isMisspeltPrefix(token: string, word: string): boolean {
+  return (
+    token.length >= MIN_INCOMPLETE_WORD_LENGTH &&
+    [token.length, token.length + 1].some((length) => computeEditDistance(token, word.slice(0, length), 1) <= 1)
+  );
+}
+
 /** Returns the `words` of which `token` is a plausible misspelling, closest first. Ties keep the order of `words`. */
 export function rankCorrections(token: string, words: string[]): string[] {
   if (!isCorrectableToken(token)) return [];
-  const maxDistance = token.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
-  return words
-    .map((word, index) => ({ word, index, distance: computeEditDistance(token, word, maxDistance) }))
-    .filter(({ distance }) => distance <= maxDistance)
-    .sort((left, right) => left.distance - right.distance || left.index - right.index)
-    .map(({ word }) => word);
+  const maxDistances = token.length >= MIN_TWO_EDIT_LENGTH ? [1, 2] : [1];
+  const closeWords = maxDistances.flatMap((maxDistance) =>
+    words.filter((word) => computeEditDistance(token, word, maxDistance) <= maxDistance),
+  );
+  return [...new Set([...closeWords, ...words.filter((word) => isMisspeltPrefix(token, word))])];
 }
 
 /** Replaces each token of `query` that is not a prefix of one of `words` by its closest correction, if it has one. */

@@ -93,6 +93,7 @@ test('a maker key is stable under repeated conversion and Unicode decomposition'
 test('typo correction allows one edit in a short word and two in a long word', () => {
   expect(rankCorrections('blakc', ['blank', 'black', 'block'])).toEqual(['black']);
   expect(rankCorrections('margela', ['marbella', 'margiela', 'marine'])).toEqual(['margiela', 'marbella']);
+  expect(rankCorrections('margel', ['marine', 'margiela'])).toEqual(['margiela']);
   expect(rankCorrections('1998', ['1997'])).toEqual([]);
 
   const garments = [createGarment({ brand: 'Maison Margiela' })];

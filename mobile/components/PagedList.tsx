@@ -18,6 +18,7 @@ interface PagedListProps<Item> extends Omit<RecyclingListProps<Item>, 'items' | 
   query: {
     items: readonly Item[];
     isLoading: boolean;
+    isPlaceholder?: boolean;
     error: unknown;
     hasNextPage: boolean;
     isFetchingNextPage: boolean;
@@ -47,7 +48,7 @@ export function PagedList<Item extends object>({
   const offlineNotice = hasItems && !isOnline && <Notice icon="cloud-offline-outline" message={OFFLINE_TITLE} />;
 
   function renderEmptyState() {
-    if (query.isLoading || error || !isOnline)
+    if (query.isLoading || query.isPlaceholder || error || !isOnline)
       return <QueryStatus error={error} onRetry={onRefresh} skeleton={skeleton} />;
     return 'title' in empty ? <StatusView {...empty} /> : empty;
   }

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 import { useBottomInset } from '../src/navigation/useBottomInset';
@@ -27,6 +27,7 @@ export interface RecyclingListProps<Item> {
   footer?: ReactNode;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
+  onScroll?: FlashListProps<Item>['onScroll'];
   ref?: Ref<FlashListRef<Item>>;
 }
 

@@ -29,7 +29,7 @@ function AttributeRow({ label, value, path, children }: AttributeRowProps) {
       <Typography variant="overline" colour="textSubtle" style={styles.label}>
         {label}
       </Typography>
-      <Typography variant={path ? 'strong' : 'body'} colour={path ? 'accent' : 'textPrimary'} style={layout.fill}>
+      <Typography variant={path ? 'strong' : 'body'} colour={path ? 'accent' : 'textPrimary'} style={styles.value}>
         {value}
       </Typography>
       {path ? <Icon name="chevron-forward" size={18} colour="accent" /> : children}
@@ -77,7 +77,8 @@ const useStyles = createThemedStyles(({ colours }) => ({
     minHeight: MIN_TOUCH_TARGET + BORDER_WIDTH,
     paddingVertical: spacing.sm,
     borderBottomWidth: BORDER_WIDTH,
-    borderColor: colours.surfaceRecessed,
+    borderColor: colours.outline,
   },
   label: { width: '26%' },
+  value: { flex: 1, minWidth: 0 },
 }));

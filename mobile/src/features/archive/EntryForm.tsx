@@ -42,7 +42,7 @@ export function EntryForm(options: EntryFormOptions) {
         footer={footer}
       >
         <AutofillFields onPreparingChange={setIsPreparingPhoto}>
-          <GarmentTextField name="name" placeholder="Such as Bias-cut slip dress" />
+          <GarmentTextField name="name" placeholder="Such as silk slip dress" />
           <ArchiveMakerField kind="brand" placeholder="The name on the label" />
           <ArchiveMakerField kind="designer" placeholder="If you know" />
           <GarmentTextField name="yearOrSeason" />

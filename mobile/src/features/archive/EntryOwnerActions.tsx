@@ -1,6 +1,6 @@
 import { endpoints, type ArchiveEntry } from '@hemlore/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useErrorToast, useToast } from '../../../components/ui/ToastProvider';
@@ -13,6 +13,7 @@ import { useRefreshCloset } from '../../sync/useCloset';
 export function EntryOwnerActions({ entry }: { entry: ArchiveEntry }) {
   const api = useApi();
   const router = useRouter();
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const confirm = useConfirm();
   const queryClient = useQueryClient();
@@ -33,7 +34,7 @@ export function EntryOwnerActions({ entry }: { entry: ArchiveEntry }) {
     } catch (error) {
       if (!hasErrorCode(error, 'not_found')) return showErrorToast(error);
     }
-    goBack();
+    if (navigation.isFocused()) goBack();
     showToast({ message: 'Entry deleted.' });
     void queryClient.invalidateQueries({ queryKey: queryKeys.community });
     void refreshCloset();

@@ -102,5 +102,5 @@ const useStyles = createThemedStyles(({ colours }) => ({
     marginBottom: -GRID_GAP,
   },
   initial: { width: spacing.giant, justifyContent: 'center' },
-  maker: { borderBottomWidth: BORDER_WIDTH, borderColor: colours.surfaceRecessed },
+  maker: { borderBottomWidth: BORDER_WIDTH, borderColor: colours.outline },
 }));

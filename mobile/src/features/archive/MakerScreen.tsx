@@ -1,6 +1,6 @@
 import type { ArchiveEntry, MakerDetail, MakerKind } from '@hemlore/contract';
 import { useRouter } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../../components/PagedList';
 import { Chip } from '../../../components/ui/Chip';
@@ -22,6 +22,9 @@ import { formatMakerSummary, getMakerPath, MAKER_KIND_DETAILS } from './makers';
 import { getGroupedItemType, markGroupStarts, type GroupedItem } from './markGroupStarts';
 import { TimelineRow } from './TimelineRow';
 
+const MAX_DISPLAY_TITLE_LENGTH = 30;
+/** The scroll offset beyond which the name moves from the page into the header. */
+const HEADER_TITLE_OFFSET = 64;
 const EMPTY_STATE = {
   icon: 'library-outline',
   title: 'No pieces here yet',
@@ -55,7 +58,11 @@ function MakerHeading({ maker }: { maker: MakerDetail }) {
         <Typography variant="overline" colour="accent">
           {label}
         </Typography>
-        <Typography role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        <Typography
+          role="heading"
+          variant={maker.name.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          maxFontSizeMultiplier={1.3}
+        >
           {maker.name}
         </Typography>
         <Typography colour="textSubtle">{formatMakerSummary(maker)}</Typography>
@@ -85,6 +92,7 @@ export function MakerScreen({ kind, name }: { kind: MakerKind; name: string }) {
   const router = useRouter();
   const makerQuery = useMaker(kind, name);
   const entries = useArchiveEntries({ [kind]: [name], sort: 'year' });
+  const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
   const items = useMemo(() => markGroupStarts(entries.items, getYearHeading), [entries.items]);
   const renderRow = useCallback((row: GroupedItem<ArchiveEntry>) => <TimelineRow {...row} kind={kind} />, [kind]);
   const openEntryForm = () => router.push({ pathname: '/entries/new', params: { [kind]: makerQuery.data?.name } });
@@ -92,6 +100,7 @@ export function MakerScreen({ kind, name }: { kind: MakerKind; name: string }) {
   return (
     <Screen>
       <ScreenHeader
+        title={hasHeaderTitle ? makerQuery.data?.name : undefined}
         actions={
           makerQuery.data && (
             <IconButton icon="add" label={`Contribute a piece by ${makerQuery.data.name}`} onPress={openEntryForm} />
@@ -107,6 +116,7 @@ export function MakerScreen({ kind, name }: { kind: MakerKind; name: string }) {
             getItemType={getGroupedItemType}
             header={<MakerHeading maker={maker} />}
             skeleton={timelineSkeleton}
+            onScroll={({ nativeEvent }) => setHasHeaderTitle(nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)}
             empty={EMPTY_STATE}
             onRefresh={() => Promise.all([entries.refresh(), makerQuery.refetch()])}
           />

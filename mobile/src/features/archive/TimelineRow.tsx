@@ -14,7 +14,7 @@ import { useOpenEntry } from './useOpenEntry';
 import { WishlistButton } from './WishlistButton';
 
 const MARKER_SIZE = 12;
-const PHOTO_WIDTH = 132;
+const PHOTO_WIDTH = '40%';
 const CONTENT_INSET = MARKER_SIZE + spacing.md;
 
 /** One entry on the timeline of a maker of `kind`, under its year when it is the first of that year. */
@@ -90,9 +90,9 @@ const useStyles = createThemedStyles(({ colours, radii }) => ({
   year: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: MARKER_SIZE / 2, backgroundColor: colours.accent },
   content: { marginLeft: CONTENT_INSET },
-  entry: { flexDirection: 'row', gap: spacing.lg },
-  photo: { width: PHOTO_WIDTH, height: PHOTO_WIDTH / PHOTO_ASPECT_RATIO, borderRadius: radii.lg },
-  caption: { gap: spacing.xs, paddingVertical: spacing.xs },
+  entry: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  photo: { width: PHOTO_WIDTH, aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.lg },
+  caption: { alignSelf: 'stretch', gap: spacing.xs, paddingVertical: spacing.xs },
   credit: { marginTop: 'auto' },
-  action: { position: 'absolute', top: 0, left: PHOTO_WIDTH - MIN_TOUCH_TARGET },
+  action: { position: 'absolute', top: 0, left: PHOTO_WIDTH, marginLeft: -MIN_TOUCH_TARGET },
 }));

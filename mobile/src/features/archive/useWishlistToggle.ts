@@ -7,6 +7,8 @@ import { updateCachedRecords } from '../../query/updateCachedRecords';
 
 type WishlistChange = Pick<ArchiveEntry, 'id' | 'isSaved'>;
 
+const getMutationKey = (entryId: string) => ['wishlist', entryId];
+
 function updateCachedEntries(queryClient: QueryClient, { id, isSaved }: WishlistChange): void {
   updateCachedRecords(
     queryClient,
@@ -23,6 +25,7 @@ export function useWishlistToggle({ id, isSaved, saveCount }: ArchiveEntry) {
   const showErrorToast = useErrorToast();
 
   const { mutate } = useMutation({
+    mutationKey: getMutationKey(id),
     // Requests that share a scope run in order, so the last tap wins.
     scope: { id: 'wishlist' },
     mutationFn: (change: WishlistChange) =>
@@ -31,7 +34,9 @@ export function useWishlistToggle({ id, isSaved, saveCount }: ArchiveEntry) {
       }),
     onMutate: (change) => updateCachedEntries(queryClient, change),
     onSuccess(_response, change) {
-      // A read that is still in progress may predate the change.
+      // A read that overlapped the request, finished or not, may predate the change.
+      const isSuperseded = queryClient.isMutating({ mutationKey: getMutationKey(change.id) }) > 1;
+      if (!isSuperseded) updateCachedEntries(queryClient, change);
       void queryClient.invalidateQueries({ queryKey: queryKeys.community, fetchStatus: 'fetching' });
       if (change.isSaved) void queryClient.invalidateQueries({ queryKey: queryKeys.wishlist });
     },
