@@ -6,14 +6,16 @@ import { createDemoMembers, mapDemoHandles, type DemoMembers } from './members.t
 import { loadOutfits } from './outfits.ts';
 import { loadCloset } from './pieces.ts';
 import type { DemoPiece } from './pieceSources.ts';
+import { loadSocial } from './social.ts';
 
 /** These run in order, after the members and their closets exist. */
-const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [loadOutfits, loadArchive];
+const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [loadOutfits, loadArchive, loadSocial];
 
 /** Fills an empty server with demo data through its HTTP API. */
 export async function loadDemoData(server: ApiServer, demoPieces: DemoPiece[]): Promise<DemoMembers> {
   const members = await createDemoMembers(server);
   const context: DemoContext = {
+    pool: server.dependencies.pool,
     members,
     pieces: await mapDemoHandles((handle) => {
       const ownPieces = demoPieces.filter(({ owner }) => owner === handle);

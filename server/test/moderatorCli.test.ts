@@ -5,13 +5,15 @@ import { expect, test } from 'vitest';
 import { parseModeratorCommand } from '../src/features/moderation/moderatorCommands.ts';
 import { setUpTestServer } from './support/testServer.ts';
 
-const SCRIPT_PATH = fileURLToPath(new URL('../scripts/moderator.js', import.meta.url));
+const SCRIPT_PATH = fileURLToPath(new URL('../src/moderatorCli.ts', import.meta.url));
 
 const server = setUpTestServer();
 
 const runCommand = async (...commandArguments: string[]) => parseModeratorCommand(commandArguments)(server.pool);
 const runScript = (databaseUrl: string, ...commandArguments: string[]) =>
-  promisify(execFile)(process.execPath, [SCRIPT_PATH, ...commandArguments], { env: { DATABASE_URL: databaseUrl } });
+  promisify(execFile)(process.execPath, ['--import', 'tsx', SCRIPT_PATH, ...commandArguments], {
+    env: { DATABASE_URL: databaseUrl },
+  });
 
 test('grant and revoke apply to an existing session', async () => {
   const member = await server.createMember({ handle: 'Noor' });

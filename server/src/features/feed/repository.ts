@@ -57,11 +57,13 @@ const FEED_STATEMENT = prepareStatement(`
       ${formatCursorTimestamp('i.published_at')} AS "publishedAt",
       (SELECT json_build_object('name', o.name, 'occasion', o.occasion, 'mood', o.mood)
        FROM outfits o WHERE i.type = 'outfit' AND o.id = i.id) AS outfit,
-      (SELECT coalesce(json_agg(preview ORDER BY piece_index), '[]')
-       FROM unnest(i.preview_piece_ids) WITH ORDINALITY AS ids (piece_id, piece_index), LATERAL (
+      to_json(ARRAY(
+       SELECT preview FROM unnest(i.preview_piece_ids) WITH ORDINALITY AS ids (piece_id, piece_index), LATERAL (
          SELECT ${buildPiecePreviewColumns('p')} FROM pieces p
          WHERE p.id = piece_id AND ${buildPieceAccessCondition('p', '$1', 'u')}
-       ) preview) AS pieces
+       ) preview
+       ORDER BY piece_index
+      )) AS pieces
     FROM feed_items i JOIN users u ON u.id = i.owner_id
     WHERE (i.owner_id, i.published_at, i.id, i.type) = (k.owner_id, k.published_at, k.id, k.type)
     LIMIT 1
@@ -74,6 +76,7 @@ export function listFeedItemRows(database: Database, viewerId: string, limit: nu
 
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
 
+// With a plain parameter as LIMIT, PostgreSQL overestimates the generic plan's cost and plans every execution.
 const DISCOVER_STATEMENT = prepareStatement(`
   SELECT ${buildMemberListItemColumns('u', '$1')}, u.public_piece_count AS "publicPieceCount",
     (SELECT coalesce(json_agg(preview), '[]') FROM (
@@ -86,7 +89,7 @@ const DISCOVER_STATEMENT = prepareStatement(`
   WHERE u.public_piece_count > 0 AND u.id <> $1 AND ${buildProfileAccessCondition('u', '$1')}
     AND (u.follower_count, u.public_piece_count, u.id) < ($3, $4, $5)
   ORDER BY u.follower_count DESC, u.public_piece_count DESC, u.id DESC
-  LIMIT $2`);
+  LIMIT (SELECT $2::integer)`);
 
 export function listDiscoverItemRows(
   database: Database,
