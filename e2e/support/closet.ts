@@ -1,11 +1,10 @@
 import { endpoints } from '@hemlore/contract';
 import { expect, type Page } from '@playwright/test';
 import type { Member } from '../../dev/api/member.ts';
+import { getButton } from './locators.ts';
 import { choosePhotos } from './photos.ts';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+export { getButton };
 
 /** The cards of My Closet's grid, or the one card named `name`. */
 export function getPieceCards(page: Page, name = '.+') {

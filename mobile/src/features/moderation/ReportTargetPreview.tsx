@@ -44,7 +44,7 @@ export function ReportTargetPreview({ group }: { group: ReportGroup }) {
         <Typography variant="overline" colour="accent">
           {REPORT_TARGET_LABELS[group.targetType]}
         </Typography>
-        <Typography variant="strong">{preview?.title ?? 'No longer public'}</Typography>
+        <Typography variant="strong">{preview?.title ?? 'No longer visible to you'}</Typography>
         <Typography variant="secondary" colour="textSubtle">
           {owner ? `@${owner.handle}` : 'former member'}
         </Typography>

@@ -3,7 +3,7 @@ import type { ReportReason, ReportTargetType } from '@hemlore/contract';
 export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   spam: 'Spam',
   offensive: 'Offensive',
-  wrong_info: 'Wrong information',
+  wrong_info: 'Wrong info',
   other: 'Other',
 };
 

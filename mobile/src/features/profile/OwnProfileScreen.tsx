@@ -8,6 +8,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useAccount } from '../../auth/useAccount';
 import { layout } from '../../styles/layout';
+import { usePieces } from '../../sync/useCloset';
 import { SearchButton } from '../search/SearchButton';
 import { openProfile } from '../social/memberNavigation';
 import { ProfileView } from './ProfileView';
@@ -41,8 +42,20 @@ function renderOwnerActions(profile: Profile) {
   );
 }
 
+/** Derives the profile from the account and closet that are stored on the device, so that the tab opens offline. */
+function useStoredProfile(): Profile | undefined {
+  const account = useAccount();
+  const { pieces } = usePieces();
+  if (account.handle === null) return undefined;
+  const publicPieceCount = pieces.filter(
+    (piece) => piece.visibility === 'public' && piece.lifecycleStatus !== 'retired' && !piece.isHidden,
+  ).length;
+  return { ...account, handle: account.handle, publicPieceCount, isFollowing: false, isFollower: false };
+}
+
 export function OwnProfileScreen() {
-  const { handle, isModerator } = useAccount();
+  const { isModerator } = useAccount();
+  const storedProfile = useStoredProfile();
   return (
     <Screen>
       <ScreenHeader
@@ -63,7 +76,14 @@ export function OwnProfileScreen() {
           </>
         }
       />
-      {handle !== null && <ProfileView handle={handle} mode="owner" renderActions={renderOwnerActions} />}
+      {storedProfile && (
+        <ProfileView
+          handle={storedProfile.handle}
+          mode="owner"
+          fallbackProfile={storedProfile}
+          renderActions={renderOwnerActions}
+        />
+      )}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
 import { openFollowList } from '../social/memberNavigation';
 
 const AVATAR_SIZE = 92;
+const MAX_LARGE_NAME_LENGTH = 22;
 /** A longer bio does not fit beside the avatar and moves below it. */
 const MAX_INLINE_BIO_LENGTH = 64;
 
@@ -26,11 +27,11 @@ export function ProfileSummary({ profile }: { profile: Profile }) {
       <View style={styles.identity}>
         <Avatar name={profile.displayName} url={profile.avatarUrl} size={AVATAR_SIZE} />
         <View style={styles.names}>
-          <Typography variant="title" role="heading">
+          <Typography variant={profile.displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'} role="heading">
             {profile.displayName}
           </Typography>
           <View style={styles.handleRow}>
-            <Typography variant="strong" colour="accent" style={layout.shrink}>
+            <Typography variant="strong" colour="accent" style={styles.handle}>
               @{handle}
             </Typography>
             {profile.isFollower && (
@@ -77,5 +78,6 @@ export function ProfileSummarySkeleton() {
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   names: { flex: 1, gap: 2 },
+  handle: { maxWidth: '100%' },
   handleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import type { Profile, ProfilePieceFilters } from '@hemlore/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGridColumnCount } from '../../../components/gridLayout';
 import { GridSkeleton } from '../../../components/GridSkeleton';
@@ -50,25 +50,28 @@ interface ProfileViewProps {
   handle: string;
   /** `preview` shows the user's own profile as a visitor receives it. */
   mode: 'owner' | 'visitor' | 'preview';
+  /** Shown while the profile is loading or cannot be fetched. */
+  fallbackProfile?: Profile;
   renderActions: (profile: Profile) => ReactNode;
 }
 
-export function ProfileView({ handle, mode, renderActions }: ProfileViewProps) {
+export function ProfileView({ handle, mode, fallbackProfile, renderActions }: ProfileViewProps) {
   const [tab, setTab] = useState<ProfileTab>('pieces');
   const [filters, setFilters] = useState<ProfilePieceFilters>({});
   const queryClient = useQueryClient();
   const columnCount = useGridColumnCount();
-  const profileQuery = useProfile(handle);
+  const { data = fallbackProfile, error, refetch } = useProfile(handle);
   const contentQuery = useProfileContent(handle, tab, filters);
   const renderCard = useCallback((item: ProfileItem) => <ProfileItemCard handle={handle} item={item} />, [handle]);
-  useRefetchOnFocus(queryKeys.profiles);
+  const queryKey = useMemo(() => queryKeys.profile(handle), [handle]);
+  useRefetchOnFocus(queryKey);
 
   const isFiltered = tab === 'pieces' && Object.values(filters).some((values) => values.length > 0);
   const items = mode === 'preview' ? contentQuery.items.filter((item) => !isHiddenEntry(item)) : contentQuery.items;
 
   return (
     <QueryView
-      query={profileQuery}
+      query={{ data, error, refetch }}
       skeleton={
         <View style={[layout.gutter, layout.stack]}>
           <View style={styles.header}>
@@ -88,7 +91,7 @@ export function ProfileView({ handle, mode, renderActions }: ProfileViewProps) {
           variant="grid"
           columnCount={tab === 'outfits' ? columnCount - 1 : columnCount}
           query={{ ...contentQuery, items }}
-          onRefresh={() => queryClient.invalidateQueries({ queryKey: queryKeys.profile(handle) })}
+          onRefresh={() => queryClient.invalidateQueries({ queryKey })}
           renderItem={renderCard}
           header={
             <View style={styles.header}>

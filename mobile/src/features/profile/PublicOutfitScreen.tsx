@@ -58,7 +58,7 @@ export function PublicOutfitScreen({ handle, outfitId }: { handle: string; outfi
           />
         ))}
       </View>
-      {owner && <OwnerCard owner={owner} />}
+      {owner && <OwnerCard owner={owner} excludedPieceIds={outfit.pieceIds} />}
     </ScrollScreen>
   );
 }

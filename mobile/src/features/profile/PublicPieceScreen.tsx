@@ -61,7 +61,7 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
           ))}
         </View>
       )}
-      {owner && <OwnerCard owner={owner} />}
+      {owner && <OwnerCard owner={owner} excludedPieceIds={[piece.id]} />}
     </PhotoHeaderScreen>
   );
 }

@@ -1,13 +1,21 @@
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useQueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-/** Refetches the stale queries under `queryKey` when a screen that stayed mounted regains focus. */
+/** A refetch requests every loaded page and can shift the rows under the scroll position. */
+const MULTI_PAGE_STALE_TIME_MS = 5 * 60_000;
+
+function shouldRefetch({ state }: Query): boolean {
+  const pageCount = (state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 1;
+  return pageCount === 1 || Date.now() - state.dataUpdatedAt > MULTI_PAGE_STALE_TIME_MS;
+}
+
+/** Refetches the active queries under `queryKey`, which must have a stable identity, whenever the screen gains focus. */
 export function useRefetchOnFocus(queryKey: QueryKey): void {
   const queryClient = useQueryClient();
   useFocusEffect(
     useCallback(() => {
-      void queryClient.refetchQueries({ queryKey, type: 'active', stale: true }, { cancelRefetch: false });
+      void queryClient.refetchQueries({ queryKey, type: 'active', predicate: shouldRefetch }, { cancelRefetch: false });
     }, [queryClient, queryKey]),
   );
 }
