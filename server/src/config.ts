@@ -4,11 +4,22 @@ import { chatSettingsSchema, checkChatSettings } from './ai/chat/settings.ts';
 import { visionSettingsSchema } from './ai/vision/settings.ts';
 import { checkProviderSettings, socialSignInSettingsSchema } from './features/socialSignIn/settings.ts';
 
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
 /** Maps `TRUST_PROXY` to Express's `trust proxy` value: a hop count or a list of addresses and subnets. */
 const trustProxySchema = z
   .string()
-  .refine((text) => !/^(true|false)$/i.test(text), 'must be a proxy count or a list of addresses and subnets')
-  .transform((text) => (/^\d+$/.test(text) ? Number(text) : text));
+  .transform((text) => (/^\d+$/.test(text) ? Number(text) : text.split(/\s*,\s*/)))
+  .refine(
+    (value) => typeof value === 'number' || z.array(proxyAddressSchema).safeParse(value).success,
+    'must be a proxy count or a list of addresses and subnets',
+  );
 
 /** Each key is read from the environment variable of the same name in upper snake case. */
 const configSchema = z.object({

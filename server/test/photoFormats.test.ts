@@ -82,6 +82,13 @@ describe('accepted photos', () => {
     await Promise.all(Array.from({ length: 4 }, () => expectQuadrants(HEIC_FIXTURE, 128, 192)));
   });
 
+  test('a HEIC that names Display P3 without embedding a profile keeps its colours', async () => {
+    const content = Buffer.from(HEIC_FIXTURE);
+    // Primaries 12, transfer characteristics 13, matrix 6, full range.
+    content.write('colrnclx\x00\x0c\x00\x0d\x00\x06\x80', content.indexOf('colrprof'), 'latin1');
+    await expectQuadrants(content, 128, 192);
+  });
+
   test('a large photo is reduced to 1600 px', async () => {
     await expectQuadrants(await drawQuadrants(3300, 4400).jpeg().toBuffer(), 3300, 4400);
   });

@@ -34,6 +34,8 @@ export function createRequestPool(databaseUrl: string, poolSize: number, logger:
       max: poolSize,
       idleTimeoutMillis: 60_000,
       statement_timeout: STATEMENT_TIMEOUT_MS,
+      // Ends the wait when the network drops packets, in which case the server's timeout never arrives.
+      query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
       idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
       // JIT compilation takes longer than any of the API's queries.
       options: '-c jit=off',
@@ -65,7 +67,7 @@ export async function withTransaction<Result>(
 /** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
 /** node-postgres reports these failures without an error code. */
-const CONNECTION_FAILURE_PATTERN = /^Connection terminated|when trying to connect|is not queryable/;
+const CONNECTION_FAILURE_PATTERN = /^Connection terminated|when trying to connect|is not queryable|^Query read timeout/;
 const SOCKET_ERROR_CODES = new Set<unknown>(['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT']);
 const CONNECT_SYSTEM_CALLS = new Set<unknown>(['connect', 'getaddrinfo']);
 

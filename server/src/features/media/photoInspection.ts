@@ -12,6 +12,16 @@ export function throwCorruptPhotoError(cause?: unknown): never {
   throw new ApiError('photo_corrupt', 'photo is truncated or corrupt', { cause });
 }
 
+/** The start of a HEIF `colr` box that declares colour primaries 12 of ITU-T H.273, which are Display P3. */
+const DISPLAY_P3_DECLARATION = Buffer.from('colrnclx\x00\x0c', 'latin1');
+
+/** A HEIC file can name Display P3 instead of embedding its profile, and sharp does not report that name. */
+async function findDeclaredProfile(content: Buffer, format: PhotoFormat): Promise<Buffer | undefined> {
+  if (format !== 'heic' || !content.includes(DISPLAY_P3_DECLARATION)) return undefined;
+  const pixel = sharp({ create: { width: 1, height: 1, channels: 3, background: 'white' } });
+  return (await sharp(await pixel.withIccProfile('p3').png().toBuffer()).metadata()).icc;
+}
+
 /** Checks an upload without decoding its pixels. */
 export async function inspectPhoto(content: Buffer): Promise<PhotoProperties> {
   if (content.length === 0) throw new ApiError('photo_empty', 'photo is empty (0 bytes)');
@@ -28,5 +38,5 @@ export async function inspectPhoto(content: Buffer): Promise<PhotoProperties> {
     const message = `pixel count ${pixelCount} exceeds MAX_PHOTO_PIXEL_COUNT (${MAX_PHOTO_PIXEL_COUNT})`;
     throw new ApiError('photo_too_many_pixels', message);
   }
-  return { format, pixelCount, iccProfile: metadata.icc };
+  return { format, pixelCount, iccProfile: metadata.icc ?? (await findDeclaredProfile(content, format)) };
 }

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { ApiError } from '../../http/apiError.ts';
 import { resolveWorker } from '../../runtimePaths.ts';
+import type { HeicDecodeTask } from '../../workers/heicDecoder.ts';
 import { convertToPng, encodePhoto, type EncodedPhoto, type RgbaImage } from './photoEncoding.ts';
 import { inspectPhoto, throwCorruptPhotoError, type PhotoProperties } from './photoInspection.ts';
 
@@ -22,7 +23,7 @@ export interface PhotoProcessor {
 export function createPhotoProcessor(): PhotoProcessor {
   const { path: filename, execArgv } = resolveWorker('heicDecoder');
   // Idle workers exit, because WebAssembly memory never shrinks.
-  const heicWorkerPool = new Piscina<Uint8Array, RgbaImage | undefined>({
+  const heicWorkerPool = new Piscina<HeicDecodeTask, RgbaImage | undefined>({
     filename,
     execArgv,
     name: 'decodeHeic',
@@ -37,11 +38,11 @@ export function createPhotoProcessor(): PhotoProcessor {
   const limitLargePhotoConcurrency = pLimit(1);
   let pendingByteCount = 0;
 
-  function convertPhoto(content: Buffer, { format, iccProfile }: PhotoProperties): Promise<EncodedPhoto> {
+  function convertPhoto(content: Buffer, { format, pixelCount, iccProfile }: PhotoProperties): Promise<EncodedPhoto> {
     if (format !== 'heic') return limitSharpConcurrency(() => encodePhoto(content).catch(throwCorruptPhotoError));
     // The limit spans decoding and encoding, so decoded pixels never accumulate in a queue.
     return limitHeicConcurrency(async () => {
-      const image = (await heicWorkerPool.run(content)) ?? throwCorruptPhotoError();
+      const image = (await heicWorkerPool.run({ content, pixelCount })) ?? throwCorruptPhotoError();
       return limitSharpConcurrency(() =>
         convertToPng(image, iccProfile).then(encodePhoto).catch(throwCorruptPhotoError),
       );

@@ -31,8 +31,8 @@ export function registerMediaRoutes(router: EndpointRouter, dependencies: Depend
 
   router.handle(endpoints.uploadPhoto, async ({ viewer, request, response }) => {
     await rateLimiter.consume(UPLOAD_RATE_LIMIT, viewer.id);
-    const encodedPhoto = await photoProcessor.process(await readUploadedPhoto(request, response));
-    const { photoKey, thumbhash } = await storePhoto(dependencies, viewer.id, encodedPhoto);
+    const content = await readUploadedPhoto(request, response);
+    const { photoKey, thumbhash } = await storePhoto(dependencies, viewer.id, photoProcessor.process(content));
     return { photoKey, ...buildPhotoReference(config.publicUrl, photoKey, thumbhash) };
   });
 }

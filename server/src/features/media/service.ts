@@ -15,16 +15,19 @@ function createPhotoNotFoundError(): ApiError {
 }
 
 /**
- * Writes the files and then the row, so no row refers to a missing file. The job that is queued first removes the
- * files if the row never commits.
+ * Writes the files and then the row, so no row refers to a missing file. A job, queued while `encodedPhoto` is
+ * pending, removes the files if the row never commits.
  */
 export async function storePhoto(
   { pool, mediaStore }: StorageDependencies,
   uploaderId: string | null,
-  { thumbhash, ...files }: EncodedPhoto,
+  encodedPhoto: EncodedPhoto | Promise<EncodedPhoto>,
 ): Promise<StoredPhoto> {
   const photoKey = randomUUID();
-  await enqueueJob(pool, 'deletePhotoFiles', { photoKeys: [photoKey] }, { delaySeconds: ORPHAN_CHECK_DELAY_SECONDS });
+  const [{ thumbhash, ...files }] = await Promise.all([
+    encodedPhoto,
+    enqueueJob(pool, 'deletePhotoFiles', { photoKeys: [photoKey] }, { delaySeconds: ORPHAN_CHECK_DELAY_SECONDS }),
+  ]);
   await mediaStore.write(photoKey, files);
   await insertPhoto(pool, uploaderId, { photoKey, thumbhash });
   return { photoKey, thumbhash };
