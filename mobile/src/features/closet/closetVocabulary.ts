@@ -1,28 +1,27 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { countOccurrences, getMakerKey } from './pieceFilters';
+import { countValues, getMakerKey } from './pieceFilters';
 import { compareText } from './pieceSorts';
 
-/** Returns the distinct values, most frequent first. */
-export function rankByFrequency(values: readonly string[]): string[] {
-  return [...countOccurrences(values)]
+/** Returns the distinct values that `readValues` finds in `pieces`, most frequent first. */
+function rankValues(pieces: readonly ClosetPiece[], readValues: (piece: ClosetPiece) => readonly string[]): string[] {
+  return [...countValues(pieces, readValues)]
     .sort(([left, leftCount], [right, rightCount]) => rightCount - leftCount || compareText(left, right))
     .map(([value]) => value);
 }
 
 /** Merges the spellings of each name into its most frequent one. */
-function rankMakerNames(names: readonly string[]): string[] {
-  const spellingsByKey = new Map(
-    rankByFrequency(names)
-      .reverse()
-      .map((name) => [getMakerKey(name), name]),
-  );
-  return rankByFrequency(names.map((name) => spellingsByKey.get(getMakerKey(name)) ?? name));
+function rankMakerNames(pieces: readonly ClosetPiece[], fieldName: 'brand' | 'designer'): string[] {
+  const spellingsByKey = new Map<string, string>();
+  for (const name of rankValues(pieces, ({ [fieldName]: value }) => (value ? [value] : []))) {
+    if (!spellingsByKey.has(getMakerKey(name))) spellingsByKey.set(getMakerKey(name), name);
+  }
+  return [...spellingsByKey.values()];
 }
 
 /** The tags, brands and designers of `pieces`, most used first. */
 export const getClosetVocabulary = weakMapMemoize((pieces: readonly ClosetPiece[]) => ({
-  tags: rankByFrequency(pieces.flatMap((piece) => piece.tags)),
-  brands: rankMakerNames(pieces.flatMap((piece) => piece.brand ?? [])),
-  designers: rankMakerNames(pieces.flatMap((piece) => piece.designer ?? [])),
+  tags: rankValues(pieces, (piece) => piece.tags),
+  brands: rankMakerNames(pieces, 'brand'),
+  designers: rankMakerNames(pieces, 'designer'),
 }));

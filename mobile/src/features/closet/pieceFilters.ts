@@ -1,5 +1,5 @@
 import { createMakerKey, LIFECYCLE_STATUSES } from '@hemlore/contract';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { subtractDays } from './wears';
 
@@ -67,11 +67,24 @@ export function filterPieces(pieces: readonly ClosetPiece[], filters: PieceFilte
   return pieces.filter((piece) => conditions.every((condition) => condition(piece)));
 }
 
-export function countOccurrences<Value>(values: readonly Value[]): Map<Value, number> {
+/** Counts the values that `readValues` returns for each item. */
+export function countValues<Item, Value>(
+  items: readonly Item[],
+  readValues: (item: Item) => readonly Value[],
+): Map<Value, number> {
   const counts = new Map<Value, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  for (const item of items) {
+    for (const value of readValues(item)) counts.set(value, (counts.get(value) ?? 0) + 1);
+  }
   return counts;
 }
+
+export function countOccurrences<Value>(values: readonly Value[]): Map<Value, number> {
+  return countValues(values, (value) => [value]);
+}
+
+/** All groups without a selection count the same pieces. */
+const filterPiecesMemoized = lruMemoize(filterPieces);
 
 /** For each value of `group`, counts the pieces that selecting only that value would show under the other groups. */
 export function countFilterValues(
@@ -80,6 +93,9 @@ export function countFilterValues(
   group: FilterGroup,
   today: string,
 ): Map<string, number> {
-  const otherFilters = { ...filters, [group]: group === 'status' ? [...LIFECYCLE_STATUSES] : [] };
-  return countOccurrences(filterPieces(pieces, otherFilters, today).flatMap(createValueReaders(today)[group]));
+  const countedPieces =
+    group === 'status' || filters[group]?.length
+      ? filterPieces(pieces, { ...filters, [group]: group === 'status' ? LIFECYCLE_STATUSES : [] }, today)
+      : filterPiecesMemoized(pieces, filters, today);
+  return countValues(countedPieces, createValueReaders(today)[group]);
 }

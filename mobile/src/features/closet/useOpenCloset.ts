@@ -10,8 +10,7 @@ export function useOpenCloset() {
   return useCallback(
     (filters: PieceFilters, sort: PieceSort = 'newest') => {
       const query: ClosetQuery = { filters, sort, requestId: Date.now() };
-      const href = { pathname: '/', params: { query: JSON.stringify(query) } };
-      router.dismissTo(href);
+      router.dismissTo({ pathname: '/', params: { query: JSON.stringify(query) } });
     },
     [router],
   );

@@ -17,7 +17,7 @@ export function PieceActions({ piece }: { piece: ClosetPiece }) {
         aria-label={isWornToday ? 'Worn today, press to unmark' : undefined}
         icon={isWornToday ? 'checkmark-done' : 'checkmark-circle'}
         variant={isWornToday ? 'tonal' : 'primary'}
-        style={styles.button}
+        style={styles.wearButton}
         onPress={() => toggleWear(today)}
       />
       <Button
@@ -42,5 +42,6 @@ export function PieceActions({ piece }: { piece: ClosetPiece }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  wearButton: { width: '100%' },
+  button: { flexGrow: 1, flexBasis: 136 },
 });

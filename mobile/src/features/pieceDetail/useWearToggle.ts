@@ -1,5 +1,6 @@
 import { formatDate } from '../../format/dates';
 import type { ClosetPiece } from '../../sync/closetTypes';
+import { getLocalDate } from '../../sync/localDate';
 import { useClosetActions } from '../../sync/useCloset';
 import { useRunAction } from '../closet/useRunAction';
 
@@ -12,6 +13,9 @@ export function useWearToggle(piece: ClosetPiece) {
     const removeWear = () => actions.removeWear(piece.id, date);
     return piece.wearDates.includes(date)
       ? runAction(removeWear, { message: `Wear on ${formatDate(date)} removed.`, undo: addWear })
-      : runAction(addWear, { message: `Marked as worn on ${formatDate(date)}.`, undo: removeWear });
+      : runAction(addWear, {
+          message: `Marked as worn ${date === getLocalDate() ? 'today' : `on ${formatDate(date)}`}.`,
+          undo: removeWear,
+        });
   };
 }

@@ -1,6 +1,6 @@
 import { CATEGORIES, type Category, type Season } from '@hemlore/contract';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { countOccurrences } from '../closet/pieceFilters';
+import { countOccurrences, countValues } from '../closet/pieceFilters';
 import { sortPieces } from '../closet/pieceSorts';
 import { subtractDays } from '../closet/wears';
 
@@ -13,7 +13,7 @@ export function listRotationCandidates(pieces: readonly ClosetPiece[]): ClosetPi
 
 /** The rotation's own pieces indicate the current season, in either hemisphere. */
 function listDominantSeasons(rotation: readonly ClosetPiece[]): Season[] {
-  const counts = countOccurrences(rotation.flatMap((piece) => piece.season));
+  const counts = countValues(rotation, (piece) => piece.season);
   const maxCount = Math.max(...counts.values());
   return [...counts.keys()].filter((season) => counts.get(season) === maxCount);
 }

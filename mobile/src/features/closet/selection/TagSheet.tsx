@@ -9,7 +9,7 @@ import type { ClosetPiece } from '../../../sync/closetTypes';
 import { ChoiceChips } from '../../pieceForm/ChoiceChips';
 import { TagInput } from '../../pieceForm/TagInput';
 import { useClosetVocabulary } from '../../pieceForm/useClosetVocabulary';
-import { rankByFrequency } from '../closetVocabulary';
+import { getClosetVocabulary } from '../closetVocabulary';
 import { toggleItem } from '../toggleItem';
 import { describePieces, usePieceEdits } from '../usePieceEdits';
 
@@ -31,7 +31,7 @@ const tagsSchema = garmentFieldsSchema.shape.tags;
 function TagDraftFields(props: { pieces: ClosetPiece[]; draft: TagDraft; onChange: (draft: TagDraft) => void }) {
   const { addedTags, removedTags, error } = props.draft;
   const vocabulary = useClosetVocabulary();
-  const currentTags = rankByFrequency(props.pieces.flatMap((piece) => piece.tags));
+  const currentTags = getClosetVocabulary(props.pieces).tags;
   return (
     <View style={layout.stack}>
       <TagInput
