@@ -23,9 +23,9 @@ beforeAll(async () => {
     ['Scarf', '+', null, null, 'accessory', [], []],
   ]) {
     await contributeEntry(contributor, { name, brand, designer, yearOrSeason, category, colours, tags });
-    // Spreads the entries over several buckets of the search index.
+    // Spreads the entries over recent and older buckets of the search index.
     await server.pool.query(
-      `SELECT setval('archive_entries_sequence_number_seq', max(sequence_number) + 5000) FROM archive_entries`,
+      `SELECT setval('archive_entries_sequence_number_seq', max(sequence_number) + 15000) FROM archive_entries`,
     );
   }
 });

@@ -113,3 +113,20 @@ test('people search puts an exact handle first and omits hidden and blocked memb
   expect(await listHandles('renamed ines')).toEqual(['ines_k']);
   expect(await listHandles('popular')).toEqual([]);
 });
+
+test('a search with too many old matches to sort at once still pages in order', async () => {
+  const contributor = await server.createMember();
+  const { id } = await contributeEntry(contributor, { name: 'Plentiful' });
+  await server.pool.query(
+    `INSERT INTO archive_entries (id, sequence_number, name, category, brand, brand_key, photo_key, thumbhash, search_prefixes)
+     SELECT gen_random_uuid(), copy_index * CASE WHEN copy_index > 1090 THEN 200 ELSE 20 END,
+       name, category, brand, brand_key, photo_key, thumbhash, search_prefixes
+     FROM archive_entries, generate_series(1, 1100) copy_index WHERE id = $1`,
+    [id],
+  );
+  const sequenceNumbers = (await listAllItems(visitor, '/archive?q=plentiful&limit=100')).map(
+    (entry) => entry.sequenceNumber,
+  );
+  expect(sequenceNumbers).toHaveLength(1101);
+  expect(sequenceNumbers).toEqual([...new Set(sequenceNumbers)].sort((left, right) => right - left));
+});

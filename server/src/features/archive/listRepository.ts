@@ -5,11 +5,10 @@ import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryRows } from '../../database/queries.ts';
 import { buildSearchCondition } from '../search/searchCondition.ts';
 import { selectEntryColumns, type EntryRow } from './entryRows.ts';
+import { selectOrderedMatches } from './orderedMatches.ts';
 
 export type EntryCriteria = ArchiveFilters & Pick<ArchiveQuery, 'q' | 'limit'>;
 
-/** Must equal the divisor in archive_entries_search_index. */
-const BUCKET_SIZE = 8192;
 /** The `timeline_year` of an entry without a year. */
 export const UNDATED_TIMELINE_YEAR = 32767;
 
@@ -45,22 +44,13 @@ export function listNewestEntries(
   const matchConditions = buildMatchConditions(criteria, parameters);
   const pageCondition = `entry.sequence_number < ${upperBound} AND ${ACCESS_CONDITION}`;
 
-  // LATERAL makes each join a nested loop, which keeps the order and stops at the bucket that fills the page.
-  // `+ 0` and `OFFSET 0` keep the planner on the GIN index, and defer the access check until after the sort.
+  // `OFFSET 0` keeps the order of the matches, and limits the access check and the select list to one page of them.
   const sql =
     matchConditions.length === 0
       ? `SELECT ${ENTRY_COLUMNS} FROM archive_entries entry
          WHERE ${pageCondition} ORDER BY entry.sequence_number DESC LIMIT ${rowLimit}`
       : `SELECT entry.* FROM (
-           SELECT entry.row_id
-           FROM generate_series(
-             least(${upperBound}, (SELECT coalesce(max(sequence_number), 0) FROM archive_entries)) / ${BUCKET_SIZE}, 0, -1
-           ) bucket, LATERAL (
-             SELECT ctid AS row_id, sequence_number, contributor_id, is_hidden, is_contributor_hidden, is_listed
-             FROM archive_entries entry
-             WHERE sequence_number / ${BUCKET_SIZE} = bucket AND ${matchConditions.join(' AND ')}
-             ORDER BY sequence_number + 0 DESC OFFSET 0
-           ) entry
+           SELECT row_id FROM (${selectOrderedMatches(matchConditions.join(' AND '), upperBound)} OFFSET 0) entry
            WHERE ${pageCondition} LIMIT ${rowLimit}
          ) page, LATERAL (SELECT ${ENTRY_COLUMNS} FROM archive_entries entry WHERE ctid = page.row_id OFFSET 0) entry`;
   return queryRows(database, prepareStatement(sql), parameters.values);

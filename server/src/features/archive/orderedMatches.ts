@@ -1,0 +1,45 @@
+/** Must equal the divisor in archive_entries_search_index. */
+const BUCKET_SIZE = 8192;
+const RECENT_BUCKET_COUNT = 8;
+const SPARSE_MATCH_LIMIT = 1000;
+
+const MATCH_COLUMNS = 'ctid AS row_id, sequence_number, contributor_id, is_hidden, is_listed';
+
+/**
+ * Selects MATCH_COLUMNS of the entries that meet `matchCondition`, newest first, from the bucket of `upperBound` down.
+ *
+ * GIN returns matches unordered, so each bucket is read and sorted separately. The three branches run lazily and in
+ * order, and stop when the caller's LIMIT is reached:
+ * 1. the recent buckets, which fill the page of most searches;
+ * 2. one scan of the whole index, if it finds few enough matches to sort; this costs a third of visiting every bucket;
+ * 3. otherwise the remaining buckets.
+ */
+export function selectOrderedMatches(matchCondition: string, upperBound: string): string {
+  // LATERAL forces a nested loop, which keeps the bucket order. `+ 0` rules out a scan of the sequence number index.
+  const selectBuckets = (firstBucket: string, lastBucket: string) => `
+    SELECT entry.* FROM generate_series((SELECT ${firstBucket} FROM bounds), (SELECT ${lastBucket} FROM bounds), -1) bucket,
+    LATERAL (
+      SELECT ${MATCH_COLUMNS} FROM archive_entries entry
+      WHERE sequence_number / ${BUCKET_SIZE} = bucket AND ${matchCondition} ORDER BY sequence_number + 0 DESC
+    ) entry`;
+
+  return `
+    WITH bounds AS (
+      SELECT newest_bucket, newest_bucket - ${RECENT_BUCKET_COUNT} AS older_bucket FROM (
+        SELECT least(${upperBound}, coalesce(max(sequence_number), 0)) / ${BUCKET_SIZE} AS newest_bucket FROM archive_entries
+      ) newest
+    ), all_matches AS MATERIALIZED (
+      SELECT ${MATCH_COLUMNS} FROM archive_entries entry
+      WHERE (SELECT older_bucket >= 0 FROM bounds) AND ${matchCondition}
+    ), sampled_matches AS (
+      TABLE all_matches LIMIT ${SPARSE_MATCH_LIMIT}
+    )
+    ${selectBuckets('newest_bucket', 'greatest(older_bucket + 1, 0)')}
+    UNION ALL (
+      SELECT * FROM sampled_matches
+      WHERE (SELECT count(*) FROM sampled_matches) < ${SPARSE_MATCH_LIMIT}
+        AND sequence_number / ${BUCKET_SIZE} <= (SELECT older_bucket FROM bounds)
+      ORDER BY sequence_number DESC
+    )
+    UNION ALL ${selectBuckets('older_bucket', '0')} WHERE (SELECT count(*) FROM sampled_matches) = ${SPARSE_MATCH_LIMIT}`;
+}
