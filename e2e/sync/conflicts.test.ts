@@ -104,7 +104,7 @@ test('when two offline phones each add a 60th rotation piece, one fails and noth
   await insertPieces(member, Array(59).fill(piece.photoKey), 59);
   for (const device of [first, second]) await device.synchronize().then(device.goOffline);
   await first.actions.updatePiece(id, { inRotation: true });
-  const newId = await second.addPiece({ name: 'Sixtieth', inRotation: true });
+  const newId = await second.addPiece({ name: 'Sixtieth', inRotation: true, brand: 'Tern', shouldContribute: true });
   await expect(second.actions.updatePiece(id, { inRotation: true })).rejects.toMatchObject({ code: 'rotation_full' });
   await first.goOnline();
   await second.goOnline();
@@ -112,7 +112,7 @@ test('when two offline phones each add a 60th rotation piece, one fails and noth
   expect((await readServerPieces(member)).filter(({ inRotation }) => inRotation)).toHaveLength(60);
   expect((await member.get(`/pieces/${newId}`)).body).toMatchObject({ name: 'Sixtieth', inRotation: false });
   expect(second.closet.rotation).toHaveLength(60);
-  expect(second.getPiece(newId)?.syncState).toBe('failed');
+  expect(second.getPiece(newId)).toMatchObject({ syncState: 'failed', archiveEntryId: expect.any(String) });
 
   await second.actions.updatePiece(id, { inRotation: false });
   await second.actions.retryChanges(newId);

@@ -20,14 +20,18 @@ export const queueSlice = createSlice({
         if (photo?.uri === action.payload.uri) photo.photoKey = action.payload.photoKey;
       }
     },
-    mutationAcknowledged(queue, action: PayloadAction<string>) {
-      const mutation = queue.find(({ id }) => id === action.payload);
-      if (mutation) mutation.status = 'acknowledged';
+    mutationsAcknowledged(queue, action: PayloadAction<string[]>): QueuedMutation[] {
+      const ids = new Set(action.payload);
+      return current(queue).map((mutation) =>
+        ids.has(mutation.id) ? { ...mutation, status: 'acknowledged' } : mutation,
+      );
     },
     mutationFailed: (queue, action: PayloadAction<{ id: string; failure: MutationFailure }>) =>
       failMutation(current(queue), action.payload.id, action.payload.failure),
-    mutationsRemoved: (queue, action: PayloadAction<string[]>) =>
-      current(queue).filter(({ id }) => !action.payload.includes(id)),
+    mutationsRemoved(queue, action: PayloadAction<string[]>) {
+      const ids = new Set(action.payload);
+      return current(queue).filter(({ id }) => !ids.has(id));
+    },
     failuresRetried: (queue, action: PayloadAction<string>) => retryFailures(current(queue), action.payload),
     failuresDiscarded: (queue, action: PayloadAction<string>) => discardFailures(current(queue), action.payload),
     visibilityAppliedToAll: (queue, action: PayloadAction<{ visibility: Visibility; updates: QueuedMutation[] }>) =>
@@ -39,7 +43,7 @@ export const {
   mutationsEnqueued,
   timestampsCorrected,
   photoUploaded,
-  mutationAcknowledged,
+  mutationsAcknowledged,
   mutationFailed,
   mutationsRemoved,
   failuresRetried,

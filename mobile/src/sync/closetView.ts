@@ -47,7 +47,7 @@ function hasSameItems<Item>(first: Item[], second: Item[]): boolean {
 /** Returns a function that indexes a record set by id and calls `convert` once per server record. */
 function createIndexer<ServerItem extends ClosetRecord, Item>(convert: (serverItem: ServerItem) => Item) {
   const convertedItems = new WeakMap<ServerItem, Item>();
-  return (recordSet: RecordSet<ServerItem> | undefined) => {
+  return lruMemoize((recordSet: RecordSet<ServerItem> | undefined): ReadonlyMap<string, Item> => {
     const byId = new Map<string, Item>();
     for (const bucket of recordSet?.buckets ?? []) {
       for (const serverItem of bucket) {
@@ -57,7 +57,7 @@ function createIndexer<ServerItem extends ClosetRecord, Item>(convert: (serverIt
       }
     }
     return byId;
-  };
+  });
 }
 
 /** Reuses the records and the order of `previous` wherever they are unchanged. */
@@ -67,10 +67,14 @@ function createRecordList<Item extends ClosetRecord>(
 ): RecordList<Item> {
   const items: Item[] = [];
   for (const previousItem of previous.items) {
-    let item = byId.get(previousItem.id);
-    if (!item || item.createdAt !== previousItem.createdAt) continue;
-    if (item !== previousItem) byId.set(item.id, (item = replaceEqualDeep(previousItem, item)));
-    items.push(item);
+    const item = byId.get(previousItem.id);
+    if (item === previousItem) {
+      items.push(item);
+    } else if (item?.createdAt === previousItem.createdAt) {
+      const sharedItem = replaceEqualDeep(previousItem, item);
+      byId.set(item.id, sharedItem);
+      items.push(sharedItem);
+    }
   }
   if (items.length < byId.size) {
     byId.forEach((item) => previous.byId.get(item.id)?.createdAt !== item.createdAt && items.push(item));
@@ -91,8 +95,8 @@ export function createClosetView(store: AppStore, queryClient: QueryClient) {
 
   const computeCloset = lruMemoize(
     (ownerId: string, queue: QueuedMutation[], pieceSet?: RecordSet<Piece>, outfitSet?: RecordSet<Outfit>): Closet => {
-      const pieces = indexPieces(pieceSet);
-      const outfits = indexOutfits(outfitSet);
+      const pieces = new Map(indexPieces(pieceSet));
+      const outfits = new Map(indexOutfits(outfitSet));
       const includedIds = new Set([pieceSet, outfitSet].flatMap((recordSet) => recordSet?.includedMutationIds ?? []));
       applyMutations(
         { ownerId, pieces, outfits, rotationIds: listRotation(pieces).map(({ id }) => id) },

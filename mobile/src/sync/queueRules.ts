@@ -16,14 +16,14 @@ function getOutfitPieceIds(mutation: QueuedMutation): string[] {
 
 /**
  * Lists the pending mutations that do not depend on a failed one. Every mutation depends on the creation of its
- * record, an outfit on the creation of its pieces, and a contribution on every earlier change to its piece.
+ * record, an outfit on the creation of its pieces, and a contribution on earlier changes to what it copies.
  */
 export function listReplayableMutations(queue: QueuedMutation[]): QueuedMutation[] {
   const blockedRecordIds = new Set<string>();
   const failedRecordIds = new Set<string>();
   return queue.filter((mutation) => {
     if (isRecoverableFailure(mutation)) {
-      failedRecordIds.add(mutation.recordId);
+      if (mutation.failure?.code !== 'rotation_full') failedRecordIds.add(mutation.recordId);
       if (isCreate(mutation)) blockedRecordIds.add(mutation.recordId);
     }
     if (mutation.status !== 'pending') return false;

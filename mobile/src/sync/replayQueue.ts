@@ -2,7 +2,7 @@ import { endpoints } from '@hemlore/contract';
 import { ApiError, hasErrorCode } from '../api/apiError';
 import { getErrorMessage } from '../api/errorMessages';
 import { syncErrorChanged } from '../store/connectionSlice';
-import { mutationAcknowledged, mutationFailed, timestampsCorrected } from '../store/queueSlice';
+import { mutationsAcknowledged, mutationFailed, timestampsCorrected } from '../store/queueSlice';
 import { getMutationPhoto, type MutationFailure, type QueuedMutation } from './mutations';
 import { listReplayableMutations } from './queueRules';
 import { sendMutation } from './sendMutation';
@@ -10,6 +10,8 @@ import type { UserContext } from './syncContext';
 import type { ThumbnailStore } from './thumbnailStore';
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+/** Each dispatch stores and reapplies the whole queue, so a long queue is acknowledged in batches. */
+const MAX_ACKNOWLEDGEMENT_BATCH_COUNT = 250;
 
 /** Returns the failure to record, or `undefined` if sending the mutation again can succeed. */
 function getPermanentFailure(error: unknown): MutationFailure | undefined {
@@ -35,27 +37,37 @@ async function storeSentThumbnail({ store }: UserContext, thumbnailStore: Thumbn
   });
 }
 
-async function replayMutation(
-  context: UserContext,
-  thumbnailStore: ThumbnailStore,
-  mutation: QueuedMutation,
-): Promise<void> {
-  try {
-    await sendMutation(context, mutation);
-    await storeSentThumbnail(context, thumbnailStore, mutation.id);
-    context.store.dispatch(mutationAcknowledged(mutation.id));
-    context.store.dispatch(syncErrorChanged(null));
-  } catch (error) {
-    const failure = getPermanentFailure(error);
-    if (!failure) throw error;
-    context.store.dispatch(mutationFailed({ id: mutation.id, failure }));
-  }
-}
-
 /** Sends the replayable mutations in order. Rejects at the first temporary error and leaves that mutation pending. */
 export async function replayQueue(context: UserContext, thumbnailStore: ThumbnailStore): Promise<void> {
-  const getNextMutation = () => listReplayableMutations(context.store.getState().queue)[0];
-  for (let mutation = getNextMutation(); mutation; mutation = getNextMutation()) {
-    await (mutation.clockReading ? finalizeTimestamps(context) : replayMutation(context, thumbnailStore, mutation));
+  const { store } = context;
+  const sentIds = new Set<string>();
+  const getNextMutation = () => listReplayableMutations(store.getState().queue).find(({ id }) => !sentIds.has(id));
+
+  function acknowledgeSentMutations(): void {
+    if (sentIds.size === 0) return;
+    store.dispatch(mutationsAcknowledged([...sentIds]));
+    store.dispatch(syncErrorChanged(null));
+    sentIds.clear();
+  }
+
+  async function replayMutation(mutation: QueuedMutation): Promise<void> {
+    try {
+      await sendMutation(context, mutation);
+      await storeSentThumbnail(context, thumbnailStore, mutation.id);
+      sentIds.add(mutation.id);
+    } catch (error) {
+      const failure = getPermanentFailure(error);
+      if (!failure) throw error;
+      store.dispatch(mutationFailed({ id: mutation.id, failure }));
+    }
+  }
+
+  try {
+    for (let mutation = getNextMutation(); mutation; mutation = getNextMutation()) {
+      await (mutation.clockReading ? finalizeTimestamps(context) : replayMutation(mutation));
+      if (sentIds.size * MAX_ACKNOWLEDGEMENT_BATCH_COUNT >= store.getState().queue.length) acknowledgeSentMutations();
+    }
+  } finally {
+    acknowledgeSentMutations();
   }
 }
