@@ -70,13 +70,12 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   content: {
-    flexGrow: 1,
-    justifyContent: 'center',
     alignSelf: 'center',
     width: '100%',
     maxWidth: 440,
     gap: spacing.xl,
     padding: spacing.xxl,
+    paddingTop: spacing.xxxl,
   },
   wordmark: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
   mark: { width: spacing.huge, height: spacing.huge },
