@@ -12,7 +12,7 @@ export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A pressable that shrinks while pressed, or dims when the system's reduce-motion setting is on. */
-export function PressableScale({ style, onPressIn, onPressOut, ...pressableProps }: PressableScaleProps) {
+export function PressableScale({ style, onPressIn, onPressOut, onLongPress, ...pressableProps }: PressableScaleProps) {
   const isMotionReduced = useReducedMotion();
   const [animatedValue] = useState(() => new Animated.Value(1));
 
@@ -32,6 +32,14 @@ export function PressableScale({ style, onPressIn, onPressOut, ...pressableProps
         animateValue(1, isMotionReduced ? 0 : durationsMs.pressOut);
         onPressOut?.(event);
       }}
+      // A long press can change `role`, which replaces the element in a browser before `onPressOut` fires.
+      onLongPress={
+        onLongPress &&
+        ((event) => {
+          animateValue(1, durationsMs.pressOut);
+          onLongPress(event);
+        })
+      }
       style={[isMotionReduced ? { opacity: animatedValue } : { transform: [{ scale: animatedValue }] }, style]}
     />
   );
