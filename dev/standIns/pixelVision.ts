@@ -1,36 +1,52 @@
 import type { PhotoAnalysis, VisionProvider } from '../../server/src/ai/aiProvider.ts';
 import { GARMENT_TRAITS } from '../../server/src/ai/garmentTypes.ts';
 import { normalizeVector } from '../../server/src/ai/vectors.ts';
-import coefficients from '../../server/src/ai/vision/coefficients.json' with { type: 'json' };
-import { classifyColour } from '../../server/src/ai/vision/colourClassifier.ts';
 import { computeColourHistogram } from '../../server/src/ai/vision/colourHistogram.ts';
 import { decodePixels } from '../../server/src/ai/vision/pixels.ts';
-import { selectLabel } from '../../server/src/ai/vision/zeroShot.ts';
-import { createSilhouetteClassifier } from './silhouettes.ts';
+import { MATT_COLOURS } from '../../server/src/ai/vision/prompts.ts';
+import { GARMENT_KINDS } from '../illustrations/index.ts';
+import { createIllustrationMatcher, extractSilhouette, TYPE_BY_KIND } from './illustrationMatcher.ts';
 
 const MODEL_ID = 'pixel-stand-in';
-const COLOUR_WEIGHT = 0.55;
+const COLOUR_WEIGHT = 0.5;
 
-/** Needs no model: it takes the type from the most similar illustration's outline, and the colour from the pixels. */
+function createMatchers() {
+  return Promise.all([
+    createIllustrationMatcher(
+      GARMENT_KINDS.map((kind) => ({ kind, colour: 'navy' })),
+      extractSilhouette,
+    ),
+    createIllustrationMatcher(
+      MATT_COLOURS.map((colour) => ({ kind: 'tShirt', colour })),
+      async (photo) => computeColourHistogram(await decodePixels(photo)),
+    ),
+  ]);
+}
+
+/** Needs no model: it takes the type and the colour from the demo illustrations with the most similar pixels. */
 export function createPixelVisionProvider(): Pick<VisionProvider, 'getModelStatus' | 'embedImage'> {
-  let silhouetteClassifier: ReturnType<typeof createSilhouetteClassifier> | undefined;
+  let matchers: ReturnType<typeof createMatchers> | undefined;
 
   async function embedImage(photo: Buffer): Promise<PhotoAnalysis> {
-    const classifySilhouette = await (silhouetteClassifier ??= createSilhouetteClassifier());
-    const { garmentType, shapeVector } = await classifySilhouette(photo);
-    const histogram = computeColourHistogram(await decodePixels(photo));
-    const colour = selectLabel(classifyColour({ histogram, zeroShotLogits: [] }, coefficients.colour));
+    const [matchShape, matchColour] = await (matchers ??= createMatchers());
+    const { kind, vector: shapeVector } = await matchShape(photo);
+    const { colour, vector: colourVector } = await matchColour(photo);
+    const garmentType = TYPE_BY_KIND[kind];
     const { formality, warmth } = GARMENT_TRAITS[garmentType];
-    const colours = colour ? [colour] : [];
     return {
       modelId: MODEL_ID,
-      embedding: normalizeVector([...shapeVector, ...histogram.map((value) => value * COLOUR_WEIGHT)]),
-      description: { garmentType, typeConfidence: 0.5, formality, warmth, pattern: 'plain', material: null, colours },
+      embedding: normalizeVector([...shapeVector, ...colourVector.map((value) => value * COLOUR_WEIGHT)]),
+      description: {
+        garmentType,
+        typeConfidence: 0.5,
+        formality,
+        warmth,
+        pattern: 'plain',
+        material: null,
+        colours: [colour],
+      },
     };
   }
 
-  return {
-    getModelStatus: () => ({ state: 'ready', modelId: MODEL_ID }),
-    embedImage,
-  };
+  return { getModelStatus: () => ({ state: 'ready', modelId: MODEL_ID }), embedImage };
 }

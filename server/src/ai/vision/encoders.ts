@@ -7,6 +7,7 @@ import {
   type PretrainedModelOptions,
 } from '@huggingface/transformers';
 import { normalizeVector } from '../vectors.ts';
+import { createDownloadCache } from './downloadCache.ts';
 import { CHANNEL_COUNT, INPUT_SIZE } from './pixels.ts';
 import type { VisionSettings } from './settings.ts';
 
@@ -38,10 +39,13 @@ export async function loadEncoders(
   settings: VisionSettings,
   onProgress?: (progress: number) => void,
 ): Promise<Encoders> {
-  env.cacheDir = settings.modelCacheDirectory;
+  let loadedEncoderCount = 0;
+  const reportProgress = (fileProgress: number) => onProgress?.((loadedEncoderCount + fileProgress) / 2);
+  env.useCustomCache = true;
+  env.customCache = createDownloadCache(settings.modelCacheDirectory, reportProgress);
   env.allowRemoteModels = settings.visionModelDirectory === undefined;
   const source = settings.visionModelDirectory ?? settings.visionModel;
-  const createOptions = (encoderIndex: number): PretrainedModelOptions => ({
+  const options: PretrainedModelOptions = {
     revision: settings.visionModelRevision,
     dtype: 'fp32',
     session_options: {
@@ -49,17 +53,14 @@ export async function loadEncoders(
       // Spinning threads would take CPU time from the API process between operators.
       extra: { session: { intra_op: { allow_spinning: '0' } } },
     },
-    progress_callback: (event) => {
-      if (event.status === 'progress' && event.file.endsWith('.onnx')) {
-        onProgress?.((encoderIndex + event.progress / 100) / 2);
-      }
-    },
-  });
+  };
 
   const tokenizer = await AutoTokenizer.from_pretrained(source, { revision: settings.visionModelRevision });
   // Loading briefly doubles an encoder's memory, so they load sequentially, the larger one first.
-  const textModel = await SiglipTextModel.from_pretrained(source, createOptions(0));
-  const imageModel = await SiglipVisionModel.from_pretrained(source, createOptions(1));
+  const textModel = await SiglipTextModel.from_pretrained(source, options);
+  loadedEncoderCount += 1;
+  reportProgress(0);
+  const imageModel = await SiglipVisionModel.from_pretrained(source, options);
   const tokenizerOptions = { padding: 'max_length', truncation: true, max_length: TOKEN_COUNT } as const;
 
   return {

@@ -1,19 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { readFile } from 'node:fs/promises';
 import { decodeVector, encodeVector } from '../vectors.ts';
+import { resolveCachePath, writeCacheFile } from './downloadCache.ts';
 import type { TextEncoder } from './zeroShot.ts';
-
-async function writeFileAtomically(filePath: string, content: string): Promise<void> {
-  const temporaryPath = `${filePath}.${randomUUID()}`;
-  await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(temporaryPath, content);
-  await rename(temporaryPath, filePath);
-}
 
 /** Keeps prompt vectors on disk, because encoding them takes most of the start-up time. A failure is a cache miss. */
 export async function openPromptCache(cacheDirectory: string, modelId: string, encodeText: TextEncoder) {
-  const filePath = path.join(cacheDirectory, `prompts-${createHash('sha256').update(modelId).digest('hex')}.json`);
+  const filePath = resolveCachePath(cacheDirectory, `prompts:${modelId}`);
   const encodedVectors = await readFile(filePath, 'utf8')
     .then((content) => new Map<string, string>(JSON.parse(content)))
     .catch(() => new Map<string, string>());
@@ -27,7 +19,7 @@ export async function openPromptCache(cacheDirectory: string, modelId: string, e
     },
     async saveVectors(): Promise<void> {
       if (encodedVectors.size === storedCount) return;
-      await writeFileAtomically(filePath, JSON.stringify([...encodedVectors])).catch((error: unknown) =>
+      await writeCacheFile(filePath, JSON.stringify([...encodedVectors])).catch((error: unknown) =>
         process.emitWarning(`cannot write the prompt cache: ${String(error)}`),
       );
     },

@@ -1,13 +1,14 @@
 import sharp from 'sharp';
 import type { GarmentType } from '../../server/src/ai/garmentTypes.ts';
 import { combineVectors, computeDotProduct, normalizeVector } from '../../server/src/ai/vectors.ts';
-import { GARMENT_KINDS, renderGarmentPhoto, type GarmentKind } from '../illustrations/index.ts';
+import { getIllustrationPhoto } from '../demoData/illustrationCache.ts';
+import type { GarmentIllustration, GarmentKind } from '../illustrations/index.ts';
 
 const GRID_SIZE = 24;
 /** A cell counts as garment from this RGB distance to the background, and fully at twice the distance. */
 const MIN_FOREGROUND_DISTANCE = 14;
 
-const TYPE_BY_KIND: Record<GarmentKind, GarmentType> = {
+export const TYPE_BY_KIND: Record<GarmentKind, GarmentType> = {
   tShirt: 't-shirt',
   shirt: 'shirt',
   jumper: 'jumper',
@@ -38,7 +39,7 @@ const TYPE_BY_KIND: Record<GarmentKind, GarmentType> = {
 };
 
 /** Returns a unit vector of grid cells that differ from the background, which is sampled at both ends of each row. */
-async function extractSilhouette(photo: Buffer): Promise<Float32Array> {
+export async function extractSilhouette(photo: Buffer): Promise<Float32Array> {
   const pixels = await sharp(photo).resize(GRID_SIZE, GRID_SIZE, { fit: 'fill' }).raw().toBuffer();
   const measureDistance = (leftIndex: number, rightIndex: number) =>
     Math.hypot(
@@ -55,21 +56,24 @@ async function extractSilhouette(photo: Buffer): Promise<Float32Array> {
   );
 }
 
-/** Returns a nearest-neighbour classifier over the outlines of the demo illustrations. */
-export async function createSilhouetteClassifier() {
-  const silhouettes = await Promise.all(
-    GARMENT_KINDS.map(async (kind) => extractSilhouette(await renderGarmentPhoto({ kind, colour: 'navy' }))),
+/** Returns a function that finds the illustration nearest to a photo, with the photo's mean-centred features. */
+export async function createIllustrationMatcher(
+  illustrations: GarmentIllustration[],
+  extractFeatures: (photo: Buffer) => Promise<Float32Array>,
+) {
+  const references = await Promise.all(
+    illustrations.map(async (illustration) => extractFeatures(await getIllustrationPhoto(illustration))),
   );
-  const meanSilhouette = combineVectors(silhouettes);
+  const meanFeatures = combineVectors(references);
 
-  return async function classifySilhouette(photo: Buffer) {
-    const silhouette = await extractSilhouette(photo);
-    const similarities = silhouettes.map((reference) => computeDotProduct(silhouette, reference));
-    const kind = GARMENT_KINDS[similarities.indexOf(Math.max(...similarities))] ?? 'tShirt';
-    const meanWeight = -computeDotProduct(silhouette, meanSilhouette);
+  return async function matchIllustration(photo: Buffer) {
+    const features = await extractFeatures(photo);
+    const similarities = references.map((reference) => computeDotProduct(features, reference));
+    const illustration = illustrations[similarities.indexOf(Math.max(...similarities))];
+    if (!illustration) throw new Error('illustrations is empty');
     return {
-      garmentType: TYPE_BY_KIND[kind],
-      shapeVector: combineVectors([silhouette, meanSilhouette], [1, meanWeight]),
+      ...illustration,
+      vector: combineVectors([features, meanFeatures], [1, -computeDotProduct(features, meanFeatures)]),
     };
   };
 }
