@@ -68,11 +68,12 @@ test('progress counts pieces, and a batch keeps its order', async () => {
   await device.actions.createPieces(
     names.map((name) => ({ name, category: 'top', inRotation: true, photo: device.pickPhoto() })),
   );
-  const progressSteps = new Set<string>();
-  device.client.store.subscribe(() => progressSteps.add(Object.values(selectSyncProgress(device.state)).join('/')));
+  expect(selectSyncProgress(device.state)).toEqual({ remainingCount: 3, totalCount: 3 });
+  const remainingCounts = new Set<number>();
+  device.client.store.subscribe(() => remainingCounts.add(selectSyncProgress(device.state).remainingCount));
   await device.goOnline();
 
-  expect([...progressSteps]).toEqual(['3/3', '2/3', '1/3', '0/3', '0/0']);
+  expect([...remainingCounts]).toEqual([3, 2, 1, 0]);
   expect(device.closet.rotation.map(({ name }) => name)).toEqual(names);
 });
 

@@ -38,8 +38,9 @@ export function SyncFailureCard({ failure, title, onEdit, onRecordRemoved }: Syn
       return {
         message: `This ${recordType} is only on this phone. Discarding deletes it for good.`,
         buttons: [
-          { label: 'Keep', onPress: () => setIsConfirming(false) },
           { label: `Discard ${recordType}`, variant: 'danger', onPress: () => discardFailure().then(onRecordRemoved) },
+          // This takes the position of Discard, so that a double tap deletes nothing.
+          { label: 'Keep', onPress: () => setIsConfirming(false) },
         ],
       };
     }
