@@ -7,7 +7,8 @@ const BRAND_COLOUR = '#7A22CE';
 /** Android's default of 6 MB cannot hold the offline copy of a large closet. */
 const ASYNC_STORAGE_SIZE_MB = 200;
 
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICES_PLIST)) {
   throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST to enable Crashlytics, or neither');
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../src/api/apiError';
 import { getErrorMessage } from '../src/api/errorMessages';
+import type { PagedQuery } from '../src/query/usePagedQuery';
 import { layout } from '../src/styles/layout';
 import { spacing } from '../src/styles/tokens';
 import { useIsOnline } from '../src/sync/useIsOnline';
@@ -14,17 +15,7 @@ import { Spinner } from './ui/Spinner';
 import { StatusView, type StatusViewProps } from './ui/StatusView';
 
 interface PagedListProps<Item> extends Omit<RecyclingListProps<Item>, 'items' | 'empty' | 'onEndReached'> {
-  /** The result of `usePagedQuery`. */
-  query: {
-    items: readonly Item[];
-    isLoading: boolean;
-    isPlaceholder?: boolean;
-    error: unknown;
-    hasNextPage: boolean;
-    isFetchingNextPage: boolean;
-    fetchNextPage: () => unknown;
-    refresh: () => unknown;
-  };
+  query: Omit<PagedQuery<Item>, 'firstPage' | 'isRefreshing'>;
   empty: StatusViewProps | ReactElement;
   skeleton?: ReactNode;
 }
@@ -82,7 +73,7 @@ export function PagedList<Item extends object>({
       empty={renderEmptyState()}
       footer={renderFooter()}
       onRefresh={onRefresh}
-      onEndReached={() => hasNextPage && query.fetchNextPage()}
+      onEndReached={query.fetchNextPage}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -73,7 +73,8 @@ export function Dialog({ isVisible, onClose, onClosed, label, animation, backdro
       <GestureHandlerRootView style={layout.fill}>
         {/* The modal covers the tab bar, so lists inside it reserve no space for one. */}
         <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
-        {isVisible && <ToastOutlet />}
+        {/* During the closing animation, an empty view intercepts presses that would repeat an action. */}
+        {isVisible ? <ToastOutlet /> : <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </GestureHandlerRootView>
     </ModalWithoutSubscriptions>
   );

@@ -1,3 +1,4 @@
+import { compactText } from '@hemlore/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '../../src/format/numbers';
@@ -31,13 +32,6 @@ interface OptionsSheetProps<Value extends OptionValue>
   isClearable?: boolean;
 }
 
-function foldLabel(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\p{M}\p{P}\s]/gu, '')
-    .toLowerCase();
-}
-
 function OptionList<Value extends OptionValue>({
   title,
   options,
@@ -48,8 +42,8 @@ function OptionList<Value extends OptionValue>({
   emptyMessage = 'Nothing to choose from yet.',
 }: OptionsSheetProps<Value>) {
   const [searchText, setSearchText] = useState('');
-  const foldedSearchText = foldLabel(searchText);
-  const matchingOptions = options.filter(({ label }) => foldLabel(label).includes(foldedSearchText));
+  const searchKey = compactText(searchText);
+  const matchingOptions = searchKey ? options.filter(({ label }) => compactText(label).includes(searchKey)) : options;
   const renderedOptions = matchingOptions.filter(
     ({ value }, index) => index < MAX_RENDERED_OPTION_COUNT || selectedValues.includes(value),
   );

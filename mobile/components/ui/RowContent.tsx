@@ -23,7 +23,7 @@ export function RowContent({ title, subtitle, icon, leading, isDestructive, chil
       {leading}
       {icon && <Icon name={icon} size={24} colour={colour} />}
       <View style={layout.fill}>
-        <Typography variant="strong" colour={colour} numberOfLines={2}>
+        <Typography variant="strong" colour={colour} numberOfLines={3}>
           {title}
         </Typography>
         {subtitle ? (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ForegroundColour } from '../../src/styles/themes';
 import { MAX_FONT_SCALE } from '../../src/styles/tokens';
@@ -10,7 +11,13 @@ export interface TypographyProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function Typography({ variant = 'body', colour = 'textPrimary', align, style, ...textProps }: TypographyProps) {
+export const Typography = memo(function Typography({
+  variant = 'body',
+  colour = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: TypographyProps) {
   const styles = useStyles();
   return (
     <Text
@@ -19,7 +26,7 @@ export function Typography({ variant = 'body', colour = 'textPrimary', align, st
       style={[styles[variant], styles[colour], align && styles[align], style]}
     />
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colours, typeScale }) => ({
   ...typeScale,

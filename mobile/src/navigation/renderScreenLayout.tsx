@@ -17,4 +17,7 @@ export function renderScreenLayout({ children }: PropsWithChildren) {
   return <FocusBoundary>{children}</FocusBoundary>;
 }
 
-const styles = StyleSheet.create({ unfocused: Platform.OS === 'web' ? { visibility: 'hidden' } : {} });
+const styles = StyleSheet.create({
+  // A native screen stays visible during a transition, when a second tap would push its destination twice.
+  unfocused: Platform.OS === 'web' ? { visibility: 'hidden' } : { pointerEvents: 'none' },
+});

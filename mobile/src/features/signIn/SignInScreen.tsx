@@ -1,3 +1,4 @@
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@hemlore/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -48,7 +49,7 @@ export function SignInScreen() {
           </Typography>
           <Typography colour="textSubtle">
             {isCodeSent
-              ? `We’ve sent a code to ${email}. It works for 10 minutes.`
+              ? `We’ve sent a code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`
               : 'Catalogue what you own, wear more of it, and share the pieces that matter.'}
           </Typography>
         </View>
