@@ -54,15 +54,17 @@ async function runDevEnvironment(): Promise<number> {
   runningServices.push({ stop: aiProvider.close });
   const server = await startServer(config, { aiProvider, signInProviders: openIdProvider.signInProviders });
   runningServices.push(server);
-  await storage.populateIfEmpty(server.dependencies.pool, () => {
-    console.log('Loading the demo data. This happens once.');
-    return loadDemoData({ ...server, url: `http://127.0.0.1:${server.port}` }, demoPieces);
-  });
 
   const expoServer = startExpoServer(settings);
   runningServices.push(expoServer);
-  console.log(`Building the app for ${settings.appUrl}. The first build takes about a minute.`);
-  await expoServer.buildWebBundle();
+  console.log('Building the app. The first start takes a minute or two.');
+  await Promise.all([
+    expoServer.buildWebBundle(),
+    storage.populateIfEmpty(server.dependencies.pool, () => {
+      console.log('Loading the demo data.');
+      return loadDemoData({ ...server, url: `http://127.0.0.1:${server.port}` }, demoPieces);
+    }),
+  ]);
   if (expoServer.isRunning()) console.log(formatSummary(settings, storage.databaseName));
   return expoServer.exitCode;
 }
