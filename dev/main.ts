@@ -14,6 +14,8 @@ import { startInbox } from './standIns/inbox.ts';
 import { createSignInPageRouter, SIGN_IN_PAGE_PATH } from './standIns/signInPage.ts';
 import { startVisionWithFallback } from './standIns/visionFallback.ts';
 
+const PARENT_CHECK_INTERVAL_MS = 500;
+
 const runningServices: { stop(): unknown }[] = [];
 let isStopping = false;
 
@@ -70,6 +72,10 @@ async function runDevEnvironment(): Promise<number> {
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAndExit(0));
+
+// A signal sent only to npm ends the shell that npm started, and never reaches this process.
+const parentProcessId = process.ppid;
+setInterval(() => process.ppid === parentProcessId || stopAndExit(0), PARENT_CHECK_INTERVAL_MS);
 
 try {
   await stopAndExit(await runDevEnvironment());

@@ -1,37 +1,21 @@
-import { randomBytes } from 'node:crypto';
-import {
-  endpoints,
-  type AccountChanges,
-  type CreateOutfitBody,
-  type CreatePieceBody,
-  type Piece,
-  type Session,
-} from '@hemlore/contract';
+import type { CreateOutfitBody, CreatePieceBody, Piece, Session } from '@hemlore/contract';
 import type { Dependencies } from '../../server/src/dependencies.ts';
-import { findOrCreateUserId } from '../../server/src/features/account/repository.ts';
-import { createSession } from '../../server/src/features/auth/sessions.ts';
-import { createApiClient } from '../../server/test/support/apiClient.ts';
+import { registerMember, type MemberOptions } from '../../server/test/support/members.ts';
 import { createEndpointRequester } from './endpointRequester.ts';
 
 export interface ApiServer {
   url: string;
   dependencies: Pick<Dependencies, 'pool'>;
 }
-export type MemberOptions = AccountChanges & { email?: string; isModerator?: boolean };
+export type { MemberOptions };
 export type Member = Awaited<ReturnType<typeof createMember>>;
 type PieceOptions = Partial<CreatePieceBody>;
 
-/** Creates a signed-in member with a complete profile, and returns an API client that acts as them. */
-export async function createMember(server: ApiServer, { email, isModerator, ...changes }: MemberOptions = {}) {
-  const { pool } = server.dependencies;
-  const handle = changes.handle ?? `member_${randomBytes(4).toString('hex')}`;
-  const userId = await findOrCreateUserId(pool, email ?? `${handle.toLowerCase()}@example.com`);
-  if (isModerator) await pool.query('UPDATE users SET is_moderator = true WHERE id = $1', [userId]);
-  const tokens = await createSession(pool, userId);
-  const client = createApiClient(server.url, tokens.accessToken);
+/** Creates a signed-in member, and returns an API client that acts as them and is typed by the contract. */
+export async function createMember(server: ApiServer, options?: MemberOptions) {
+  const { client, tokens, user } = await registerMember(server.url, server.dependencies.pool, options);
   const { uploadPhoto, createPiece } = client;
   const request = createEndpointRequester(client);
-  const user = await request(endpoints.updateAccount, { body: { displayName: 'Test Member', ...changes, handle } });
   const session: Session = { ...tokens, user };
 
   /** Creates pieces in order, named "Piece 1" onwards. They share one photo unless `fields` has a `photoKey`. */

@@ -12,7 +12,11 @@ import { loadSocial } from './social.ts';
 const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [loadOutfits, loadArchive, loadSocial];
 
 /** Fills an empty server with demo data through its HTTP API. */
-export async function loadDemoData(server: ApiServer, demoPieces: DemoPiece[]): Promise<DemoMembers> {
+export async function loadDemoData(
+  server: ApiServer,
+  demoPieces: DemoPiece[],
+  renderIllustration = getIllustrationPhoto,
+): Promise<DemoMembers> {
   const members = await createDemoMembers(server);
   const context: DemoContext = {
     pool: server.dependencies.pool,
@@ -21,7 +25,7 @@ export async function loadDemoData(server: ApiServer, demoPieces: DemoPiece[]): 
       const ownPieces = demoPieces.filter(({ owner }) => owner === handle);
       return loadCloset(members[handle], ownPieces);
     }),
-    uploadIllustration: async (member, illustration) => member.uploadPhoto(await getIllustrationPhoto(illustration)),
+    uploadIllustration: async (member, illustration) => member.uploadPhoto(await renderIllustration(illustration)),
   };
   for (const loadFeature of FEATURE_LOADERS) await loadFeature(context);
   return members;

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { access, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LIFECYCLE_STATUSES, pieceFieldsSchema, type PieceFields } from '@hemlore/contract';
@@ -73,7 +74,10 @@ export async function readIllustratedPieces(): Promise<DemoPiece[]> {
  * the other members share the rest. Brands, prices and wear counts come from the illustrated closets.
  */
 export async function readPhotographedPieces(photoDirectory: string): Promise<DemoPiece[]> {
-  const rows = await readCsvRows(path.join(photoDirectory, 'labels.csv'), labelRowSchema.extend({ file: z.string() }));
+  const labelsPath = path.join(photoDirectory, 'labels.csv');
+  if (!existsSync(labelsPath))
+    throw new Error(`${labelsPath} does not exist. docs/development.md describes its columns.`);
+  const rows = await readCsvRows(labelsPath, labelRowSchema.extend({ file: z.string() }));
   await Promise.all(rows.map(({ file }) => access(path.join(photoDirectory, file))));
   const templates = await readIllustratedPieces();
   const otherHandles = DEMO_HANDLES.filter((handle) => handle !== 'maya');

@@ -12,8 +12,6 @@ export function startExpoServer({ ports, isLan, publicHost, apiUrl }: DevSetting
     '--go',
     `--port=${ports.DEV_APP_PORT}`,
     isLan ? '--lan' : '--localhost',
-    // In a browser, react-native-draggable-flatlist never releases a dragged row unless the bundle is minified.
-    '--minify',
     ...(process.stdout.isTTY ? ['--web'] : []),
   ];
   const expoProcess = spawnExpo(cliArguments, {

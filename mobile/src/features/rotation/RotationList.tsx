@@ -24,6 +24,9 @@ const ACTIVATION_DISTANCE = Platform.OS === 'web' ? 1 : 10;
  */
 const BROWSER_LIST_STYLE = Platform.select<ViewStyle>({ web: { position: 'static', transform: 'none' } });
 
+/** Disables the scroll view's gesture handler, which cancels a drag in a browser. Browsers scroll without it. */
+const BROWSER_SCROLL_GESTURE_PROPS = Platform.select({ web: { enabled: false } });
+
 export function RotationList({ rotation }: { rotation: ClosetPiece[] }) {
   const { reorderRotation } = useClosetActions();
   const runAction = useRunAction();
@@ -54,6 +57,7 @@ export function RotationList({ rotation }: { rotation: ClosetPiece[] }) {
   return (
     <>
       <DraggableFlatList
+        {...BROWSER_SCROLL_GESTURE_PROPS}
         data={droppedOrder ?? rotation}
         keyExtractor={(piece) => piece.id}
         renderItem={renderRow}
