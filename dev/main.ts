@@ -5,6 +5,7 @@ import { startOpenIdProvider } from '../server/test/support/openIdProvider.ts';
 import { loadDemoData } from './demoData/index.ts';
 import { readIllustratedPieces, readPhotographedPieces } from './demoData/pieceSources.ts';
 import { startHttpServer } from './httpServer.ts';
+import { openInBrowser } from './launcher/browser.ts';
 import { startExpoServer } from './launcher/expoServer.ts';
 import { assertPortsAvailable } from './launcher/ports.ts';
 import { loadDevSettings } from './launcher/settings.ts';
@@ -26,7 +27,7 @@ async function stopAndExit(exitCode: number): Promise<void> {
   process.exit(exitCode);
 }
 
-/** Starts every service, and resolves with Expo's exit code. In a terminal, Expo receives Ctrl-C and exits. */
+/** Starts every service, and resolves with Expo's exit code. Under `--lan`, Expo reads Ctrl-C itself and exits. */
 async function runDevEnvironment(): Promise<number> {
   const settings = loadDevSettings();
   const { ports, listenHost, photoDirectory } = settings;
@@ -67,7 +68,10 @@ async function runDevEnvironment(): Promise<number> {
       return loadDemoData({ ...server, url: `http://127.0.0.1:${server.port}` }, demoPieces);
     }),
   ]);
-  if (expoServer.isRunning()) console.log(formatSummary(settings, storage.databaseName));
+  if (expoServer.isRunning()) {
+    console.log(formatSummary(settings, storage.databaseName));
+    openInBrowser(settings.appUrl);
+  }
   return expoServer.exitCode;
 }
 

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { access, readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -70,7 +71,7 @@ export async function readIllustratedPieces(): Promise<DemoPiece[]> {
 }
 
 /**
- * Reads the photos that `photoDirectory`/labels.csv lists. The main member receives an even sample of up to 50, and
+ * Reads the photos that `photoDirectory`/labels.csv lists. The main member receives up to 50, and
  * the other members share the rest. Brands, prices and wear counts come from the illustrated closets.
  */
 export async function readPhotographedPieces(photoDirectory: string): Promise<DemoPiece[]> {
@@ -79,12 +80,12 @@ export async function readPhotographedPieces(photoDirectory: string): Promise<De
     throw new Error(`${labelsPath} does not exist. docs/development.md describes its columns.`);
   const rows = await readCsvRows(labelsPath, labelRowSchema.extend({ file: z.string() }));
   await Promise.all(rows.map(({ file }) => access(path.join(photoDirectory, file))));
+  // A repeatable shuffle mixes the categories, by which label files are usually sorted.
+  rows.sort((first, second) => hash('sha256', first.file).localeCompare(hash('sha256', second.file)));
   const templates = await readIllustratedPieces();
   const otherHandles = DEMO_HANDLES.filter((handle) => handle !== 'maya');
-  let otherPieceCount = 0;
   return rows.map(({ file, seasons, ...fields }, rowIndex) => {
-    const isInMainCloset = (rowIndex * MAIN_CLOSET_SIZE) % rows.length < MAIN_CLOSET_SIZE;
-    const otherOwner = isInMainCloset ? undefined : otherHandles[otherPieceCount++ % otherHandles.length];
+    const otherOwner = rowIndex < MAIN_CLOSET_SIZE ? undefined : otherHandles[rowIndex % otherHandles.length];
     const template = templates[rowIndex % MAIN_CLOSET_SIZE];
     return {
       owner: otherOwner ?? 'maya',

@@ -5,17 +5,14 @@ import type { DevSettings } from './settings.ts';
 
 const POLL_INTERVAL_MS = 500;
 
-/** Starts Expo's development server. In a terminal, Expo opens the app in a browser unless `BROWSER=none`. */
 export function startExpoServer({ ports, isLan, publicHost, apiUrl }: DevSettings) {
-  const cliArguments = [
-    'start',
-    '--go',
-    `--port=${ports.DEV_APP_PORT}`,
-    isLan ? '--lan' : '--localhost',
-    ...(process.stdout.isTTY ? ['--web'] : []),
-  ];
-  const expoProcess = spawnExpo(cliArguments, {
-    env: { EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: publicHost },
+  const expoProcess = spawnExpo(['start', '--go', `--port=${ports.DEV_APP_PORT}`, isLan ? '--lan' : '--localhost'], {
+    env: {
+      EXPO_PUBLIC_API_URL: apiUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
+      // Headless mode prints no QR code.
+      ...(isLan && { EXPO_UNSTABLE_HEADLESS: '0' }),
+    },
   });
   const exitCode = once(expoProcess, 'exit').then(([code]) => Number(code));
   const pageUrl = `http://127.0.0.1:${ports.DEV_APP_PORT}`;
