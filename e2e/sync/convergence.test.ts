@@ -88,8 +88,8 @@ async function settleDevices(devices) {
   for (const device of [...devices, devices[0]]) {
     device.network.getFault = () => undefined;
     await device.goOnline().then(device.synchronize);
-    for (const { failure } of device.state.queue) {
-      expect(['rotation_full', 'piece_deleted', 'outfit_deleted']).toContain(failure?.code);
+    for (const { type, failure } of device.state.queue) {
+      expect(['rotation_full', 'piece_deleted', 'outfit_deleted'], type).toContain(failure?.code);
     }
     for (const { recordId } of selectSyncFailures(device.state)) await device.actions.discardChanges(recordId);
   }

@@ -158,3 +158,20 @@ test('contributing twice, from two phones and with a lost response, makes one ar
     expect(device.getPiece(id)).toMatchObject({ archiveEntryId: rows[0].id, syncState: 'synced' });
   }
 });
+
+test('a contribution succeeds when another phone replaces the photo while it is being copied', async () => {
+  const member = await server.createMember();
+  const { id } = await member.createPiece({ brand: 'Tern' });
+  const device = await createDevice(member);
+  await server.waitUntilJobsFinish();
+  const readPhoto = vi.spyOn(server.dependencies.mediaStore, 'read').mockImplementationOnce(async () => {
+    await member.updatePiece(id, { photoKey: (await member.uploadPhoto()).photoKey });
+    return undefined;
+  });
+  await device.actions.contributePiece(id);
+  await device.synchronize();
+  readPhoto.mockRestore();
+
+  expect(device.network.countRequests('POST /archive')).toBe(2);
+  expect(device.getPiece(id)).toMatchObject({ archiveEntryId: expect.any(String), syncState: 'synced' });
+});

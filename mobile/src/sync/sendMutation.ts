@@ -64,7 +64,11 @@ export function sendMutation(context: UserContext, mutation: QueuedMutation): Pr
       return request(endpoint, { params: { ...params, date: mutation.date } }, options);
     }
     case 'contributePiece':
-      return sendContribution(context, mutation.id, mutation.recordId);
+      return sendContribution(context, mutation.id, mutation.recordId).catch((error: unknown) => {
+        // Another device replaced the photo between the read and the copy.
+        if (!hasErrorCode(error, 'photo_not_found')) throw error;
+        return sendContribution(context, mutation.id, mutation.recordId);
+      });
     case 'reorderRotation':
       return request(endpoints.reorderRotation, { body: { pieceIds: mutation.pieceIds, ...updateFields } }, options);
     case 'createOutfit':
