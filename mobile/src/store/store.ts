@@ -1,4 +1,5 @@
 import { combineReducers, configureStore, createAction, type Action } from '@reduxjs/toolkit';
+import { bulkAddSlice } from '../features/bulkAdd/bulkAddSlice';
 import { accountSlice } from './accountSlice';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
@@ -10,6 +11,7 @@ import { themeSlice } from './themeSlice';
 /** These slices are stored per user, restored at sign-in and reset at sign-out. */
 const persistedReducers = {
   account: accountSlice.reducer,
+  bulkAdd: bulkAddSlice.reducer,
   clock: clockSlice.reducer,
   queue: queueSlice.reducer,
   recentSearches: recentSearchesSlice.reducer,

@@ -49,9 +49,14 @@ export const selectSyncProgress = createSelector(selectQueue, (queue) => {
   };
 });
 
-/** The number of records with changes that signing out would lose. */
-export function selectUnsentChangeCount(state: RootState): number {
+/** The number of pieces and outfits with changes that the server does not have. */
+export function selectUnsentRecordCount(state: RootState): number {
   return countRecords(
     state.queue.filter((mutation) => mutation.status !== 'acknowledged' && !isRecordDeleted(mutation)),
   );
+}
+
+/** The number of changed records and bulk-add drafts that signing out would lose. */
+export function selectUnsentChangeCount(state: RootState): number {
+  return selectUnsentRecordCount(state) + state.bulkAdd.drafts.length;
 }

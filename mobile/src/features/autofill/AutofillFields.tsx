@@ -8,13 +8,15 @@ import { PhotoField } from '../pieceForm/PhotoField';
 import { SuggestedValuesContext } from '../pieceForm/suggestedValues';
 import { useAutofill, type AutofillStatus } from './useAutofill';
 
+export const AUTOFILL_FAILURE_NOTE = 'Autofill unavailable, fill in manually.';
+
 const NOTE_BY_STATUS: Record<AutofillStatus, string> = {
   idle: 'Autofill suggests the details from your photo.',
   pending: 'Looking at your photo…',
   applied: 'Suggestions added. Check them before you save.',
   unchanged: 'Nothing to add. Autofill only fills empty fields.',
   unrecognized: 'No piece spotted. Try a closer photo, or fill in manually.',
-  failed: 'Autofill unavailable, fill in manually.',
+  failed: AUTOFILL_FAILURE_NOTE,
 };
 
 interface AutofillFieldsProps extends Pick<ComponentProps<typeof PhotoField>, 'onPreparingChange'> {

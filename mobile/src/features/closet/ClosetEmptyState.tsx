@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { StatusView } from '../../../components/ui/StatusView';
+import { BulkAddButton } from '../bulkAdd/BulkAddButton';
 import type { PieceFilters } from './pieceFilters';
 
 interface ClosetEmptyStateProps {
@@ -18,7 +19,9 @@ export function ClosetEmptyState({ hasPieces, isFiltered, onFiltersChange }: Clo
         title="Add your first piece"
         message="Start with something you love wearing. All it needs is a photo, a name and a category."
         action={{ label: 'Add', icon: 'add', onPress: () => router.push('/pieces/new') }}
-      />
+      >
+        <BulkAddButton />
+      </StatusView>
     );
   }
   return isFiltered ? (

@@ -15,6 +15,7 @@ export function ClosetHeader({ pieceCount }: { pieceCount: number }) {
       actions={
         <>
           <SearchButton scope="closet" />
+          <IconButton icon="stats-chart" label="Insights" onPress={() => router.push('/insights')} />
           <IconButton icon="add" label="Add piece" variant="primary" onPress={() => router.push('/pieces/new')} />
         </>
       }

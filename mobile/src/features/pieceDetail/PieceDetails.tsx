@@ -9,6 +9,7 @@ import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
 import { RotationToggle, VisibilityToggle } from '../closet/FieldToggles';
 import { useRunAction } from '../closet/useRunAction';
+import { PieceOutfits } from '../outfits/PieceOutfits';
 import { PieceActions } from './PieceActions';
 import { PieceAttributes } from './PieceAttributes';
 import { WearHistory } from './WearHistory';
@@ -56,6 +57,7 @@ export function PieceDetails({ piece }: { piece: ClosetPiece }) {
         />
       </View>
       <PieceAttributes piece={piece} />
+      <PieceOutfits piece={piece} />
       <WearHistory piece={piece} />
     </>
   );

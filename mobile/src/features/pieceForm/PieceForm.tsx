@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
@@ -21,6 +22,15 @@ export function PieceForm({ piece }: { piece?: ClosetPiece }) {
   const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
   const saveError = form.formState.errors.root?.message;
 
+  const bulkAddButton = (
+    <Button
+      label="Bulk add"
+      icon="images-outline"
+      variant="tonal"
+      size="small"
+      onPress={() => router.replace('/pieces/bulk-add')}
+    />
+  );
   const footer = (
     <>
       {saveError !== undefined && <Notice tone="error" message={saveError} />}
@@ -30,7 +40,7 @@ export function PieceForm({ piece }: { piece?: ClosetPiece }) {
 
   return (
     <FormProvider {...form}>
-      <GarmentFormScreen title={piece ? 'Edit piece' : 'Add piece'} footer={footer}>
+      <GarmentFormScreen title={piece ? 'Edit piece' : 'Add piece'} actions={!piece && bulkAddButton} footer={footer}>
         <AutofillFields storedPhotoKey={piece?.photoKey} onPreparingChange={setIsPreparingPhoto}>
           <GarmentTextField name="name" />
           <CategoryField />

@@ -13,6 +13,7 @@ import { spacing } from '../../styles/tokens';
 import { ChatModelConsentToggle } from '../stylist/ChatModelConsentToggle';
 import { CurrencyRow } from './CurrencyRow';
 import { DefaultVisibilityRow } from './DefaultVisibilityRow';
+import { ExportRow } from './ExportRow';
 import { ThemePicker } from './ThemePicker';
 
 export function SettingsScreen() {
@@ -59,6 +60,7 @@ export function SettingsScreen() {
       <View style={styles.section}>
         <SectionHeading title="Account" />
         <CurrencyRow />
+        <ExportRow />
         <ListRow
           icon="log-out-outline"
           title="Sign out"

@@ -1,6 +1,7 @@
 import { MAX_DAILY_STYLIST_REQUEST_COUNT } from '@hemlore/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { usePiece } from '../../sync/useCloset';
@@ -22,7 +23,12 @@ export function StylistScreen({ anchorPieceId = '' }: { anchorPieceId?: string }
       <ScreenHeader
         title="Stylist"
         leading="none"
-        actions={<SearchButton scope="closet" />}
+        actions={
+          <>
+            <SearchButton scope="closet" />
+            <Button label="Outfits" icon="albums-outline" variant="recessed" onPress={() => router.push('/outfits')} />
+          </>
+        }
         subtitle={
           status
             ? `${status.remainingRequestCount} of ${MAX_DAILY_STYLIST_REQUEST_COUNT} requests left today`

@@ -1,0 +1,1 @@
+export { OutfitsScreen as default } from '../../src/features/outfits/OutfitsScreen';

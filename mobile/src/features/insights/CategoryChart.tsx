@@ -1,0 +1,24 @@
+import { CATEGORY_PLURAL_LABELS } from '../../format/labels';
+import { formatCount } from '../../format/numbers';
+import { useOpenCloset } from '../closet/useOpenCloset';
+import { BarChart } from './BarChart';
+import { formatShare, type ClosetInsights } from './closetInsights';
+import { InsightSection } from './InsightSection';
+
+export function CategoryChart({ insights: { categories, pieceCount } }: { insights: ClosetInsights }) {
+  const openCloset = useOpenCloset();
+  return (
+    <InsightSection title="Category mix" summary="What your closet is made of.">
+      <BarChart
+        bars={categories.map(({ value: category, count, mostWornPiece }) => ({
+          id: category,
+          label: CATEGORY_PLURAL_LABELS[category],
+          value: count,
+          valueLabel: `${formatCount(count, 'piece')} · ${formatShare(count, pieceCount)}`,
+          piece: mostWornPiece,
+          onPress: () => openCloset({ category: [category] }),
+        }))}
+      />
+    </InsightSection>
+  );
+}

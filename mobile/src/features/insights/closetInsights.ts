@@ -1,0 +1,55 @@
+import { CATEGORIES, COLOURS } from '@hemlore/contract';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { countFilterValues, filterPieces, type FilterGroup } from '../closet/pieceFilters';
+import { sortPieces } from '../closet/pieceSorts';
+import { getCostPerWear } from '../closet/wears';
+
+const RANKING_LENGTH = 5;
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Rounds to a whole percentage, but shows 0% only for none and 100% only for all. */
+export function formatShare(count: number, totalCount: number): string {
+  if (count === 0) return '0%';
+  const percentage = Math.round((100 * count) / totalCount);
+  return percentage === 0 ? '<1%' : `${count < totalCount ? Math.min(percentage, 99) : 100}%`;
+}
+
+/** Counts with My Closet's own filters, so that each figure equals the number of pieces that its chart opens. */
+export function computeInsights(closetPieces: readonly ClosetPiece[], today: string) {
+  const pieces = sortPieces(filterPieces(closetPieces, {}, today), 'mostWorn');
+  const prices = pieces.flatMap(({ purchasePrice }) => purchasePrice ?? []);
+
+  function rankValues<Value extends string>(group: FilterGroup, values: readonly Value[]) {
+    const counts = countFilterValues(pieces, {}, group, today);
+    return values
+      .map((value) => ({ value, count: counts.get(value) ?? 0 }))
+      .filter(({ count }) => count > 0)
+      .sort((left, right) => right.count - left.count);
+  }
+
+  return {
+    pieceCount: pieces.length,
+    wearCount: sumValues(pieces.map(({ wearCount }) => wearCount)),
+    totalPrice: prices.length > 0 ? sumValues(prices) : null,
+    countsByWearPeriod: countFilterValues(pieces, {}, 'wear', today),
+    colours: rankValues('colour', COLOURS),
+    categories: rankValues('category', CATEGORIES).map((entry) => ({
+      ...entry,
+      mostWornPiece: pieces.find(({ category }) => category === entry.value),
+    })),
+    mostWornPieces: pieces.slice(0, RANKING_LENGTH).filter(({ wearCount }) => wearCount > 0),
+    /** Oldest first. */
+    neverWornPieces: filterPieces(pieces, { wear: ['never'] }, today).reverse(),
+    lowestCostsPerWear: pieces
+      .flatMap((piece) => {
+        const costPerWear = getCostPerWear(piece);
+        return costPerWear === null ? [] : { piece, costPerWear };
+      })
+      .sort((left, right) => left.costPerWear - right.costPerWear)
+      .slice(0, RANKING_LENGTH),
+  };
+}
+export type ClosetInsights = ReturnType<typeof computeInsights>;

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OutfitCollage } from '../../../components/OutfitCollage';
+import { Badge } from '../../../components/ui/Badge';
+import { IconButton } from '../../../components/ui/IconButton';
+import { PressableScale } from '../../../components/ui/PressableScale';
+import { Surface } from '../../../components/ui/Surface';
+import { Typography } from '../../../components/ui/Typography';
+import { formatRelativeDay } from '../../format/dates';
+import { joinDetails } from '../../format/labels';
+import { formatCount } from '../../format/numbers';
+import { layout } from '../../styles/layout';
+import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
+import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
+import { findVisibilityRestriction, isOutfitComplete, summarizeOutfitWears } from './outfitRules';
+import { useOutfitPieces } from './useOutfitPieces';
+
+function getStatusBadge(outfit: ClosetOutfit, pieces: ClosetPiece[]): ComponentProps<typeof Badge> | undefined {
+  if (outfit.syncState === 'failed') return { label: 'Failed', icon: 'alert-circle', colour: 'error' };
+  if (!isOutfitComplete(pieces)) return { label: 'Needs another piece', icon: 'add-circle-outline', colour: 'warning' };
+  if (outfit.syncState === 'pending') return { label: 'Pending', icon: 'cloud-upload-outline' };
+  if (outfit.visibility === 'public' && findVisibilityRestriction(pieces)) {
+    return { label: 'Not on your profile', icon: 'eye-off-outline', colour: 'warning' };
+  }
+  return undefined;
+}
+
+interface OutfitCardProps {
+  outfit: ClosetOutfit;
+  onOpenMenu: (outfit: ClosetOutfit) => void;
+}
+
+export function OutfitCard({ outfit, onOpenMenu }: OutfitCardProps) {
+  const pieces = useOutfitPieces(outfit.pieceIds);
+  const badge = getStatusBadge(outfit, pieces);
+  const isPrivate = outfit.visibility === 'private';
+  const { lastWornAt } = summarizeOutfitWears(pieces);
+  const details = joinDetails(
+    outfit.occasion || formatCount(pieces.length, 'piece'),
+    lastWornAt && `worn ${formatRelativeDay(lastWornAt)}`,
+  );
+
+  return (
+    <View>
+      <PressableScale
+        aria-label={[outfit.name, details, badge?.label, isPrivate && 'private'].filter(Boolean).join(', ')}
+        onPress={() => router.push(`/outfits/${outfit.id}`)}
+      >
+        <Surface style={layout.stack}>
+          <OutfitCollage pieces={pieces} />
+          <View style={styles.caption}>
+            <Typography variant="heading" numberOfLines={2}>
+              {outfit.name}
+            </Typography>
+            <Typography variant="caption" colour="textSubtle" numberOfLines={1}>
+              {details}
+            </Typography>
+          </View>
+          <View style={styles.badges}>
+            <View style={layout.fill}>{badge && <Badge {...badge} />}</View>
+            {isPrivate && <Badge icon="lock-closed" />}
+          </View>
+        </Surface>
+      </PressableScale>
+      <View style={styles.menuButton}>
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="plain"
+          label={`Options for ${outfit.name}`}
+          onPress={() => onOpenMenu(outfit)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingRight: MIN_TOUCH_TARGET },
+  badges: { ...layout.row, position: 'absolute', top: spacing.xl, left: spacing.xl, right: spacing.xl },
+  menuButton: { position: 'absolute', right: spacing.sm, bottom: spacing.md },
+});

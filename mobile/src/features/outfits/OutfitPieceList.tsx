@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/ui/IconButton';
+import { SectionHeading } from '../../../components/ui/SectionHeading';
+import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
+import { useClosetActions, usePieces } from '../../sync/useCloset';
+import { useRunAction } from '../closet/useRunAction';
+import { OutfitPieceRow } from './OutfitPieceRow';
+import { clearStaleRationale, isOutfitComplete, listReplacementPieces, replacePieceId } from './outfitRules';
+import { PieceSwapSheets, usePieceSwap } from './PieceSwapSheets';
+
+export function OutfitPieceList({ outfit, pieces }: { outfit: ClosetOutfit; pieces: ClosetPiece[] }) {
+  const { id, pieceIds, rationale } = outfit;
+  const closetPieces = usePieces().pieces;
+  const { updateOutfit } = useClosetActions();
+  const runAction = useRunAction();
+  const swap = usePieceSwap({
+    pieces,
+    listReplacements: (outgoingPiece) => listReplacementPieces(closetPieces, pieceIds, outgoingPiece),
+    onSwap(outgoingPiece, replacement) {
+      const changes = clearStaleRationale(outfit, {
+        pieceIds: replacePieceId(pieceIds, outgoingPiece.id, replacement.id),
+      });
+      return runAction(() => updateOutfit(id, changes), {
+        message: `Swapped in “${replacement.name}”.`,
+        undo: () => updateOutfit(id, { pieceIds, rationale }),
+      });
+    },
+  });
+  if (pieces.length === 0) return null;
+
+  return (
+    <View>
+      <SectionHeading title="Pieces" />
+      {pieces.map((piece) => (
+        <OutfitPieceRow
+          key={piece.id}
+          piece={piece}
+          onPress={() => router.push(`/pieces/${piece.id}`)}
+          trailing={
+            isOutfitComplete(pieces) && (
+              <IconButton
+                icon="swap-horizontal"
+                label={`Swap ${piece.name}`}
+                onPress={() => swap.startSwap(piece.id)}
+              />
+            )
+          }
+        />
+      ))}
+      <PieceSwapSheets swap={swap} emptyMessage="You have no other piece to swap in." />
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { MAX_OUTFIT_PIECE_COUNT, MIN_OUTFIT_PIECE_COUNT } from '@hemlore/contract';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GridSkeleton } from '../../../components/GridSkeleton';
+import { Button } from '../../../components/ui/Button';
+import { Screen } from '../../../components/ui/Screen';
+import { ScreenFooter } from '../../../components/ui/ScreenFooter';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { ScrollScreen } from '../../../components/ui/ScrollScreen';
+import { StatusView } from '../../../components/ui/StatusView';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { layout } from '../../styles/layout';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { usePieces } from '../../sync/useCloset';
+import { ClosetLoadState } from '../closet/ClosetLoadState';
+import { filterPieces } from '../closet/pieceFilters';
+import { PiecePickerGrid } from '../closet/PiecePickerGrid';
+import { toggleItem } from '../closet/toggleItem';
+import { useToday } from '../closet/useToday';
+import { isOutfitComplete } from './outfitRules';
+import { OutfitSlots } from './OutfitSlots';
+
+const TOO_FEW_PIECES_MESSAGE = 'Add at least two pieces first.';
+
+interface OutfitPiecePickerProps {
+  title: string;
+  pieces: readonly ClosetPiece[];
+  onChange: (pieceIds: string[]) => void;
+  onConfirm: () => void;
+}
+
+export function OutfitPiecePicker({ title, pieces, onChange, onConfirm }: OutfitPiecePickerProps) {
+  const showToast = useToast();
+  const today = useToday();
+  const closetPieces = usePieces().pieces;
+  const candidates = useMemo(() => filterPieces(closetPieces, {}, today), [closetPieces, today]);
+  const selectedIds = pieces.map(({ id }) => id);
+
+  function togglePiece(pieceId: string) {
+    const pieceIds = toggleItem(selectedIds, pieceId);
+    if (pieceIds.length <= MAX_OUTFIT_PIECE_COUNT) onChange(pieceIds);
+    else showToast({ tone: 'error', message: `An outfit holds at most ${MAX_OUTFIT_PIECE_COUNT} pieces.` });
+  }
+
+  if (new Set([...candidates, ...pieces]).size < MIN_OUTFIT_PIECE_COUNT) {
+    return (
+      <ScrollScreen title={title} leading="close">
+        <ClosetLoadState skeleton={<GridSkeleton />}>
+          <StatusView
+            icon="shirt-outline"
+            title="Not enough pieces yet"
+            message={TOO_FEW_PIECES_MESSAGE}
+            action={{ label: 'Add pieces', icon: 'add', onPress: () => router.push('/pieces/bulk-add') }}
+          />
+        </ClosetLoadState>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader
+        title={title}
+        subtitle={`Choose ${MIN_OUTFIT_PIECE_COUNT}–${MAX_OUTFIT_PIECE_COUNT} pieces`}
+        leading="close"
+      />
+      <View style={styles.grid}>
+        <PiecePickerGrid
+          pieces={candidates}
+          selectedIds={selectedIds}
+          isSingleChoice={false}
+          emptyMessage={TOO_FEW_PIECES_MESSAGE}
+          onPiecePress={togglePiece}
+        />
+      </View>
+      <ScreenFooter>
+        <OutfitSlots pieces={pieces} onRemove={togglePiece} />
+        <Button label="Next" size="large" disabled={!isOutfitComplete(pieces)} onPress={onConfirm} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { ...layout.column, flex: 1, paddingHorizontal: 0 } });

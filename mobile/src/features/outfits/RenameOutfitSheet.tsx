@@ -1,0 +1,47 @@
+import { MAX_OUTFIT_NAME_LENGTH, outfitFieldsSchema } from '@hemlore/contract';
+import { useState } from 'react';
+import { Button } from '../../../components/ui/Button';
+import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
+import { TextField } from '../../../components/ui/TextField';
+import type { ClosetOutfit } from '../../sync/closetTypes';
+import { useClosetActions } from '../../sync/useCloset';
+import { pickChangedFields } from '../closet/pickChangedFields';
+import { useRunAction } from '../closet/useRunAction';
+
+interface RenameOutfitSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
+  outfit: ClosetOutfit;
+}
+
+export function RenameOutfitSheet({ outfit, ...sheetProps }: RenameOutfitSheetProps) {
+  const { updateOutfit } = useClosetActions();
+  const runAction = useRunAction();
+  const [input, setInput] = useState<{ text: string; error?: string }>();
+  const text = input?.text ?? outfit.name;
+
+  async function submitName() {
+    const { data: name, error } = outfitFieldsSchema.shape.name.safeParse(text);
+    if (error) setInput({ text, error: error.issues[0]?.message });
+    else if (await runAction(() => updateOutfit(outfit.id, pickChangedFields(outfit, { name })))) sheetProps.onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title="Rename outfit"
+      onClosed={() => setInput(undefined)}
+      footer={<Button label="Save" size="large" onPress={submitName} />}
+    >
+      <TextField
+        label="Name"
+        value={text}
+        error={input?.error}
+        maxCharacterCount={MAX_OUTFIT_NAME_LENGTH}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onChangeText={(typedText) => setInput({ text: typedText })}
+        onSubmitEditing={submitName}
+      />
+    </Sheet>
+  );
+}
