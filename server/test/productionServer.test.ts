@@ -72,6 +72,7 @@ test('two built servers migrate one database together, share state, and drain on
   const heicPhoto = await readFile(new URL('fixtures/quadrants-display-p3.heic', import.meta.url));
   const { photoUrl } = await createApiClient(firstServer.url, accessToken).uploadPhoto(heicPhoto);
   await createApiClient(secondServer.url, accessToken).get(photoUrl).expect(200);
+  expect((await runNode(['scripts/moderator.js', 'list'], env)).stdout).toBe('No moderators\n');
 
   const activeRequest = sendHttpRequest(`${firstServer.url}/account`, {
     method: 'PATCH',

@@ -1,6 +1,6 @@
 import { endpoints, type ReportGroup } from '@hemlore/contract';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
@@ -48,10 +48,17 @@ function ReportQueue() {
 
   return (
     <>
-      <View style={[layout.column, styles.tabs]}>
+      <View style={layout.column}>
         <TabStrip tabs={TABS} value={status} onChange={setStatus} />
       </View>
-      <PagedList key={status} query={query} renderItem={renderGroup} gap={spacing.md} empty={EMPTY_STATES[status]} />
+      <PagedList
+        key={status}
+        query={query}
+        header={<View />}
+        renderItem={renderGroup}
+        gap={spacing.md}
+        empty={EMPTY_STATES[status]}
+      />
     </>
   );
 }
@@ -73,5 +80,3 @@ export function ModerationScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ tabs: { paddingBottom: spacing.md } });

@@ -31,6 +31,7 @@ export function FollowListScreen({ handle, direction }: { handle: string; direct
   const query = usePagedQuery({
     queryKey: [...queryKeys.profile(handle), direction],
     fetchPage: ({ cursor, signal }) => api.request(endpoint, { params: { handle }, query: { cursor } }, { signal }),
+    staleTime: 0,
   });
 
   return (

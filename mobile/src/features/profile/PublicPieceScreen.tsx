@@ -1,12 +1,11 @@
 import { endpoints } from '@hemlore/contract';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { PieceTitle } from '../../../components/PieceTitle';
 import { Chip } from '../../../components/ui/Chip';
 import { Notice } from '../../../components/ui/Notice';
-import { Typography } from '../../../components/ui/Typography';
 import { useApi } from '../../api/useApi';
-import { CATEGORY_LABELS, COLOUR_LABELS, joinDetails, SEASON_LABELS } from '../../format/labels';
+import { COLOUR_LABELS, joinDetails, SEASON_LABELS } from '../../format/labels';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
 import { PhotoHeaderScreen } from '../pieceDetail/PhotoHeaderScreen';
 import { MemberMenuButton } from '../social/MemberMenuButton';
 import { MissingItemScreen } from './MissingItemScreen';
@@ -25,7 +24,6 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
   );
   if (!piece) return <MissingItemScreen itemName="piece" error={error} onRetry={retry} />;
 
-  const provenance = joinDetails(piece.designer, piece.yearOrSeason);
   const attributeLabels = [
     ...piece.colours.map((colour) => COLOUR_LABELS[colour]),
     ...piece.season.map((season) => SEASON_LABELS[season]),
@@ -45,15 +43,7 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
           message="Hidden. Only its owner and moderators can see this piece."
         />
       )}
-      <View style={styles.title}>
-        <Typography variant="overline" colour="accent">
-          {joinDetails(piece.brand, CATEGORY_LABELS[piece.category])}
-        </Typography>
-        <Typography role="heading" variant="title">
-          {piece.name}
-        </Typography>
-        {provenance !== '' && <Typography colour="textSubtle">{provenance}</Typography>}
-      </View>
+      <PieceTitle piece={piece} subtitle={joinDetails(piece.designer, piece.yearOrSeason)} />
       {attributeLabels.length > 0 && (
         <View style={layout.wrap}>
           {attributeLabels.map((label) => (
@@ -65,5 +55,3 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
     </PhotoHeaderScreen>
   );
 }
-
-const styles = StyleSheet.create({ title: { gap: spacing.xs } });

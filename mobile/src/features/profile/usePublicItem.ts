@@ -16,6 +16,7 @@ export function usePublicItem<Item extends { id: string; ownerId: string }>(
   const { data, error, refetch } = useQuery({
     queryKey: [...queryKeys.profile(handle), 'item', tab, itemId],
     queryFn: ({ signal }) => fetchItem(signal),
+    staleTime: 0,
   });
 
   const findCachedItem = () =>

@@ -29,12 +29,13 @@ function renderDiscoverCard(member: DiscoverItem) {
 }
 
 interface DiscoverListProps {
+  /** The empty default adds one row gap above the first card. */
   header?: ReactElement;
   /** Runs on pull to refresh, in addition to refetching the list. */
   onRefresh?: () => Promise<unknown>;
 }
 
-export function DiscoverList({ header, onRefresh }: DiscoverListProps) {
+export function DiscoverList({ header = <View />, onRefresh }: DiscoverListProps) {
   const api = useApi();
   const query = usePagedQuery({
     queryKey: queryKeys.discover,

@@ -57,6 +57,7 @@ export function FeedList() {
     <>
       <PagedList
         query={query}
+        header={<View />}
         renderItem={renderCard}
         getItemType={(item) => `${item.type}:${item.pieces.length}`}
         gap={spacing.md}

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { TabStrip } from '../../../components/ui/TabStrip';
 import { queryKeys } from '../../query/queryKeys';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
 import { SearchButton } from '../search/SearchButton';
 import { DiscoverList } from './DiscoverList';
 import { FeedList } from './FeedList';
@@ -25,12 +24,10 @@ export function SocialScreen() {
   return (
     <Screen>
       <ScreenHeader title="Social" leading="none" actions={<SearchButton scope="people" />} />
-      <View style={[layout.column, styles.tabs]}>
+      <View style={layout.column}>
         <TabStrip tabs={TABS} value={tab} onChange={setTab} />
       </View>
       {tab === 'feed' ? <FeedList /> : <DiscoverList />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ tabs: { paddingBottom: spacing.xs } });
