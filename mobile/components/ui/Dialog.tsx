@@ -6,6 +6,7 @@ import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { layout } from '../../src/styles/layout';
 import { HAS_NATIVE_ANIMATION_DRIVER, useDurationMs } from '../../src/styles/motion';
+import { OVERLAY_COLOURS } from '../../src/styles/palettes';
 import { ToastOutlet } from './ToastProvider';
 
 /**
@@ -60,6 +61,8 @@ export function Dialog({ isVisible, onClose, onClosed, label, animation, backdro
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={backdropOpacity}
+      // The default backdrop reads `element.ref` in a browser, which React 19 logs as an error.
+      customBackdrop={<View style={styles.backdrop} />}
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
@@ -80,4 +83,7 @@ export function Dialog({ isVisible, onClose, onClosed, label, animation, backdro
   );
 }
 
-const styles = StyleSheet.create({ modal: { margin: 0 } });
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: OVERLAY_COLOURS.black },
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useConfirm } from '../../components/ui/ConfirmProvider';
 import { useGoBack } from './useGoBack';
 
@@ -26,6 +26,19 @@ export function useUnsavedChangesGuard(isDirty: boolean): (navigate?: () => void
       }));
     if (canLeave) navigation.dispatch(data.action);
   });
+
+  // A browser's back button resets the navigation state without consulting `usePreventRemove`.
+  useEffect(() => {
+    if (!isDirty || !('navigation' in globalThis)) return;
+    function interceptTraversal(event: NavigateEvent) {
+      if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+      if (!navigation.isFocused()) return;
+      event.preventDefault();
+      goBack();
+    }
+    globalThis.navigation.addEventListener('navigate', interceptTraversal);
+    return () => globalThis.navigation.removeEventListener('navigate', interceptTraversal);
+  }, [isDirty, goBack, navigation]);
 
   return useCallback(
     (navigate = goBack) => {
