@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { Platform } from 'react-native';
 import { PieceCard } from '../../../components/PieceCard';
 import { CATEGORY_LABELS, joinDetails, LIFECYCLE_STATUS_LABELS } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
@@ -19,8 +20,11 @@ function getBadgeProps(piece: ClosetPiece): Pick<CardProps, 'badgeLabel' | 'badg
 
 export function ClosetPieceCard({ piece, ...cardProps }: ClosetPieceCardProps) {
   const wearSummary = piece.wearCount === 0 ? 'unworn' : formatCount(piece.wearCount, 'wear');
+  // A browser replaces the card's element when its role changes during a long press, so the press never ends.
+  const roleKey = Platform.OS === 'web' && cardProps.isSelected !== undefined ? 'checkbox' : 'button';
   return (
     <PieceCard
+      key={roleKey}
       id={piece.id}
       title={piece.name}
       subtitle={joinDetails(piece.brand ?? CATEGORY_LABELS[piece.category], wearSummary)}

@@ -56,8 +56,6 @@ export function PieceAttributes({ piece }: { piece: ClosetPiece }) {
   const { currency } = useAccount();
   const valuesByLabel = {
     Size: piece.size,
-    Designer: piece.designer,
-    Year: piece.yearOrSeason,
     'Price paid': piece.purchasePrice === null ? null : formatPrice(piece.purchasePrice, currency),
     Status: LIFECYCLE_STATUS_LABELS[piece.lifecycleStatus],
     Added: formatDate(piece.createdAt),

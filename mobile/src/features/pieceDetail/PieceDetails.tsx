@@ -2,8 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { SyncFailureNotice } from '../../../components/sync/SyncFailureNotice';
 import { Badge } from '../../../components/ui/Badge';
 import { Notice } from '../../../components/ui/Notice';
-import { Typography } from '../../../components/ui/Typography';
-import { CATEGORY_LABELS, joinDetails } from '../../format/labels';
 import { spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
@@ -12,6 +10,7 @@ import { useRunAction } from '../closet/useRunAction';
 import { PieceOutfits } from '../outfits/PieceOutfits';
 import { PieceActions } from './PieceActions';
 import { PieceAttributes } from './PieceAttributes';
+import { PieceTitle } from './PieceTitle';
 import { WearHistory } from './WearHistory';
 import { WearStats } from './WearStats';
 
@@ -34,14 +33,7 @@ export function PieceDetails({ piece }: { piece: ClosetPiece }) {
           message="A moderator has hidden this piece, so other members can’t see it. It stays in your closet."
         />
       )}
-      <View style={styles.title}>
-        <Typography variant="overline" colour="accent">
-          {joinDetails(piece.brand, CATEGORY_LABELS[piece.category])}
-        </Typography>
-        <Typography role="heading" variant="title">
-          {piece.name}
-        </Typography>
-      </View>
+      <PieceTitle piece={piece} />
       <WearStats piece={piece} />
       <PieceActions piece={piece} />
       <View style={styles.toggles}>
@@ -66,6 +58,5 @@ export function PieceDetails({ piece }: { piece: ClosetPiece }) {
 const styles = StyleSheet.create({
   // The badge overlaps the photo, so the content does not move when a change syncs.
   pendingBadge: { position: 'absolute', left: spacing.lg, bottom: '100%', marginBottom: spacing.xxxl },
-  title: { gap: spacing.xs },
   toggles: { marginVertical: -spacing.sm },
 });
