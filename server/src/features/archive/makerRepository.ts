@@ -71,11 +71,12 @@ export function listMakers(
 ): Promise<MakerRow[]> {
   const parameters = createParameterList([viewerId]);
   const lowerKey = parameters.add(afterKey, 'text');
+  // The A–Z page keeps the order of `selectMakers`; a second ORDER BY would make the planner read every maker.
   const pageSql =
     q === ''
       ? `SELECT *, 0 AS rank
          FROM (${selectMakers(kind, `key > ${lowerKey} AND key >= ${parameters.add(fromLetter, 'text')}`)}) maker
-         WHERE entry_count > 0 ORDER BY key`
+         WHERE entry_count > 0`
       : `SELECT * FROM (
            SELECT *, CASE key WHEN ${parameters.add(createMakerKey(q), 'text')} THEN ${EXACT_MATCH_RANK} ELSE -entry_count END AS rank
            FROM (${selectMakers(kind, buildSearchCondition('maker', q, parameters))}) maker
