@@ -1,12 +1,12 @@
 import { endpoints } from '@hemlore/contract';
 import { View } from 'react-native';
-import { PieceTitle } from '../../../components/PieceTitle';
 import { Chip } from '../../../components/ui/Chip';
 import { Notice } from '../../../components/ui/Notice';
 import { useApi } from '../../api/useApi';
-import { COLOUR_LABELS, joinDetails, SEASON_LABELS } from '../../format/labels';
+import { COLOUR_LABELS, SEASON_LABELS } from '../../format/labels';
 import { layout } from '../../styles/layout';
 import { PhotoHeaderScreen } from '../pieceDetail/PhotoHeaderScreen';
+import { PieceTitle } from '../pieceDetail/PieceTitle';
 import { MemberMenuButton } from '../social/MemberMenuButton';
 import { MissingItemScreen } from './MissingItemScreen';
 import { OwnerCard } from './OwnerCard';
@@ -43,7 +43,7 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
           message="Hidden. Only its owner and moderators can see this piece."
         />
       )}
-      <PieceTitle piece={piece} subtitle={joinDetails(piece.designer, piece.yearOrSeason)} />
+      <PieceTitle piece={piece} />
       {attributeLabels.length > 0 && (
         <View style={layout.wrap}>
           {attributeLabels.map((label) => (
