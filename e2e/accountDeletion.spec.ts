@@ -21,7 +21,7 @@ test('deleting an account asks first, wipes the device and leaves its entries to
 
   await device.openApp(member, '/settings');
   await page.getByRole('button', { name: 'Delete account' }).click();
-  await expect(page.getByText('1 piece', { exact: true })).toBeVisible();
+  await expect(page.getByRole('main').getByText('1 piece')).toBeVisible();
   await expect.poll(readDeviceStorage).toContain('Heirloom coat');
   await expectNoAxeViolations(page);
 
