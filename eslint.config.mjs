@@ -66,6 +66,12 @@ export default defineConfig([
     files: ['**/test/**', 'e2e/**'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off', '@typescript-eslint/no-require-imports': 'off' },
   },
-  // Playwright fixtures call a function named `use`, which is not React's hook.
-  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright fixtures call a function named `use`, which is not React's hook, and must destructure their argument.
+  {
+    files: ['e2e/**', 'bench/**'],
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
 ]);

@@ -15,6 +15,7 @@ import { useApi } from '../../api/useApi';
 import { useAccount } from '../../auth/useAccount';
 import { useSession } from '../../auth/useSession';
 import { layout } from '../../styles/layout';
+import { ExportRow } from '../settings/ExportRow';
 import { DeletionSummary } from './DeletionSummary';
 
 const DELETION_TIMEOUT_MS = 60_000;
@@ -80,6 +81,10 @@ export function DeleteAccountScreen() {
           onValueChange={setShouldDeleteEntries}
           disabled={deletion.isPending}
         />
+      </View>
+      <View>
+        <SectionHeading title="Keep a copy first" />
+        <ExportRow />
       </View>
     </ScrollScreen>
   );
