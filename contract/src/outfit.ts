@@ -41,9 +41,9 @@ export const outfitSchema = outfitFieldsSchema.extend({
 });
 export type Outfit = z.output<typeof outfitSchema>;
 
-/** An outfit as other members receive it. */
+/** An outfit as other members receive it. `rationale` is omitted because it can quote wear data. */
 export const publicOutfitSchema = outfitSchema
-  .omit({ visibility: true, updatedAt: true })
+  .omit({ rationale: true, visibility: true, updatedAt: true })
   .extend({ pieces: z.array(publicPieceSchema) });
 export type PublicOutfit = z.output<typeof publicOutfitSchema>;
 

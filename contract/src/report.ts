@@ -33,7 +33,7 @@ export type CreateReportBody = z.output<typeof createReportBodySchema>;
 
 export const reportSchema = createReportBodySchema.extend({
   id: z.uuid(),
-  /** `null` after the reporter deletes their account. */
+  /** `null` after the reporter deletes their account, and for a moderator who owns the target. */
   reporterId: z.uuid().nullable(),
   note: z.string().nullable(),
   status: z.enum(REPORT_STATUSES),

@@ -18,9 +18,13 @@ CREATE TABLE blocks (
 );
 CREATE INDEX blocks_blocked_index ON blocks (blocked_id, blocker_id);
 
+-- True while the owner shares the piece, whether or not a moderator has hidden it.
+CREATE FUNCTION is_piece_shared(piece_visibility visibility, lifecycle_status text) RETURNS boolean
+  IMMUTABLE PARALLEL SAFE RETURN piece_visibility = 'public' AND lifecycle_status <> 'retired';
+
 -- True while the piece is in its owner's public closet. Access to the owner's profile is a separate condition.
 ALTER TABLE pieces ADD COLUMN is_public boolean NOT NULL
-  GENERATED ALWAYS AS (visibility = 'public' AND lifecycle_status <> 'retired' AND NOT is_hidden) STORED;
+  GENERATED ALWAYS AS (is_piece_shared(visibility, lifecycle_status) AND NOT is_hidden) STORED;
 CREATE INDEX pieces_public_index ON pieces (owner_id, published_at, created_at, id) WHERE is_public;
 
 -- users.public_piece_count and feed_items derive from pieces and outfits. Only refresh_feed_items writes them.

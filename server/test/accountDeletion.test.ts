@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { expect, test } from 'vitest';
+import { withTransaction } from '../src/database/pool.ts';
 import { insertExchangeCode, upsertIdentity } from '../src/features/socialSignIn/repository.ts';
 import { getTimestamp } from './support/apiClient.ts';
 import { contributeEntry } from './support/archive.ts';
@@ -184,4 +185,34 @@ test('concurrent deletions, follows and saves neither deadlock nor miscount', as
     entries.map(({ id }) => id),
   ]);
   expect(rows).toEqual(Array(7).fill({ save_count: stayingMembers.length }));
+});
+
+test('a deletion does not deadlock with a save and a sign-in from the member’s other devices', async () => {
+  const member = await server.createMember();
+  const entry = await contributeEntry(member);
+  await server.anonymous.post('/auth/code', { email: member.email }).expect(204);
+  await server.waitUntilJobsFinish();
+  const countLockWaits = async () =>
+    (
+      await server.pool.query(
+        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+      )
+    ).rowCount;
+  const waitUntilBlocked = (requestCount: number) =>
+    expect.poll(countLockWaits, { timeout: 20_000 }).toBe(requestCount);
+  const getStatus = ({ status }) => status;
+
+  // Holding the archive lock suspends the deletion after it has locked the member's row.
+  const statuses = await withTransaction(server.pool, async (client) => {
+    await client.query(`SELECT pg_advisory_xact_lock(hashtext('archive_counts'))`);
+    const deletion = member.delete('/account').then(getStatus);
+    await waitUntilBlocked(1);
+    const save = member.put(`/wishlist/${entry.id}`).then(getStatus);
+    const code = server.smtp.getLatestCode(member.email);
+    const signIn = server.anonymous.post('/auth/verify', { email: member.email, code }).then(getStatus);
+    await waitUntilBlocked(3);
+    return [deletion, save, signIn];
+  });
+
+  expect(await Promise.all(statuses)).toEqual([204, 404, 401]);
 });

@@ -122,6 +122,28 @@ test('hidden content stays restorable after its reporter’s account is deleted'
   expect((await owner.get('/account')).body.isHidden).toBe(false);
 });
 
+test('a moderator neither learns who reported them nor undoes another moderator’s hiding of them', async () => {
+  const otherModerator = await server.createMember({ isModerator: true });
+  const report = await sendReport(reporter, 'profile', moderator.id, { note: 'Rude' });
+  expect(await listGroups()).toMatchObject([{ reporterId: null, notes: [{ text: 'Rude', reporterHandle: null }] }]);
+
+  await otherModerator.post(`/moderation/reports/${report.id}/hide`).expect(204);
+  await sendAction(report.id, 'restore').expect(403);
+  await otherModerator.post(`/moderation/reports/${report.id}/restore`).expect(204);
+});
+
+test('a hidden member’s entry stays hidden and restorable after their account is deleted', async () => {
+  const entry = await contributeEntry(owner);
+  await hideTarget(moderator, 'profile', owner.id);
+  await owner.delete('/account').expect(204);
+  await reporter.get(`/archive/${entry.id}`).expect(404);
+
+  const groups = await listGroups('actioned');
+  expect(groups).toMatchObject([{ targetId: entry.id, owner: null }]);
+  await sendAction(groups[0].id, 'restore').expect(204);
+  await reporter.get(`/archive/${entry.id}`).expect(200);
+});
+
 test('refuses invalid reports and names the field', async () => {
   const validBody = { targetType: 'profile', targetId: owner.id, reason: 'spam' };
   const invalidFields = { reason: 'boring', note: 'x'.repeat(MAX_REPORT_NOTE_LENGTH + 1), targetId: reporter.id };

@@ -31,7 +31,7 @@ function buildOwnerAccessCondition(ownerIdColumn: string, viewerId: string, owne
 }
 
 function buildSharedPieceCondition(pieceAlias: string, viewerId: string): string {
-  return `(${pieceAlias}.visibility = 'public' AND ${pieceAlias}.lifecycle_status <> 'retired'
+  return `(is_piece_shared(${pieceAlias}.visibility, ${pieceAlias}.lifecycle_status)
     AND ${buildNotHiddenCondition(pieceAlias, viewerId)})`;
 }
 

@@ -17,7 +17,7 @@ function generateMarker(): string {
 export async function createFixture(server: TestServer) {
   const owner = await server.createMember({ handle: generateMarker(), defaultVisibility: 'public' });
   const avatar = await owner.uploadPhoto();
-  await owner.patch('/account', { avatarKey: avatar.photoKey }).expect(200);
+  const { authId } = (await owner.patch('/account', { avatarKey: avatar.photoKey }).expect(200)).body;
   const createTextFields = () => ({
     name: generateMarker(),
     brand: generateMarker(),
@@ -30,12 +30,16 @@ export async function createFixture(server: TestServer) {
   await owner.put(`/pieces/${piece.id}/wears/${WEAR_DATE}`).expect(200);
   const secondPiece = await owner.createPiece({ category: 'bottom', inRotation: true });
   const privatePiece = await owner.createPiece({ visibility: 'private', photoKey: secondPiece.photoKey });
-  const outfit = await owner.createOutfit([piece.id, secondPiece.id], { name: generateMarker(), visibility: 'public' });
+  const outfit = await owner.createOutfit([piece.id, secondPiece.id], {
+    name: generateMarker(),
+    rationale: generateMarker(),
+    visibility: 'public',
+  });
   const entry: ArchiveEntry = await contributeEntry(owner, {
     ...createTextFields(),
     photoKey: piece.photoKey,
     sourcePieceId: piece.id,
   });
-  return { owner, avatar, piece, secondPiece, privatePiece, outfit, entry };
+  return { owner, authId, avatar, piece, secondPiece, privatePiece, outfit, entry };
 }
 export type Fixture = Awaited<ReturnType<typeof createFixture>>;

@@ -65,9 +65,9 @@ beforeAll(async () => {
   await server.waitUntilJobsFinish();
 });
 
-function listMarkers({ owner, avatar, piece, outfit, entry }: Fixture): Record<Resource, (string | null)[]> {
+function listMarkers({ owner, authId, avatar, piece, outfit, entry }: Fixture): Record<Resource, (string | null)[]> {
   return {
-    account: [owner.email, piece.notes, piece.size],
+    account: [owner.email, authId, piece.notes, piece.size, outfit.rationale],
     profile: [owner.handle, avatar.photoKey],
     piece: [piece.name, piece.brand, piece.designer, ...piece.tags, piece.photoKey],
     outfit: [outfit.name],

@@ -8,7 +8,7 @@ export type Caller = (typeof CALLERS)[number];
 export const STATES = ['public', 'private', 'privateOutfit', 'retired', 'hidden', 'hiddenProfile', 'deleted'] as const;
 export type State = (typeof STATES)[number];
 
-/** `account` stands for the owner-only fields: e-mail address, size and notes. */
+/** `account` stands for the owner-only fields: e-mail address, `authId`, size, notes and outfit rationale. */
 export type Resource = 'piece' | 'outfit' | 'entry' | 'profile' | 'account';
 
 const MEMBERS: Caller[] = ['owner', 'other', 'moderator'];

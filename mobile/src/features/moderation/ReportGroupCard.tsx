@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
 import { Surface } from '../../../components/ui/Surface';
 import { Typography } from '../../../components/ui/Typography';
+import { useAccount } from '../../auth/useAccount';
 import { formatRelativeTime } from '../../format/dates';
 import { joinDetails } from '../../format/labels';
 import { formatCount, formatNumber } from '../../format/numbers';
@@ -23,6 +24,7 @@ function formatHandle(handle: string | null): string {
 
 export function ReportGroupCard({ group }: { group: ReportGroup }) {
   const { lastAction, reasonCounts } = group;
+  const isOwnContent = useAccount().id === group.owner?.id;
   const actions: ModerationAction[] = group.status === 'open' ? ['dismiss', 'hide'] : ['restore'];
 
   return (
@@ -42,7 +44,7 @@ export function ReportGroupCard({ group }: { group: ReportGroup }) {
             <View key={note.reportId}>
               <Typography variant="secondary">{note.text}</Typography>
               <Typography variant="caption" colour="textSubtle">
-                From {formatHandle(note.reporterHandle)}
+                {isOwnContent ? 'Name withheld, as this is about you' : `From ${formatHandle(note.reporterHandle)}`}
               </Typography>
             </View>
           ))}

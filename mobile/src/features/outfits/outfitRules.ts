@@ -1,5 +1,6 @@
 import { MIN_OUTFIT_PIECE_COUNT, summarizeWears } from '@hemlore/contract';
 import type { ClosetOutfit, ClosetPiece, OutfitChanges } from '../../sync/closetTypes';
+import { VISIBILITY_RESTRICTIONS } from '../closet/visibilityRestrictions';
 
 export function isOutfitComplete(pieces: readonly ClosetPiece[]): boolean {
   return pieces.length >= MIN_OUTFIT_PIECE_COUNT;
@@ -13,11 +14,10 @@ export function summarizeOutfitWears(pieces: readonly ClosetPiece[]) {
 
 /** Returns the first reason that other members cannot see a public outfit of `pieces`, with the pieces that cause it. */
 export function findVisibilityRestriction(pieces: readonly ClosetPiece[]) {
-  const restrictions = [
-    { reason: 'hidden', pieces: pieces.filter(({ isHidden }) => isHidden) },
-    { reason: 'retired', pieces: pieces.filter(({ lifecycleStatus }) => lifecycleStatus === 'retired') },
-    { reason: 'private', pieces: pieces.filter(({ visibility }) => visibility === 'private') },
-  ] as const;
+  const restrictions = VISIBILITY_RESTRICTIONS.map(({ reason, appliesTo }) => ({
+    reason,
+    pieces: pieces.filter(appliesTo),
+  }));
   return restrictions.find((restriction) => restriction.pieces.length > 0);
 }
 

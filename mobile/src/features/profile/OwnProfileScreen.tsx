@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useAccount } from '../../auth/useAccount';
 import { layout } from '../../styles/layout';
 import { usePieces } from '../../sync/useCloset';
+import { isPiecePublic } from '../closet/visibilityRestrictions';
 import { SearchButton } from '../search/SearchButton';
 import { openProfile } from '../social/memberNavigation';
 import { ProfileView } from './ProfileView';
@@ -47,9 +48,7 @@ function useStoredProfile(): Profile | undefined {
   const account = useAccount();
   const { pieces } = usePieces();
   if (account.handle === null) return undefined;
-  const publicPieceCount = pieces.filter(
-    (piece) => piece.visibility === 'public' && piece.lifecycleStatus !== 'retired' && !piece.isHidden,
-  ).length;
+  const publicPieceCount = pieces.filter(isPiecePublic).length;
   return { ...account, handle: account.handle, publicPieceCount, isFollowing: false, isFollower: false };
 }
 

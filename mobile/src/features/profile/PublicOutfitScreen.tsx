@@ -5,7 +5,6 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Photo } from '../../../components/ui/Photo';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
-import { Typography } from '../../../components/ui/Typography';
 import type { ApiClient } from '../../api/apiClient';
 import { useApi } from '../../api/useApi';
 import { CATEGORY_LABELS, joinDetails } from '../../format/labels';
@@ -45,7 +44,6 @@ export function PublicOutfitScreen({ handle, outfitId }: { handle: string; outfi
       onRefresh={retry}
     >
       <OutfitCollage pieces={outfit.pieces} onPiecePress={(pieceId) => openPublicPiece(handle, pieceId)} />
-      {outfit.rationale !== '' && <Typography>{outfit.rationale}</Typography>}
       <View>
         <SectionHeading title={formatCount(outfit.pieces.length, 'piece')} />
         {outfit.pieces.map((piece) => (

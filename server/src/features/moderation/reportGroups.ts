@@ -62,7 +62,12 @@ function prepareGroupsStatement(direction: 'ASC' | 'DESC') {
 const OLDEST_FIRST_STATEMENT = prepareGroupsStatement('ASC');
 const NEWEST_FIRST_STATEMENT = prepareGroupsStatement('DESC');
 
-export function listReportGroupRows(
+function omitReporters(row: ReportGroupRow): ReportGroupRow {
+  return { ...row, reporterId: null, notes: row.notes.map((note) => ({ ...note, reporterHandle: null })) };
+}
+
+/** Reporters stay anonymous to the owner of the target, also when the owner is a moderator. */
+export async function listReportGroupRows(
   database: Database,
   moderatorId: string,
   status: ReportStatus,
@@ -70,7 +75,9 @@ export function listReportGroupRows(
   cursor?: [string, string],
 ) {
   const statement = status === 'open' ? OLDEST_FIRST_STATEMENT : NEWEST_FIRST_STATEMENT;
-  return queryRows<ReportGroupRow>(database, statement, [moderatorId, status, limit, cursor?.[0], cursor?.[1]]);
+  const values = [moderatorId, status, limit, cursor?.[0], cursor?.[1]];
+  const rows = await queryRows<ReportGroupRow>(database, statement, values);
+  return rows.map((row) => (row.owner?.id === moderatorId ? omitReporters(row) : row));
 }
 
 function toPreview(publicUrl: string, { title, description, photoKey, thumbhash }: PreviewRow) {

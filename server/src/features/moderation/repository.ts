@@ -37,6 +37,28 @@ export async function updateReportGroupStatus(client: Database, report: Report, 
   );
 }
 
+export function findLastHideAction(database: Database, { targetType, targetId }: ReportTarget) {
+  return queryOptionalRow<{ moderatorId: string | null }>(
+    database,
+    `SELECT moderator_id AS "moderatorId" FROM moderation_actions
+     WHERE target_type = $1 AND target_id = $2 AND action = 'hide' ORDER BY id DESC LIMIT 1`,
+    [targetType, targetId],
+  );
+}
+
+/**
+ * Gives each entry that is hidden only through the profile of `contributorId` an actioned report of its own, so that it
+ * can still be restored after that profile and its reports are deleted.
+ */
+export async function insertHiddenEntryReports(client: Database, contributorId: string): Promise<void> {
+  await client.query(
+    `INSERT INTO reports (target_type, target_id, reason, status)
+     SELECT 'entry', id, 'other', 'actioned' FROM archive_entries
+     WHERE contributor_id = $1 AND is_contributor_hidden AND NOT is_hidden`,
+    [contributorId],
+  );
+}
+
 export async function insertModerationAction(
   client: Database,
   moderatorId: string,

@@ -5,6 +5,7 @@ import { ApiError, createFieldError, requireFound } from '../../http/apiError.ts
 import { lockUsers } from '../social/repository.ts';
 import { markRecordsChanged } from '../sync/changeLog.ts';
 import {
+  findLastHideAction,
   findReport,
   insertModerationAction,
   lockTargetReports,
@@ -41,6 +42,12 @@ export function applyModerationAction(pool: Pool, moderatorId: string, reportId:
       throw new ApiError('report_resolved', `${action} requires report status ${from}, but it is ${report.status}`);
     }
 
+    if (action === 'restore' && ownerId === moderatorId) {
+      const hideAction = await findLastHideAction(client, target);
+      if (hideAction?.moderatorId !== moderatorId) {
+        throw new ApiError('forbidden', 'the owner of a target cannot restore it after another moderator hid it');
+      }
+    }
     if (isHidden !== undefined) {
       await setTargetHidden(client, target, isHidden);
       if (ownerId && target.targetType === 'piece')

@@ -10,7 +10,7 @@ export type PublicOutfitRow = SharedOutfitFields & { pieces: PublicPieceRow[] };
 /** Selects every piece of the outfit, so the query must apply `buildOutfitAccessCondition`. */
 export function buildPublicOutfitColumns(alias: string): string {
   return `${alias}.id, ${alias}.owner_id AS "ownerId", ${alias}.name, ${alias}.piece_ids AS "pieceIds",
-    ${alias}.occasion, ${alias}.mood, ${alias}.rationale, ${alias}.created_at AS "createdAt",
+    ${alias}.occasion, ${alias}.mood, ${alias}.created_at AS "createdAt",
     (SELECT coalesce(json_agg(outfit_item ORDER BY array_position(${alias}.piece_ids, outfit_item.id)), '[]')
      FROM (SELECT ${buildPublicPieceColumns('outfit_piece')}
            FROM pieces outfit_piece WHERE outfit_piece.id = ANY (${alias}.piece_ids)) outfit_item) AS pieces`;
@@ -18,8 +18,8 @@ export function buildPublicOutfitColumns(alias: string): string {
 
 /** Copies the fields that the owner and other members both receive. */
 export function pickSharedOutfitFields(row: SharedOutfitFields): SharedOutfitFields {
-  const { id, ownerId, name, pieceIds, occasion, mood, rationale, createdAt } = row;
-  return { id, ownerId, name, pieceIds, occasion, mood, rationale, createdAt };
+  const { id, ownerId, name, pieceIds, occasion, mood, createdAt } = row;
+  return { id, ownerId, name, pieceIds, occasion, mood, createdAt };
 }
 
 export function toPublicOutfit(publicUrl: string, row: PublicOutfitRow): PublicOutfit {

@@ -32,7 +32,8 @@ export const outfitStore = createRecordStore<OutfitFields, Outfit>({
 });
 
 export function toOutfit(row: Outfit): Outfit {
-  return { ...pickSharedOutfitFields(row), visibility: row.visibility, updatedAt: row.updatedAt };
+  const { rationale, visibility, updatedAt } = row;
+  return { ...pickSharedOutfitFields(row), rationale, visibility, updatedAt };
 }
 
 export async function removePieceFromOutfits(client: Database, ownerId: string, pieceId: string): Promise<void> {

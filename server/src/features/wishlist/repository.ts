@@ -31,7 +31,7 @@ export function listWishlistRows(
 
 // A trigger maintains save_count. Both writes lock the entry before the item, in the same order as entry deletion.
 
-/** Returns `undefined` when the user may not see the entry. */
+/** Returns `undefined` when the user may not see the entry. Locks the user's row first, as account deletion does. */
 export function insertWishlistItem(
   database: Database,
   userId: string,
@@ -40,7 +40,10 @@ export function insertWishlistItem(
   return queryOptionalRow(
     database,
     `WITH visible_entry AS (
-       SELECT id FROM archive_entries entry WHERE id = $2 AND ${buildEntryAccessCondition('entry', '$1')} FOR NO KEY UPDATE
+       SELECT id FROM archive_entries entry
+       WHERE id = $2 AND ${buildEntryAccessCondition('entry', '$1')}
+         AND EXISTS (SELECT FROM users WHERE id = $1 FOR KEY SHARE)
+       FOR NO KEY UPDATE
      ), inserted AS (
        INSERT INTO wishlist_items (user_id, archive_entry_id) SELECT $1, id FROM visible_entry ON CONFLICT DO NOTHING
      )
