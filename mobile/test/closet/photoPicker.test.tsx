@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
@@ -32,7 +33,8 @@ const CONTENT_BY_NAME = {
 };
 
 const picker = jest.mocked(ImagePicker);
-const createAsset = (name, overrides = {}) => ({ uri: `file:///${name}`, width: 300, height: 400, ...overrides });
+const getPickedFile = (name) => new File(Paths.cache, name);
+const createAsset = (name, overrides = {}) => ({ uri: getPickedFile(name).uri, width: 300, height: 400, ...overrides });
 const createResult = (name) => ({ canceled: false, assets: [createAsset(name)] });
 
 /** Follows the native contexts: `resize` accumulates and derives the missing side from the decoded aspect ratio. */
@@ -53,11 +55,9 @@ function mockDecodedImage(size) {
 }
 
 beforeEach(() => {
-  jest.spyOn(globalThis, 'fetch').mockImplementation(async (uri) => ({
-    ok: true,
-    arrayBuffer: async () =>
-      Uint8Array.from(CONTENT_BY_NAME[uri.replace('file:///', '')], (character) => character.charCodeAt(0)).buffer,
-  }));
+  for (const [name, content] of Object.entries(CONTENT_BY_NAME)) {
+    getPickedFile(name).write(Uint8Array.from(content, (character) => character.charCodeAt(0)));
+  }
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true, status: 'granted' });
   picker.getMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false, status: 'undetermined' });
   picker.launchImageLibraryAsync.mockResolvedValue(createResult('jpeg'));
@@ -90,7 +90,9 @@ describe('selecting', () => {
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 
     fireEvent.press(screen.getByRole('button', { name: 'Choose from library' }));
-    await waitFor(() => expect(onPhoto).toHaveBeenCalledWith({ uri: 'file:///jpeg', mimeType: 'image/jpeg' }));
+    await waitFor(() =>
+      expect(onPhoto).toHaveBeenCalledWith({ uri: getPickedFile('jpeg').uri, mimeType: 'image/jpeg' }),
+    );
     expect(screen.queryByText(/needs the camera/)).toBeNull();
   });
 
@@ -119,9 +121,11 @@ describe('selecting', () => {
   });
 
   test('a photo that is slow to prepare does not replace a later one', async () => {
-    const firstResponse = await fetch('file:///png');
+    const firstContent = await getPickedFile('png').arrayBuffer();
     let resolveFirstRead;
-    jest.mocked(fetch).mockReturnValueOnce(new Promise((resolve) => (resolveFirstRead = resolve)));
+    jest
+      .spyOn(File.prototype, 'arrayBuffer')
+      .mockReturnValueOnce(new Promise((resolve) => (resolveFirstRead = resolve)));
     picker.launchImageLibraryAsync.mockResolvedValueOnce(createResult('png'));
     const onPhoto = jest.fn();
     const { result } = renderHook(() => usePhotoPicker(onPhoto));
@@ -129,10 +133,10 @@ describe('selecting', () => {
     await act(async () => {
       const firstPick = result.current.pickPhoto('library');
       await result.current.pickPhoto('library');
-      resolveFirstRead(firstResponse);
+      resolveFirstRead(firstContent);
       await firstPick;
     });
-    expect(onPhoto.mock.calls).toEqual([[{ uri: 'file:///jpeg', mimeType: 'image/jpeg' }]]);
+    expect(onPhoto.mock.calls).toEqual([[{ uri: getPickedFile('jpeg').uri, mimeType: 'image/jpeg' }]]);
   });
 });
 
@@ -140,6 +144,7 @@ describe('preparing', () => {
   test.each([
     ['text', {}, 'photo_format_unsupported'],
     ['empty', {}, 'photo_empty'],
+    ['missing', {}, 'library_failed'],
     ['truncated', {}, 'photo_corrupt'],
     ['jpeg', { fileSize: 10_000_001 }, 'photo_too_large'],
     ['jpeg', { width: -1, height: -1 }, 'photo_corrupt'],
@@ -165,6 +170,6 @@ describe('preparing', () => {
 
   test('a HEIC that the platform cannot decode is passed on unchanged', async () => {
     const photo = await preparePhoto(createAsset('heic', { width: 0, height: 0 }));
-    expect(photo).toEqual({ uri: 'file:///heic', mimeType: 'image/heic' });
+    expect(photo).toEqual({ uri: getPickedFile('heic').uri, mimeType: 'image/heic' });
   });
 });

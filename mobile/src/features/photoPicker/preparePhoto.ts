@@ -5,6 +5,7 @@ import {
   MAX_PHOTO_DIMENSION,
   type PhotoFormat,
 } from '@hemlore/contract';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { LocalPhoto } from '../../platform/platformServices';
 import { PhotoError } from './photoError';
@@ -24,12 +25,23 @@ function assertByteCount(byteCount: number): void {
   }
 }
 
-async function validateContent({ uri, fileSize }: SelectedPhoto): Promise<PhotoFormat> {
+/**
+ * Only a browser's picker supplies `file`. `fetch` cannot read `uri` on Android: it leaves percent escapes undecoded,
+ * and the path of Expo Go's cache directory contains them.
+ */
+async function readContent({ uri, file }: SelectedPhoto): Promise<Uint8Array> {
+  try {
+    return new Uint8Array(await (file ?? new File(uri)).arrayBuffer());
+  } catch (error) {
+    throw new PhotoError('library_failed', `reading ${uri} failed`, { cause: error });
+  }
+}
+
+async function validateContent(photo: SelectedPhoto): Promise<PhotoFormat> {
+  const { uri, fileSize } = photo;
   // The reported size is optional; checking it first keeps an oversized file out of memory.
   assertByteCount(fileSize ?? 0);
-  const response = await fetch(uri);
-  if (!response.ok) throw new PhotoError('library_failed', `reading ${uri} returned status ${response.status}`);
-  const bytes = new Uint8Array(await response.arrayBuffer());
+  const bytes = await readContent(photo);
   assertByteCount(bytes.length);
   if (bytes.length === 0) throw new PhotoError('photo_empty', `${uri} has no content`);
 

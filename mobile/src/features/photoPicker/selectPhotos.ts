@@ -2,7 +2,10 @@ import * as ImagePicker from 'expo-image-picker';
 import { PhotoError } from './photoError';
 
 export type PhotoSource = 'camera' | 'library';
-export type SelectedPhoto = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'width' | 'height' | 'fileName' | 'fileSize'>;
+export type SelectedPhoto = Pick<
+  ImagePicker.ImagePickerAsset,
+  'uri' | 'width' | 'height' | 'file' | 'fileName' | 'fileSize'
+>;
 
 /** At quality 1, iOS encodes a detailed 12-megapixel capture to more than `MAX_PHOTO_BYTES`. */
 const CAMERA_QUALITY = 0.9;
