@@ -128,11 +128,13 @@ test('a download carries its headers, can be repeated, and is erased with the ot
   await services.shareDownload(download);
   expect(downloadFile).toHaveBeenLastCalledWith(download.url, expect.any(File), { headers });
 
-  const files = ['ImageManipulator/resized.jpg', 'picked.jpg', 'Fonts/roboto.ttf'].map(createCacheFile);
+  const files = ['ImageManipulator/resized.jpg', 'picked.jpg', 'ExponentAsset-1.ttf', 'Crashlytics/report.json'].map(
+    createCacheFile,
+  );
   files.push(new File(jest.mocked(shareAsync).mock.calls[1][0]));
   expect(files.every(({ exists }) => exists)).toBe(true);
   await services.clearCaches();
-  expect(files.filter(({ exists }) => exists).map(({ name }) => name)).toEqual(['roboto.ttf']);
+  expect(files.filter(({ exists }) => exists).map(({ name }) => name)).toEqual(['ExponentAsset-1.ttf', 'report.json']);
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
 

@@ -16,6 +16,8 @@ const TOKEN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_
 const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
 /** The last two are where expo-image-picker and expo-image-manipulator write their results. */
 const CACHE_DIRECTORY_NAMES = [DOWNLOAD_DIRECTORY_NAME, 'ImagePicker', 'ImageManipulator'];
+/** expo-asset keeps the app's fonts in the cache directory, and iOS reads a registered font from its file on demand. */
+const ASSET_FILE_PREFIX = 'ExponentAsset-';
 
 const secureTokenStore: TokenStore = {
   read: () => SecureStore.getItemAsync(TOKEN_KEY, TOKEN_OPTIONS),
@@ -50,7 +52,9 @@ async function clearCaches(): Promise<void> {
   // On iOS, expo-image-picker can also write to the root of the cache directory.
   const entries = Paths.cache
     .list()
-    .filter((entry) => entry instanceof File || CACHE_DIRECTORY_NAMES.includes(entry.name));
+    .filter((entry) =>
+      entry instanceof File ? !entry.name.startsWith(ASSET_FILE_PREFIX) : CACHE_DIRECTORY_NAMES.includes(entry.name),
+    );
   await Promise.all([
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
