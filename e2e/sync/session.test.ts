@@ -1,5 +1,6 @@
 import { endpoints } from '@hemlore/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { searchRecorded } from '../../mobile/src/store/recentSearchesSlice';
 import { createPhotoLoader } from '../../mobile/src/sync/photoLoader';
 import type { Device } from './support/device.ts';
 import { readServerPieces, setUpSyncServer } from './support/syncServer.ts';
@@ -19,7 +20,10 @@ test('edits queued when a sign-in expires wait for the same user and stay hidden
   await device.goOnline();
   await vi.waitUntil(() => device.state.session.hasExpired, WAIT_OPTIONS);
 
+  // A screen can dispatch while it closes.
+  device.client.store.dispatch(searchRecorded('wedding dress'));
   await device.signIn(otherMember.id);
+  expect(device.state.recentSearches).toEqual([]);
   expect(device.closet.pieces.items).toEqual([]);
   expect(await readServerPieces(otherMember)).toEqual([]);
   await device.client.session.signOut();
@@ -111,4 +115,15 @@ test('a full photo recovers from an expired token, and falls back to the stored 
   expect(loader.getState().source).toEqual({ uri: expect.stringMatching(`^file:.*${photoKey}`) });
   await device.goOnline();
   expect((await downloadPhoto()).status).toBe(200);
+});
+
+test('only the user’s own full photos enter the image disk cache', async () => {
+  const member = await server.createMember();
+  const ownPiece = await member.createPiece();
+  const device = await createDevice(member);
+  const foreignUrl = `${server.url}/media/${crypto.randomUUID()}`;
+  const cachePolicies = [ownPiece.photoUrl, foreignUrl, `${foreignUrl}/thumbnail`].map(
+    (url) => createPhotoLoader(device.client, url).getState().cachePolicy,
+  );
+  expect(cachePolicies).toEqual(['memory-disk', 'memory', 'memory']);
 });

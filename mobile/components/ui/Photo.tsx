@@ -18,7 +18,7 @@ export interface PhotoProps extends Pick<ImageProps, 'onLoad'> {
 }
 
 function PhotoLayer({ url, thumbhash, contentFit = 'cover', style, onLoad }: PhotoProps) {
-  const { source, onError } = usePhotoSource(url);
+  const { source, cachePolicy, onError } = usePhotoSource(url);
   return (
     <Image
       source={source}
@@ -27,7 +27,7 @@ function PhotoLayer({ url, thumbhash, contentFit = 'cover', style, onLoad }: Pho
       placeholder={thumbhash ? { thumbhash } : null}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
-      cachePolicy="memory-disk"
+      cachePolicy={cachePolicy}
       transition={useDurationMs('fade')}
       accessibilityLabel=""
       draggable={false}

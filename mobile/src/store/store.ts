@@ -31,8 +31,11 @@ export type PersistedState = Partial<Pick<RootState, PersistedSliceName>>;
 export const stateRestored = createAction<PersistedState>('stateRestored');
 
 export function reduceState(state: RootState | undefined, action: Action): RootState {
-  if (stateRestored.match(action)) return reduceSlices({ ...state, ...action.payload }, action);
-  if (sessionEnded.match(action)) return reduceSlices({ connection: state?.connection }, action);
+  const connection = state?.connection;
+  // A closing screen can dispatch after its session has ended, so a restore also resets the slices that it omits.
+  if (stateRestored.match(action))
+    return reduceSlices({ connection, session: state?.session, ...action.payload }, action);
+  if (sessionEnded.match(action)) return reduceSlices({ connection }, action);
   return reduceSlices(state, action);
 }
 

@@ -14,6 +14,8 @@ export interface PhotoState {
   /** `null` while a stored file is being located, and when there is nothing to show. */
   source: PhotoSource | null;
   hasFailed: boolean;
+  /** expo-image's disk cache never revalidates, so it would keep another member's photo after it became private. */
+  cachePolicy: 'memory' | 'memory-disk';
   /** Tells the loader that `source` could not be displayed. */
   onError(): void;
 }
@@ -23,10 +25,16 @@ export interface PhotoState {
  * photo prefers the server and falls back to the stored thumbnail. A failed download is repeated once after the access
  * token has been checked, and again on each reconnect.
  */
-export function createPhotoLoader({ api, store, platformServices }: AppContext, url: string | null | undefined) {
+export function createPhotoLoader(
+  { api, store, closetView, platformServices }: AppContext,
+  url: string | null | undefined,
+) {
   const { fileStore } = platformServices;
   const [, mediaPath, photoKey, thumbnailSuffix] = MEDIA_URL_PATTERN.exec(url ?? '') ?? [];
-  let state: PhotoState = { source: null, hasFailed: false, onError: handleError };
+  const isOwnFullPhoto =
+    photoKey && !thumbnailSuffix && closetView.getCloset().pieces.items.some((piece) => piece.photoKey === photoKey);
+  const cachePolicy = isOwnFullPhoto ? 'memory-disk' : 'memory';
+  let state: PhotoState = { source: null, hasFailed: false, cachePolicy, onError: handleError };
   let notify: (() => void) | undefined;
   let downloadFailureCount = 0;
   let wasOnline = store.getState().connection.isOnline;
