@@ -1,6 +1,7 @@
 import { MAX_ROTATION_SIZE } from '@hemlore/contract';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
+import { ROTATION_RECORD_ID } from '../../mobile/src/sync/mutations';
 import { selectSyncFailures, selectSyncProgress } from '../../mobile/src/sync/syncStatus';
 import { generatePhoto } from '../../server/test/support/photos.ts';
 import { createClosetModel } from './support/closetModel.ts';
@@ -99,8 +100,9 @@ async function expectConvergence({ member, model, devices }) {
   const sortById = (records) => records.toSorted((first, second) => first.id.localeCompare(second.id));
   const pieces = sortById(await readServerPieces(member));
   const outfits = sortById(await readServerOutfits(member));
-  for (const { closet, state } of devices) {
+  for (const { closet, state, listFiles } of devices) {
     expect(state.queue).toEqual([]);
+    expect(listFiles('photos')).toEqual([]);
     expect(sortById(closet.pieces.items)).toMatchObject(pieces);
     expect(sortById(closet.outfits.items)).toMatchObject(outfits);
   }
@@ -108,6 +110,16 @@ async function expectConvergence({ member, model, devices }) {
   const removeDeletedIds = (ids) => [...ids].filter((id) => !model.deletedIds.has(id));
   expect(pieces).toHaveLength(MAX_ROTATION_SIZE - 1 + removeDeletedIds(model.pieceIds).length);
   expect(outfits).toHaveLength(removeDeletedIds(model.outfitIds).length);
+
+  // No operation moves the filler pieces in or out of the rotation, so they keep the latest requested order.
+  const selectFillerIds = (ids) => ids.filter((id) => !model.pieceIds.has(id));
+  const rotationIds = devices[0].closet.rotation.map(({ id }) => id);
+  const { pieceIds: expectedRotationIds = rotationIds } = model.getFields(ROTATION_RECORD_ID);
+  expect(selectFillerIds(rotationIds)).toEqual(selectFillerIds(expectedRotationIds));
+
+  const entries = await server.pool.query('SELECT FROM archive_entries WHERE contributor_id = $1', [member.id]);
+  const contributedIds = [...model.pieceIds].filter((id) => model.getFields(id).archiveEntryId);
+  expect(entries.rowCount).toBeLessThanOrEqual(contributedIds.length);
 
   const refusals = devices.flatMap(({ network }) => network.exchanges).filter(({ status }) => status === 409);
   for (const id of removeDeletedIds(model.pieceIds)) {

@@ -130,6 +130,21 @@ test('deleting a refused piece and its outfit empties the queue', async () => {
   expect(device.listFiles('photos')).toEqual([]);
 });
 
+test('deleting a piece whose upload keeps failing cancels the upload and releases the queue', async () => {
+  const member = await server.createMember();
+  const { id } = await member.createPiece();
+  const device = await createDevice(member);
+  device.network.getFault = (requestLine) => (requestLine === 'POST /media' ? 500 : undefined);
+  const unsentId = await device.addPiece({ inRotation: true });
+  await device.actions.updatePiece(id, { name: 'Renamed' });
+
+  await device.actions.deletePiece(unsentId);
+  await device.synchronize();
+  expect(await readServerPieces(member)).toMatchObject([{ id, name: 'Renamed' }]);
+  expect(device.state.queue).toEqual([]);
+  expect(device.listFiles('photos')).toEqual([]);
+});
+
 test('invalid input is refused at Save and queues nothing', async () => {
   const { device } = await createOfflineDevice();
   await expect(device.addPiece({ name: ' ' })).rejects.toMatchObject({ fields: { name: 'Enter a name.' } });

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { ROTATION_RECORD_ID } from '../../../mobile/src/sync/mutations';
 import { selectSyncFailures } from '../../../mobile/src/sync/syncStatus';
 import type { TestMember } from '../../../server/test/support/testServer.ts';
 import type { ClosetModel } from './closetModel.ts';
@@ -88,7 +89,12 @@ export const OPERATIONS: Record<string, (context: OperationContext) => Promise<u
     await device.actions.deletePiece(id);
     model.deletedIds.add(id);
   }),
-  reorderRotation: ({ device }) => device.actions.reorderRotation(device.closet.rotation.map(({ id }) => id).reverse()),
+  async reorderRotation({ device, model, chooseItem }) {
+    const currentIds = device.closet.rotation.map(({ id }) => id);
+    const pieceIds = [...new Set([chooseItem(currentIds), ...currentIds.toReversed()])];
+    await device.actions.reorderRotation(pieceIds);
+    model.recordWrite(ROTATION_RECORD_ID, { pieceIds }, device);
+  },
 
   async createOutfit(context) {
     const { device, model, label, chooseItem } = context;

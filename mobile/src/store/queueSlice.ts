@@ -1,8 +1,14 @@
-import type { Visibility } from '@hemlore/contract';
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { getMutationPhoto, type MutationFailure, type QueuedMutation } from '../sync/mutations';
 import { correctTimestamps, type ClockCorrection } from '../sync/mutationTimestamps';
-import { appendMutations, discardFailures, failMutation, overrideVisibility, retryFailures } from '../sync/queueRules';
+import {
+  appendMutations,
+  applyClosetVisibility,
+  discardFailures,
+  failMutation,
+  retryFailures,
+  type ClosetVisibilityChange,
+} from '../sync/queueRules';
 
 const initialState: QueuedMutation[] = [];
 
@@ -34,8 +40,8 @@ export const queueSlice = createSlice({
     },
     failuresRetried: (queue, action: PayloadAction<string>) => retryFailures(current(queue), action.payload),
     failuresDiscarded: (queue, action: PayloadAction<string>) => discardFailures(current(queue), action.payload),
-    visibilityAppliedToAll: (queue, action: PayloadAction<{ visibility: Visibility; updates: QueuedMutation[] }>) =>
-      appendMutations(overrideVisibility(current(queue), action.payload.visibility), action.payload.updates),
+    visibilityAppliedToAll: (queue, action: PayloadAction<ClosetVisibilityChange>) =>
+      applyClosetVisibility(current(queue), action.payload),
   },
 });
 

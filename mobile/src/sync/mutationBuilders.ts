@@ -46,6 +46,11 @@ function buildRotationJoin(target: MutationTarget): Mutation {
   return { ...target, type: 'updatePiece', fields: { inRotation: true } };
 }
 
+/** Going private is sent first and alone, so that a record does not stay public when the rest of its edit is refused. */
+function buildUnpublication(target: MutationTarget, type: 'updatePiece' | 'updateOutfit'): Mutation {
+  return { ...target, type, fields: { visibility: 'private' } };
+}
+
 function buildContribution(target: MutationTarget, brand: string | null): Mutation {
   parseFields(contributionSchema, { brand: brand ?? '' });
   return { ...target, type: 'contributePiece' };
@@ -70,6 +75,7 @@ export function buildPieceUpdate(piece: ClosetPiece, changes: PieceChanges): Mut
   if (fields.inRotation) delete fields.inRotation;
 
   const mutations: Mutation[] = [];
+  if (fields.visibility === 'private' && changes.photo) mutations.push(buildUnpublication(target, 'updatePiece'));
   if (Object.keys(fields).length > 0 || changes.photo) {
     mutations.push({ ...target, type: 'updatePiece', fields, photo: changes.photo });
   }
@@ -89,7 +95,11 @@ export function buildOutfitUpdate(outfit: ClosetOutfit, changes: OutfitChanges):
   // Unchanged fields are not validated: an outfit that has lost pieces can still be renamed.
   const fields = parseFields(outfitChangesSchema, omitUnchangedFields(changes, outfit));
   if (Object.keys(fields).length === 0) return [];
-  return [{ ...getMutationTarget({ ...outfit, ...fields }), type: 'updateOutfit', fields }];
+  const target = getMutationTarget({ ...outfit, ...fields });
+  const update: Mutation = { ...target, type: 'updateOutfit', fields };
+  return fields.visibility === 'private' && fields.pieceIds
+    ? [buildUnpublication(target, 'updateOutfit'), update]
+    : [update];
 }
 
 /** The server's "apply to all" misses the pieces that it has not received. Going private blocks those itself. */

@@ -1,4 +1,4 @@
-import type { OutfitFields, PieceFields } from '@hemlore/contract';
+import type { OutfitFields, PieceFields, Visibility } from '@hemlore/contract';
 import type { ApiErrorCode } from '../api/apiError';
 import type { LocalPhoto } from '../platform/platformServices';
 
@@ -45,6 +45,10 @@ export type QueuedMutation = Mutation & {
 
 export function getMutationPhoto(mutation: Mutation): LocalPhoto | undefined {
   return 'photo' in mutation ? mutation.photo : undefined;
+}
+
+export function getMutationVisibility(mutation: Mutation): Visibility | undefined {
+  return 'fields' in mutation ? mutation.fields.visibility : undefined;
 }
 
 export function listMutationPhotos(mutations: Mutation[]): LocalPhoto[] {

@@ -2,6 +2,7 @@ import type { OutfitFields, Visibility } from '@hemlore/contract';
 import {
   getRecordType,
   getMutationPhoto,
+  getMutationVisibility,
   isRecoverableFailure,
   type MutationFailure,
   type QueuedMutation,
@@ -87,9 +88,37 @@ function resolveFailure(queue: QueuedMutation[], failedId: string): QueuedMutati
   return [...nextQueue.filter((mutation) => !isSameRecord(mutation)), ...nextQueue.filter(isSameRecord)];
 }
 
+function collectRecordIds(queue: QueuedMutation[], isSelected: (mutation: QueuedMutation) => boolean): Set<string> {
+  return new Set(queue.filter(isSelected).map(({ recordId }) => recordId));
+}
+
+/** Drops the mutations of a piece that `mutations` delete before its upload, unless an outfit or entry needs it. */
+function cancelUploads(queue: QueuedMutation[], mutations: QueuedMutation[]): QueuedMutation[] {
+  const deletedIds = collectRecordIds(mutations, isDelete);
+  const cancelledIds = collectRecordIds(
+    queue,
+    (mutation) => mutation.type === 'createPiece' && !mutation.photo.photoKey && deletedIds.has(mutation.recordId),
+  );
+  for (const mutation of queue) {
+    const requiredIds = mutation.type === 'contributePiece' ? [mutation.recordId] : getOutfitPieceIds(mutation);
+    for (const id of requiredIds) cancelledIds.delete(id);
+  }
+  return queue.filter(({ recordId }) => !cancelledIds.has(recordId));
+}
+
+/** Keeps the replay from publishing, even briefly, a record that `mutations` make private or delete. */
+function cancelPublications(queue: QueuedMutation[], mutations: QueuedMutation[]): QueuedMutation[] {
+  const recordIds = collectRecordIds(
+    mutations,
+    (mutation) => isDelete(mutation) || getMutationVisibility(mutation) === 'private',
+  );
+  return overrideVisibility(queue, 'private', ({ recordId }) => recordIds.has(recordId));
+}
+
 export function appendMutations(queue: QueuedMutation[], mutations: QueuedMutation[]): QueuedMutation[] {
   const failedIds = queue.filter(({ status }) => status === 'failed').map(({ id }) => id);
-  return failedIds.reduce(resolveFailure, [...queue, ...mutations]);
+  const earlierMutations = cancelPublications(cancelUploads(queue, mutations), mutations);
+  return failedIds.reduce(resolveFailure, [...earlierMutations, ...mutations]);
 }
 
 export function failMutation(queue: QueuedMutation[], id: string, failure: MutationFailure): QueuedMutation[] {
@@ -127,11 +156,41 @@ export function discardFailures(queue: QueuedMutation[], recordId: string): Queu
     .map((mutation) => removePieceFromOutfit(mutation, recordId));
 }
 
+/** Replaces the visibility in each selected mutation that sets one. */
+function overrideVisibility(
+  queue: QueuedMutation[],
+  visibility: Visibility,
+  isSelected: (mutation: QueuedMutation) => boolean,
+): QueuedMutation[] {
+  return queue.map((mutation) =>
+    getMutationVisibility(mutation) && isSelected(mutation) ? overrideFields(mutation, { visibility }) : mutation,
+  );
+}
+
+/** Omits the records that the user has deleted, or chosen a visibility for, since `earlierQueue` was current. */
+export function omitSupersededRecords(earlierQueue: QueuedMutation[], queue: QueuedMutation[]): QueuedMutation[] {
+  const earlierIds = new Set(earlierQueue.map(({ id }) => id));
+  const supersededIds = collectRecordIds(
+    queue,
+    (mutation) => !earlierIds.has(mutation.id) && (isDelete(mutation) || getMutationVisibility(mutation) !== undefined),
+  );
+  return earlierQueue.filter(({ recordId }) => !supersededIds.has(recordId));
+}
+
+export interface ClosetVisibilityChange {
+  visibility: Visibility;
+  /** The mutations that were queued when the user chose "apply to all". Later ones take precedence over it. */
+  earlierMutationIds: string[];
+  updates: QueuedMutation[];
+}
+
 /** Makes earlier mutations agree with "apply to all", which covers outfits only when it makes things private. */
-export function overrideVisibility(queue: QueuedMutation[], visibility: Visibility): QueuedMutation[] {
-  return queue.map((mutation) => {
-    const setsVisibility = 'fields' in mutation && mutation.fields.visibility !== undefined;
-    const isCovered = visibility === 'private' || getRecordType(mutation) === 'piece';
-    return setsVisibility && isCovered ? overrideFields(mutation, { visibility }) : mutation;
-  });
+export function applyClosetVisibility(
+  queue: QueuedMutation[],
+  { visibility, earlierMutationIds, updates }: ClosetVisibilityChange,
+): QueuedMutation[] {
+  const earlierIds = new Set(earlierMutationIds);
+  const isCovered = (mutation: QueuedMutation) =>
+    earlierIds.has(mutation.id) && (visibility === 'private' || getRecordType(mutation) === 'piece');
+  return appendMutations(overrideVisibility(queue, visibility, isCovered), updates);
 }

@@ -1,8 +1,9 @@
-import { endpoints } from '@hemlore/contract';
+import { endpoints, type Visibility } from '@hemlore/contract';
 import { ApiError, hasErrorCode, type ApiErrorCode } from '../api/apiError';
+import { withUploadedPhoto } from '../api/withUploadedPhoto';
 import type { LocalPhoto } from '../platform/platformServices';
 import { photoUploaded } from '../store/queueSlice';
-import { formatUpdatedAt, type QueuedMutation } from './mutations';
+import { formatUpdatedAt, getMutationVisibility, type QueuedMutation } from './mutations';
 import type { UserContext } from './syncContext';
 
 function ignoreErrorCode(code: ApiErrorCode) {
@@ -11,17 +12,18 @@ function ignoreErrorCode(code: ApiErrorCode) {
   };
 }
 
-/** Uploads `photo` unless the server still has an earlier upload of it, then calls `sendRequest` with its key. */
-async function sendWithPhoto(
+/** Calls `sendRequest` once `photo` is on the server. During the upload, the user can unpublish or delete the piece. */
+function sendWithPhoto(
   { api, store, signal }: UserContext,
+  mutationId: string,
   photo: LocalPhoto,
-  sendRequest: (photoKey: string) => Promise<unknown>,
+  sendRequest: (latestFields: { photoKey: string; visibility?: Visibility }) => Promise<unknown>,
 ): Promise<unknown> {
-  const response = photo.photoKey && (await sendRequest(photo.photoKey).catch(ignoreErrorCode('photo_not_found')));
-  if (response) return response;
-  const { photoKey } = await api.uploadPhoto(photo, { signal });
-  store.dispatch(photoUploaded({ uri: photo.uri, photoKey }));
-  return sendRequest(photoKey);
+  const onUpload = (photoKey: string) => store.dispatch(photoUploaded({ uri: photo.uri, photoKey }));
+  return withUploadedPhoto(api, photo, { signal, onUpload }, async (photoKey) => {
+    const latestMutation = store.getState().queue.find(({ id }) => id === mutationId);
+    return latestMutation && sendRequest({ photoKey, visibility: getMutationVisibility(latestMutation) });
+  });
 }
 
 /** Copies the piece as the server holds it, which includes every mutation queued before the contribution. */
@@ -49,13 +51,17 @@ export function sendMutation(context: UserContext, mutation: QueuedMutation): Pr
 
   switch (mutation.type) {
     case 'createPiece':
-      return sendWithPhoto(context, mutation.photo, (photoKey) =>
-        request(endpoints.createPiece, { body: { ...mutation.fields, ...createFields, photoKey } }, options),
+      return sendWithPhoto(context, mutation.id, mutation.photo, (latestFields) =>
+        request(endpoints.createPiece, { body: { ...mutation.fields, ...createFields, ...latestFields } }, options),
       );
     case 'updatePiece': {
-      const sendUpdate = (photoKey?: string) =>
-        request(endpoints.updatePiece, { params, body: { ...mutation.fields, ...updateFields, photoKey } }, options);
-      return mutation.photo ? sendWithPhoto(context, mutation.photo, sendUpdate) : sendUpdate();
+      const sendUpdate = (latestFields = {}) =>
+        request(
+          endpoints.updatePiece,
+          { params, body: { ...mutation.fields, ...updateFields, ...latestFields } },
+          options,
+        );
+      return mutation.photo ? sendWithPhoto(context, mutation.id, mutation.photo, sendUpdate) : sendUpdate();
     }
     case 'deletePiece':
       return request(endpoints.deletePiece, { params }, options).catch(ignoreErrorCode('not_found'));

@@ -11,6 +11,7 @@ import { createClosetActions } from './closetActions';
 import { buildVisibilityUpdates } from './mutationBuilders';
 import { stampMutations } from './mutationTimestamps';
 import { createPhotoStore } from './photoStore';
+import { omitSupersededRecords } from './queueRules';
 import type { AppContext, UserContext } from './syncContext';
 import { createSyncEngine } from './syncEngine';
 
@@ -39,13 +40,18 @@ export function createUserClient(appContext: AppContext, userId: string) {
     },
 
     async updateAccount(changes: AccountChanges): Promise<Account> {
-      const earlierQueue = store.getState().queue;
-      const account = await accountSync.sendChanges(changes);
+      // An edit made during the request is later than "apply to all", and can have left the queue before it ends.
+      let earlierQueue = store.getState().queue;
+      const unsubscribe = store.subscribe(() => {
+        earlierQueue = omitSupersededRecords(earlierQueue, store.getState().queue);
+      });
+      const account = await accountSync.sendChanges(changes).finally(unsubscribe);
       if (changes.applyVisibilityToAll) {
         const visibility = account.defaultVisibility;
         const mutations = buildVisibilityUpdates(earlierQueue, visibility);
         const updates = stampMutations(mutations, store.getState().queue, clock, platformServices.createUuid);
-        await statePersistence.dispatchDurably(visibilityAppliedToAll({ visibility, updates }));
+        const earlierMutationIds = earlierQueue.map(({ id }) => id);
+        await statePersistence.dispatchDurably(visibilityAppliedToAll({ visibility, earlierMutationIds, updates }));
         await engine.refreshCloset();
       }
       void queryClient.invalidateQueries({ queryKey: queryKeys.community });
