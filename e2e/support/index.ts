@@ -6,3 +6,4 @@ export { test } from './fixtures.ts';
 export { getButton, getTab } from './locators.ts';
 export { choosePhotos } from './photos.ts';
 export { saveScreenshot } from './screenshots.ts';
+export { createTapCounter } from './taps.ts';

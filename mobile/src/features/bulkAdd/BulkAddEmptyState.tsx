@@ -5,7 +5,7 @@ import { StatusView } from '../../../components/ui/StatusView';
 import { layout } from '../../styles/layout';
 import type { PhotoSource } from '../photoPicker/selectPhotos';
 
-export function BulkAddEmptyState({ onSelectSource }: { onSelectSource: (source: PhotoSource) => void }) {
+export function BulkAddEmptyState({ onSelectSource }: { onSelectSource: (source: PhotoSource) => Promise<void> }) {
   return (
     <StatusView
       icon="images-outline"

@@ -113,7 +113,7 @@ const useStyles = createThemedStyles(({ colours, radii }) => ({
   selectedCard: { borderColor: colours.accent },
   content: { flexDirection: 'row', gap: 10 },
   photo: { padding: 6, borderRadius: radii.sm, overflow: 'hidden' },
-  widePhoto: { width: 98 },
+  widePhoto: { width: '28%', maxWidth: 104 },
   narrowPhoto: { width: 72, aspectRatio: PHOTO_ASPECT_RATIO },
   controls: { flex: 1, gap: spacing.xs },
   summary: { ...layout.row, flexGrow: 1, minHeight: MIN_TOUCH_TARGET },

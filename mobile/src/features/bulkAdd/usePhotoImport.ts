@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { formatCount } from '../../format/numbers';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 import { useDurableDispatch } from '../../store/hooks';
+import { createTaskQueue } from '../../sync/tasks';
 import { useDataClient } from '../../sync/useDataClient';
 import { usePhotoStore } from '../../sync/usePhotoStore';
 import { getPhotoErrorMessage, PhotoError } from '../photoPicker/photoError';
@@ -15,6 +16,9 @@ import { createDraft } from './draftRules';
 
 /** iOS reports a capture while its camera is still closing, and cannot present the camera again until it has closed. */
 const CAMERA_RELAUNCH_DELAY_MS = Platform.OS === 'ios' ? 700 : 0;
+
+/** A picker copies a large selection after it has closed, so a second selection can arrive during an import. */
+const importQueue = createTaskQueue();
 
 /** Turns selected photos into stored drafts. An import continues after its screen has closed. */
 export function usePhotoImport() {
@@ -68,7 +72,7 @@ export function usePhotoImport() {
       const selectedPhotos = await selectPhotos(source, getRemainingCapacity());
       if (selectedPhotos.length === 0) return;
       const relaunchDelay = new Promise((resolve) => setTimeout(resolve, CAMERA_RELAUNCH_DELAY_MS));
-      const { hasFailures } = await importPhotos(selectedPhotos);
+      const { hasFailures } = await importQueue.run(() => importPhotos(selectedPhotos));
       if (source !== 'camera' || hasFailures || getRemainingCapacity() === 0) return;
       await relaunchDelay;
       if (navigation.isFocused()) await addPhotos(source);
@@ -78,5 +82,5 @@ export function usePhotoImport() {
     }
   }
 
-  return { pickerError, addPhotos: (source: PhotoSource) => void addPhotos(source) };
+  return { pickerError, addPhotos };
 }

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OutfitCollage } from '../../../components/OutfitCollage';
+import { OutfitPreview } from '../../../components/OutfitPreview';
 import { Badge } from '../../../components/ui/Badge';
 import { IconButton } from '../../../components/ui/IconButton';
 import { PressableScale } from '../../../components/ui/PressableScale';
-import { Surface } from '../../../components/ui/Surface';
-import { Typography } from '../../../components/ui/Typography';
 import { formatRelativeDay } from '../../format/dates';
 import { joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
@@ -47,21 +45,12 @@ export function OutfitCard({ outfit, onOpenMenu }: OutfitCardProps) {
         aria-label={[outfit.name, details, badge?.label, isPrivate && 'private'].filter(Boolean).join(', ')}
         onPress={() => router.push(`/outfits/${outfit.id}`)}
       >
-        <Surface style={layout.stack}>
-          <OutfitCollage pieces={pieces} />
-          <View style={styles.caption}>
-            <Typography variant="heading" numberOfLines={2}>
-              {outfit.name}
-            </Typography>
-            <Typography variant="caption" colour="textSubtle" numberOfLines={1}>
-              {details}
-            </Typography>
-          </View>
+        <OutfitPreview pieces={pieces} name={outfit.name} details={details} captionStyle={styles.caption}>
           <View style={styles.badges}>
             <View style={layout.fill}>{badge && <Badge {...badge} />}</View>
             {isPrivate && <Badge icon="lock-closed" />}
           </View>
-        </Surface>
+        </OutfitPreview>
       </PressableScale>
       <View style={styles.menuButton}>
         <IconButton

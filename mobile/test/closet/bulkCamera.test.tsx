@@ -1,0 +1,29 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { renderApp } from '../support/renderApp';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+  launchCameraAsync: jest.fn(),
+}));
+
+const CAPTURE = { uri: 'file:///capture.jpg', width: 300, height: 400 };
+const JPEG_BYTES = Uint8Array.from(Buffer.from('\xff\xd8\xff\xda\0\x02data\xff\xd9', 'latin1'));
+
+test('bulk add stores each capture and reopens the camera until the user cancels', async () => {
+  const launchCamera = jest.mocked(ImagePicker.launchCameraAsync);
+  launchCamera
+    .mockResolvedValueOnce({ canceled: false, assets: [CAPTURE] })
+    .mockResolvedValueOnce({ canceled: false, assets: [CAPTURE] })
+    .mockResolvedValue({ canceled: true, assets: null });
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true, arrayBuffer: async () => JPEG_BYTES.buffer });
+  const memory = await renderApp({ url: '/pieces/bulk-add' });
+  memory.cacheFiles.set(CAPTURE.uri, JPEG_BYTES);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Take photos' }));
+
+  await waitFor(() => expect(launchCamera).toHaveBeenCalledTimes(3));
+  expect(await screen.findByText('2 drafts')).toBeOnTheScreen();
+  expect([...memory.documentFiles.keys()].filter((path) => path.includes('/photos/'))).toHaveLength(2);
+});
