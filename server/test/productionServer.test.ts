@@ -21,7 +21,8 @@ const runNode = (args: string[], env = process.env) =>
 async function startServerProcess(env: Record<string, string>) {
   const child = spawn(process.execPath, ['dist/main.js'], {
     cwd: SERVER_DIRECTORY,
-    env,
+    // This directory holds no model, so the server runs without one and downloads nothing.
+    env: { VISION_MODEL_DIRECTORY: SERVER_DIRECTORY, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   onTestFinished(() => void child.kill('SIGKILL'));

@@ -26,6 +26,8 @@ export async function startTemporaryServer({ env, overrides, templateName }: Tem
     SMTP_URL: smtp.url,
     MAIL_FROM: 'Hemlore <hello@hemlore.test>',
     MEDIA_DIRECTORY: mediaDirectory,
+    // This directory holds no model, so an instance without the fake provider downloads nothing.
+    VISION_MODEL_DIRECTORY: mediaDirectory,
     PORT: '0',
     LOG_LEVEL: 'error',
     ...env,
