@@ -16,11 +16,12 @@ const requestCode = (email: string) => server.anonymous.post('/auth/code', { ema
 const verifyCode = (email: string, code: string) => server.anonymous.post('/auth/verify', { email, code });
 const refreshTokens = (refreshToken: string) => server.anonymous.post('/auth/refresh', { refreshToken });
 const getAccount = (accessToken: string) => createApiClient(server.url, accessToken).get('/account');
+const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
 
 async function receiveCode(email = generateEmail()) {
   await requestCode(email).expect(204);
   const code = server.smtp.getLatestCode(email);
-  return { email, code, wrongCode: code === '000000' ? '000001' : '000000' };
+  return { email, code, wrongCode: getWrongCode(code) };
 }
 
 describe('sign-in codes', () => {
@@ -75,6 +76,29 @@ describe('sign-in codes', () => {
     await verifyCode(email, server.smtp.getLatestCode(email)).expect(200);
     await server.pool.query('UPDATE rate_limits SET expire = expire - 900000');
     await requestCode(email).expect(204);
+  });
+
+  test('a stranger who exhausts every limit of one network does not lock the owner out', async () => {
+    const email = generateEmail();
+    for (let index = 0; index < 25; index++) {
+      const headers = { 'X-Forwarded-For': `2001:db8:2:${index}::1` };
+      await requestCode(email)
+        .set(headers)
+        .expect(index < 10 ? 204 : 429);
+      const wrongCode = getWrongCode(server.smtp.getLatestCode(email));
+      await verifyCode(email, wrongCode)
+        .set(headers)
+        .expect(index < 15 ? 401 : 429);
+      await server.pool.query('UPDATE rate_limits SET expire = expire - 900000');
+    }
+    await server.signIn(email);
+  });
+
+  test('all networks together get 150 guesses a day at one address', async () => {
+    const email = generateEmail();
+    const guessFrom = (index: number) => verifyCode(email, '000000').set('X-Forwarded-For', `192.0.2.${index}`);
+    await Promise.all(Array.from({ length: 150 }, (_, index) => guessFrom(index).expect(401)));
+    await expectApiError(guessFrom(150), 'rate_limited');
   });
 
   test('100 people can share an IP address, whose limit does not affect other networks', async () => {
