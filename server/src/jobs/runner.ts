@@ -3,10 +3,12 @@ import { run, type Runner } from 'graphile-worker';
 import { createPool } from '../database/pool.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { createJobLogger } from './jobLogger.ts';
+import { releaseStaleJobLocks } from './queue.ts';
 import { CRONTAB_LINES, createTaskList } from './tasks.ts';
 
 const JOB_CONCURRENCY = 2;
 const RESTART_DELAY_MS = 1000;
+const LOCK_CHECK_INTERVAL_MS = 30_000;
 
 /** Runs queued and scheduled jobs until `stop` is called. The runner is restarted after a database outage ends it. */
 export function startJobRunner(dependencies: Dependencies): { stop(): Promise<void> } {
@@ -37,10 +39,16 @@ export function startJobRunner(dependencies: Dependencies): { stop(): Promise<vo
         .catch((err: unknown) => logger.error({ err }, 'job runner failed'));
       if (!signal.aborted) await delay(RESTART_DELAY_MS);
     }
-    await pool.end();
   }
 
-  const supervision = superviseRunner();
+  async function monitorJobLocks(): Promise<void> {
+    while (!signal.aborted) {
+      await releaseStaleJobLocks(pool).catch((err: unknown) => logger.warn({ err }, 'job lock check failed'));
+      await delay(LOCK_CHECK_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  const supervision = Promise.all([superviseRunner(), monitorJobLocks()]).then(() => pool.end());
   return {
     stop() {
       abortController.abort();
