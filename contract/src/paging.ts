@@ -16,11 +16,11 @@ export function createPageSchema<ItemSchema extends z.ZodType>(itemSchema: ItemS
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
-/** `cursor` is the owner's `change_sequence` at the previous read; absent or empty reads from the start. */
+/** `cursor` holds the owner's `change_sequence` and the database's sync epoch. Absent or empty, it reads everything. */
 export const deltaQuerySchema = z.object({
   cursor: z
     .string()
-    .regex(/^\d{0,15}$/, 'cursor must be a nextCursor value')
+    .regex(/^\d{0,15}(\.[\da-f]{12})?$/, 'cursor must be a nextCursor value')
     .optional(),
   limit: z.coerce.number<number>().int().min(1).max(MAX_DELTA_PAGE_SIZE).default(DEFAULT_DELTA_PAGE_SIZE),
 });
@@ -31,6 +31,8 @@ export interface Delta<Item> {
   deletedIds: string[];
   nextCursor: string;
   hasMore: boolean;
+  /** Set when the database was restored after `cursor` was issued. The client discards the records that it holds. */
+  isReset?: true;
 }
 
 export function createDeltaSchema<ItemSchema extends z.ZodType>(itemSchema: ItemSchema) {
@@ -39,5 +41,6 @@ export function createDeltaSchema<ItemSchema extends z.ZodType>(itemSchema: Item
     deletedIds: z.array(z.uuid()),
     nextCursor: z.string(),
     hasMore: z.boolean(),
+    isReset: z.literal(true).optional(),
   });
 }

@@ -71,3 +71,10 @@ CREATE TABLE applied_mutations (
   applied_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (owner_id, mutation_id)
 );
+
+-- Identifies the history in which change sequences were issued. Crash recovery, failover and point-in-time recovery,
+-- any of which can lose commits, all empty an unlogged table.
+CREATE UNLOGGED TABLE sync_epoch (
+  is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
+  id uuid NOT NULL DEFAULT gen_random_uuid()
+);

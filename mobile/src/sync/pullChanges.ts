@@ -21,9 +21,10 @@ async function pullFeed(
     // A small first page fills the screen sooner.
     const query = { cursor: cachedSet?.cursor, limit: cachedSet ? MAX_DELTA_PAGE_SIZE : DEFAULT_DELTA_PAGE_SIZE };
     delta = await api.request(endpoint, { query }, { signal });
-    if (cachedSet && delta.items.length + delta.deletedIds.length + acknowledgedMutations.length === 0) return;
+    const baseSet = delta.isReset ? undefined : cachedSet;
+    if (baseSet && delta.items.length + delta.deletedIds.length + acknowledgedMutations.length === 0) return;
 
-    const recordSet = applyDelta(cachedSet ?? createRecordSet<{ id: string }>(), delta);
+    const recordSet = applyDelta(baseSet ?? createRecordSet<{ id: string }>(), delta);
     if (!delta.hasMore) recordSet.includedMutationIds = acknowledgedMutations.map(({ id }) => id);
     queryClient.setQueryData(queryKey, recordSet);
     await queryPersistence.saveCache();

@@ -19,6 +19,7 @@ import {
   type LockedOwner,
   type RecordType,
 } from './changeLog.ts';
+import { resolveDeltaCursor } from './deltaCursor.ts';
 
 const ITERATION_BATCH_SIZE = 500;
 
@@ -119,7 +120,7 @@ export function createRecordStore<Fields extends { visibility: Visibility }, Row
       { cursor, limit }: DeltaQuery,
       toItem: (row: Row) => Item,
     ): Promise<Delta<Item>> {
-      const startSequence = Number(cursor ?? 0);
+      const { startSequence, isReset, formatCursor } = await resolveDeltaCursor(database, cursor);
       const rows = await queryRows<Row & { changeSequence: number; deletedId: string | null }>(
         database,
         listChangesStatement,
@@ -129,8 +130,9 @@ export function createRecordStore<Fields extends { visibility: Visibility }, Row
       return {
         items: pageRows.filter((row) => row.deletedId === null).map(toItem),
         deletedIds: pageRows.flatMap((row) => row.deletedId ?? []),
-        nextCursor: String(pageRows.at(-1)?.changeSequence ?? startSequence),
+        nextCursor: formatCursor(pageRows.at(-1)?.changeSequence ?? startSequence),
         hasMore: rows.length > limit,
+        isReset: isReset || undefined,
       };
     },
 
