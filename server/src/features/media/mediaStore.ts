@@ -1,4 +1,4 @@
-import { access, constants, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ConfigError } from '../../config.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -14,9 +14,15 @@ export interface MediaStore {
   read(photoKey: string, variant: PhotoVariant): Promise<Buffer | undefined>;
   /** Succeeds when the files do not exist. */
   delete(photoKey: string): Promise<void>;
+  /** True while a backup may still need the files of photos that were deleted after its database dump began. */
+  isBackupRunning(): Promise<boolean>;
 }
 
 const EXTENSION_BY_VARIANT: Record<PhotoVariant, string> = { master: '.jpg', thumbnail: '.webp' };
+
+/** Created and removed by the backup commands in docs/operations.md. */
+const BACKUP_LOCK_FILE_NAME = 'backup.lock';
+const BACKUP_LOCK_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 
 function throwStorageError(cause: unknown): never {
   throw new ApiError('storage_unavailable', 'media storage is unavailable', { cause });
@@ -41,8 +47,16 @@ export async function createDirectoryMediaStore(mediaDirectory: string): Promise
   const getFilePath = (photoKey: string, variant: PhotoVariant) =>
     path.join(getShardDirectory(photoKey), photoKey + EXTENSION_BY_VARIANT[variant]);
 
+  /** A file counts as absent only if `mediaDirectory` exists, which it may not while its volume is unmounted. */
+  async function ignoreMissingFile(error: NodeJS.ErrnoException): Promise<undefined> {
+    if (error.code !== 'ENOENT') throwStorageError(error);
+    await access(mediaDirectory).catch(throwStorageError);
+  }
+
   // A partial file is never read, because its photos row is inserted only after this resolves.
   async function writeFiles(photoKey: string, files: PhotoFiles): Promise<void> {
+    // Otherwise `mkdir` would recreate `mediaDirectory` outside its volume.
+    await access(mediaDirectory);
     const createdDirectory = await mkdir(getShardDirectory(photoKey), { recursive: true });
     await Promise.all(
       PHOTO_VARIANTS.map((variant) => writeFile(getFilePath(photoKey, variant), files[variant], { flush: true })),
@@ -53,12 +67,13 @@ export async function createDirectoryMediaStore(mediaDirectory: string): Promise
 
   return {
     write: (photoKey, files) => writeFiles(photoKey, files).catch(throwStorageError),
-    read: (photoKey, variant) =>
-      readFile(getFilePath(photoKey, variant)).catch((error: NodeJS.ErrnoException) =>
-        error.code === 'ENOENT' ? undefined : throwStorageError(error),
-      ),
+    read: (photoKey, variant) => readFile(getFilePath(photoKey, variant)).catch(ignoreMissingFile),
     async delete(photoKey) {
-      await Promise.all(PHOTO_VARIANTS.map((variant) => rm(getFilePath(photoKey, variant), { force: true })));
+      await Promise.all(PHOTO_VARIANTS.map((variant) => rm(getFilePath(photoKey, variant)).catch(ignoreMissingFile)));
+    },
+    async isBackupRunning() {
+      const lockStats = await stat(path.join(mediaDirectory, BACKUP_LOCK_FILE_NAME)).catch(ignoreMissingFile);
+      return lockStats !== undefined && lockStats.mtimeMs > Date.now() - BACKUP_LOCK_TIMEOUT_MS;
     },
   };
 }

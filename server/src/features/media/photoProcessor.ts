@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
-import { ApiError } from '../../http/apiError.ts';
 import { resolveWorker } from '../../runtimePaths.ts';
 import type { HeicDecodeTask } from '../../workers/heicDecoder.ts';
 import { convertToPng, encodePhoto, type EncodedPhoto, type RgbaImage } from './photoEncoding.ts';
@@ -12,7 +11,6 @@ const HEIC_CONCURRENCY = 2;
 const HEIC_WORKER_IDLE_TIMEOUT_MS = 5000;
 /** Photos above this pixel count are processed one at a time, which bounds peak memory. */
 const LARGE_PHOTO_PIXEL_COUNT = 13_000_000;
-const MAX_PENDING_BYTES = 200_000_000;
 
 export interface PhotoProcessor {
   /** Throws an `ApiError` whose code names the reason for refusing `content`. */
@@ -36,7 +34,6 @@ export function createPhotoProcessor(): PhotoProcessor {
   const limitSharpConcurrency = pLimit(SHARP_CONCURRENCY);
   const limitHeicConcurrency = pLimit(HEIC_CONCURRENCY);
   const limitLargePhotoConcurrency = pLimit(1);
-  let pendingByteCount = 0;
 
   function convertPhoto(content: Buffer, { format, pixelCount, iccProfile }: PhotoProperties): Promise<EncodedPhoto> {
     if (format !== 'heic') return limitSharpConcurrency(() => encodePhoto(content).catch(throwCorruptPhotoError));
@@ -56,15 +53,5 @@ export function createPhotoProcessor(): PhotoProcessor {
       : convertPhoto(content, properties);
   }
 
-  return {
-    async process(content) {
-      if (pendingByteCount > MAX_PENDING_BYTES) {
-        const message = `queued photos exceed MAX_PENDING_BYTES (${MAX_PENDING_BYTES})`;
-        throw new ApiError('service_unavailable', message, { retryAfterSeconds: 10 });
-      }
-      pendingByteCount += content.length;
-      return processPhoto(content).finally(() => (pendingByteCount -= content.length));
-    },
-    close: () => heicWorkerPool.destroy(),
-  };
+  return { process: processPhoto, close: () => heicWorkerPool.destroy() };
 }

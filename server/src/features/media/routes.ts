@@ -6,7 +6,7 @@ import type { RateLimit } from '../../http/rateLimiter.ts';
 import { buildPhotoReference } from './photoUrls.ts';
 import { canReadPhoto } from './repository.ts';
 import { storePhoto } from './service.ts';
-import { readUploadedPhoto } from './uploadParser.ts';
+import { createUploadParser } from './uploadParser.ts';
 
 const UPLOAD_RATE_LIMIT: RateLimit = { name: 'upload', maxCount: 2000, windowSeconds: 60 * 60 };
 
@@ -17,6 +17,7 @@ const DOWNLOAD_ROUTES = [
 
 export function registerMediaRoutes(router: EndpointRouter, dependencies: Dependencies): void {
   const { config, pool, mediaStore, photoProcessor, rateLimiter } = dependencies;
+  const { withUploadedPhoto } = createUploadParser();
 
   for (const { endpoint, variant } of DOWNLOAD_ROUTES) {
     router.handle(endpoint, async ({ viewer, params: { photoKey }, request, response }) => {
@@ -31,8 +32,9 @@ export function registerMediaRoutes(router: EndpointRouter, dependencies: Depend
 
   router.handle(endpoints.uploadPhoto, async ({ viewer, request, response }) => {
     await rateLimiter.consume(UPLOAD_RATE_LIMIT, viewer.id);
-    const content = await readUploadedPhoto(request, response);
-    const { photoKey, thumbhash } = await storePhoto(dependencies, viewer.id, photoProcessor.process(content));
+    const { photoKey, thumbhash } = await withUploadedPhoto(request, response, (content) =>
+      storePhoto(dependencies, viewer.id, photoProcessor.process(content)),
+    );
     return { photoKey, ...buildPhotoReference(config.publicUrl, photoKey, thumbhash) };
   });
 }
