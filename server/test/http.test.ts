@@ -62,6 +62,8 @@ test('a keyset cursor round-trips, and any other text is refused', () => {
 test('cut database connections fail the active write with 503, then requests and jobs recover', async () => {
   const member = await server.createMember();
   const piece = await member.createPiece();
+  // A job whose connection is cut stays locked for two minutes.
+  await server.waitUntilJobsFinish();
   const client = new pg.Client(server.config.databaseUrl);
   await client.connect();
   try {

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { beforeEach, expect, test } from 'vitest';
+import { EventEmitter, once } from 'node:events';
+import { rename, rm, utimes, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { MAX_PHOTO_BYTES } from '@hemlore/contract';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { copyPhoto, storePhoto } from '../src/features/media/service.ts';
+import { MAX_PENDING_BYTES } from '../src/features/media/uploadParser.ts';
 import { enqueueJob } from '../src/jobs/queue.ts';
 import { buildPieceBody } from './support/apiClient.ts';
 import { expectApiError } from './support/assertions.ts';
+import { runDelayedJobs } from './support/jobs.ts';
+import { listMediaFileNames, startPartialUpload } from './support/mediaFiles.ts';
 import { generatePhoto } from './support/photos.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
 
@@ -17,8 +23,7 @@ beforeEach(async () => {
 
 async function countFiles(photoKey = '') {
   await server.waitUntilJobsFinish();
-  const entries = await readdir(server.config.mediaDirectory, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile() && entry.name.startsWith(photoKey)).length;
+  return (await listMediaFileNames(server.config.mediaDirectory)).filter((name) => name.startsWith(photoKey)).length;
 }
 
 test('an upload has absolute URLs that only its uploader can read', async () => {
@@ -104,24 +109,65 @@ test('files whose row never committed are removed later', async () => {
   await expect(storePhoto(server.dependencies, randomUUID(), encodedPhoto)).rejects.toMatchObject({ code: '23503' });
   expect(await countFiles()).toBe(initialFileCount + 2);
 
-  await server.pool.query(
-    'SELECT FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())',
-  );
+  await runDelayedJobs(server.pool);
   expect(await countFiles()).toBe(initialFileCount);
 });
 
-test('an unwritable media directory refuses the upload, stores no row and recovers', async () => {
+test('a backup lock postpones the deletion of files, for one day at most', async () => {
+  const { id, photoKey } = await owner.createPiece();
+  const lockPath = path.join(server.config.mediaDirectory, 'backup.lock');
+  await writeFile(lockPath, '');
+  await owner.delete(`/pieces/${id}`).expect(204);
+  expect(await countFiles(photoKey)).toBe(2);
+
+  await utimes(lockPath, 0, new Date(Date.now() - 24 * 3_600_000));
+  await runDelayedJobs(server.pool);
+  expect(await countFiles(photoKey)).toBe(0);
+});
+
+test('a missing or unwritable media directory gives storage_unavailable, stores no row and recovers', async () => {
   const { mediaDirectory } = server.config;
+  const { photoUrl } = await visitor.uploadPhoto();
   await rename(mediaDirectory, `${mediaDirectory}.moved`);
-  await writeFile(mediaDirectory, '');
   try {
     await expectApiError(owner.sendPhoto(await generatePhoto()), 'storage_unavailable');
+    await expectApiError(visitor.get(photoUrl), 'storage_unavailable');
+    // Unlike a permission change, a file in the directory's place also stops root from writing.
+    await writeFile(mediaDirectory, '');
+    await expectApiError(owner.sendPhoto(await generatePhoto()), 'storage_unavailable');
   } finally {
-    await rm(mediaDirectory);
+    await rm(mediaDirectory, { recursive: true, force: true });
     await rename(`${mediaDirectory}.moved`, mediaDirectory);
   }
   expect((await server.pool.query('SELECT FROM photos WHERE uploader_id = $1', [owner.id])).rowCount).toBe(0);
   await owner.uploadPhoto();
+  await visitor.get(photoUrl).expect(200);
+});
+
+test('uploads are refused while others hold MAX_PENDING_BYTES, which aborted and stored ones release', async () => {
+  const photo = await generatePhoto();
+  const paddedPhoto = Buffer.concat([photo], MAX_PHOTO_BYTES);
+  (await startPartialUpload(server.url, owner.accessToken, paddedPhoto)).destroy();
+
+  const { photoProcessor } = server.dependencies;
+  const encodedPhoto = await photoProcessor.process(photo);
+  const events = new EventEmitter();
+  const processSpy = vi
+    .spyOn(photoProcessor, 'process')
+    .mockReturnValue(once(events, 'resume').then(() => encodedPhoto));
+  onTestFinished(() => processSpy.mockRestore());
+  const queuedUploads = Array.from({ length: MAX_PENDING_BYTES / MAX_PHOTO_BYTES }, () =>
+    owner.uploadPhoto(paddedPhoto),
+  );
+  try {
+    await vi.waitUntil(() => processSpy.mock.calls.length === queuedUploads.length, { timeout: 50_000 });
+    const { headers } = await expectApiError(visitor.sendPhoto(paddedPhoto), 'service_unavailable');
+    expect(headers['retry-after']).toBe('10');
+  } finally {
+    events.emit('resume');
+  }
+  await Promise.all(queuedUploads);
+  await visitor.uploadPhoto(paddedPhoto);
 });
 
 test('a request without exactly one file in `photo` names the field', async () => {

@@ -1,41 +1,22 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { request as sendHttpRequest } from 'node:http';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { json as readJson } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { createApiClient } from './support/apiClient.ts';
-import { createTemporaryDatabase } from './support/postgres.ts';
-import { startSmtpServer } from './support/smtpServer.ts';
-
-const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+import { MAX_DAILY_STYLIST_REQUEST_COUNT, MAX_ROTATION_SIZE, type Piece } from '@hemlore/contract';
+import type { Response } from 'supertest';
+import { beforeAll, expect, inject, test, vi } from 'vitest';
+import { enqueueJob } from '../src/jobs/queue.ts';
+import { buildPieceBody, createApiClient, type ApiClient } from './support/apiClient.ts';
+import { runDelayedJobs, waitUntilJobsFinish } from './support/jobs.ts';
+import { listMediaFileNames, startPartialUpload } from './support/mediaFiles.ts';
+import { registerMember } from './support/members.ts';
+import { generatePhoto } from './support/photos.ts';
+import { createProcessResources, SERVER_DIRECTORY, startServerProcess } from './support/serverProcess.ts';
 
 const runNode = (args: string[], env = process.env) =>
   promisify(execFile)(process.execPath, args, { cwd: SERVER_DIRECTORY, env });
-
-async function startServerProcess(env: Record<string, string>) {
-  const child = spawn(process.execPath, ['dist/main.js'], {
-    cwd: SERVER_DIRECTORY,
-    // This directory holds no model, so the server runs without one and downloads nothing.
-    env: { VISION_MODEL_DIRECTORY: SERVER_DIRECTORY, ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const exitEvent = once(child, 'exit');
-  const logLines = createInterface(child.stdout);
-  const waitForLogEntry = (message: string) =>
-    new Promise<{ url: string }>((resolve, reject) => {
-      logLines.on('line', (line) => line.includes(message) && resolve(JSON.parse(line)));
-      logLines.on('close', () => reject(new Error(`server exited before logging "${message}"`)));
-    });
-  const { url } = await waitForLogEntry('server listening');
-  return { url, child, exitEvent, waitForLogEntry };
-}
 
 beforeAll(() => runNode(['--import', 'tsx', 'scripts/build.ts']));
 
@@ -50,20 +31,8 @@ test('the built server exits naming every missing or invalid setting', async () 
   expect(stderr).toMatch(/PUBLIC_URL: must be.*PORT: /s);
 });
 
-test('two built servers migrate one database together, share state, and drain on SIGTERM', async () => {
-  const [database, smtp] = await Promise.all([createTemporaryDatabase(), startSmtpServer()]);
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hemlore-media-'));
-  onTestFinished(async () => {
-    await Promise.all([database.drop(), smtp.stop(), rm(mediaDirectory, { recursive: true })]);
-  });
-  const env = {
-    DATABASE_URL: database.url,
-    PUBLIC_URL: 'https://api.hemlore.test',
-    SMTP_URL: smtp.url,
-    MAIL_FROM: 'hello@hemlore.test',
-    MEDIA_DIRECTORY: mediaDirectory,
-    PORT: '0',
-  };
+test('two built servers start together, share sign-ins, limits and jobs, and drain on SIGTERM', async () => {
+  const { env, pool, smtp } = await createProcessResources();
   const [firstServer, secondServer] = await Promise.all([startServerProcess(env), startServerProcess(env)]);
 
   const email = 'ana@hemlore.test';
@@ -71,18 +40,93 @@ test('two built servers migrate one database together, share state, and drain on
   const credentials = { email, code: smtp.getLatestCode(email) };
   const { accessToken } = (await createApiClient(secondServer.url).post('/auth/verify', credentials)).body;
   const heicPhoto = await readFile(new URL('fixtures/quadrants-display-p3.heic', import.meta.url));
-  const { photoUrl } = await createApiClient(firstServer.url, accessToken).uploadPhoto(heicPhoto);
-  await createApiClient(secondServer.url, accessToken).get(photoUrl).expect(200);
+  const firstClient = createApiClient(firstServer.url, accessToken);
+  const secondClient = createApiClient(secondServer.url, accessToken);
+  const { photoKey, photoUrl } = await firstClient.uploadPhoto(heicPhoto);
+  await secondClient.get(photoUrl).expect(200);
   expect((await runNode(['scripts/moderator.js', 'list'], env)).stdout).toBe('No moderators\n');
 
-  const activeRequest = sendHttpRequest(`${firstServer.url}/account`, {
+  /** Sends two requests more than `limit` at once, half of them to each server. */
+  async function expectSharedLimit(
+    limit: number,
+    expectedCode: string,
+    sendRequest: (client: ApiClient) => PromiseLike<Response>,
+  ) {
+    const clients = Array.from({ length: limit + 2 }, (_, index) => (index % 2 ? firstClient : secondClient));
+    const responses = await Promise.all(clients.map(sendRequest));
+    expect(responses.flatMap(({ body }) => body.error?.code ?? [])).toEqual([expectedCode, expectedCode]);
+  }
+  await expectSharedLimit(5, 'rate_limited', (client) => client.post('/auth/code', { email }));
+  await firstClient.createPiece({ category: 'top', photoKey });
+  const bottom = await secondClient.createPiece({ category: 'bottom' });
+  await expectSharedLimit(MAX_DAILY_STYLIST_REQUEST_COUNT, 'stylist_limit_reached', (client) =>
+    client.post('/ai/stylist', { occasion: 'Everyday', source: 'closet' }),
+  );
+  await expectSharedLimit(MAX_ROTATION_SIZE, 'rotation_full', (client) =>
+    client.post('/pieces', buildPieceBody({ photoKey, inRotation: true })),
+  );
+
+  const activeRequest = sendHttpRequest(`${firstServer.url}/pieces/${bottom.id}`, {
     method: 'PATCH',
     headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json', expect: '100-continue' },
   });
   await once(activeRequest, 'continue');
   firstServer.child.kill('SIGTERM');
   await firstServer.waitForLogEntry('server draining');
-  const [response] = await once(activeRequest.end('{"bio":"Saved"}'), 'response');
-  expect(await readJson(response)).toMatchObject({ bio: 'Saved' });
+  const [response] = await once(activeRequest.end(JSON.stringify({ photoKey, updatedAt: new Date() })), 'response');
+  expect(await readJson(response)).toMatchObject({ photoKey });
   expect(await firstServer.exitEvent).toEqual([0, null]);
+
+  // The first server queued the replaced photo's deletion after it had stopped taking jobs.
+  await waitUntilJobsFinish(pool);
+  expect(await listMediaFileNames(env.MEDIA_DIRECTORY)).toEqual([`${photoKey}.jpg`, `${photoKey}.webp`]);
+});
+
+test('SIGKILL during uploads, writes and a job loses no acknowledged write, file or job', async () => {
+  const { env, pool } = await createProcessResources(inject('templateName'));
+  let server = await startServerProcess(env);
+  const { accessToken } = (await registerMember(server.url, pool)).tokens;
+  const getClient = () => createApiClient(server.url, accessToken);
+
+  // First kill: four writers are at arbitrary points, and the last write has only just been acknowledged.
+  const acknowledgedPieces: Piece[] = [];
+  async function writeUntilKilled(): Promise<never> {
+    for (;;) if (acknowledgedPieces.push(await getClient().createPiece()) === 12) await server.kill();
+  }
+  await Promise.allSettled(Array.from({ length: 4 }, writeUntilKilled));
+  expect(server.child.signalCode).toBe('SIGKILL');
+
+  // Second kill: a lock stops an upload between its files and its row, a deletion in mid-transaction, and a job.
+  server = await startServerProcess(env);
+  const lockClient = await pool.connect();
+  try {
+    await lockClient.query('BEGIN; LOCK TABLE photos');
+    await startPartialUpload(server.url, accessToken, await generatePhoto());
+    const { id, photoKey } = acknowledgedPieces[0]!;
+    const blockedRequests = Promise.allSettled([getClient().uploadPhoto(), getClient().delete(`/pieces/${id}`)]);
+    await enqueueJob(pool, 'deletePhotoFiles', { photoKeys: [photoKey] });
+    const waitingStatement = `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`;
+    await vi.waitUntil(async () => (await lockClient.query(waitingStatement)).rows.length >= 3, { timeout: 50_000 });
+    await server.kill();
+    expect(await blockedRequests).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+  } finally {
+    lockClient.release(true);
+  }
+
+  // PostgreSQL finishes the statements that the killed servers had sent.
+  const listConnections = () => pool.query('SELECT FROM pg_stat_activity WHERE application_name = $1', [env.PGAPPNAME]);
+  await vi.waitUntil(async () => (await listConnections()).rowCount === 0, { timeout: 50_000 });
+  const lockedJobs = await pool.query(
+    `UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '2 minutes' WHERE locked_at IS NOT NULL`,
+  );
+  expect(lockedJobs.rowCount).toBeGreaterThan(0);
+  server = await startServerProcess(env);
+  await runDelayedJobs(pool);
+
+  expect((await getClient().get('/pieces')).body.items).toEqual(expect.arrayContaining(acknowledgedPieces));
+  await getClient().createPiece();
+  const { rows: photos } = await pool.query('SELECT key FROM photos ORDER BY key');
+  expect(await listMediaFileNames(env.MEDIA_DIRECTORY)).toEqual(
+    photos.flatMap(({ key }) => [`${key}.jpg`, `${key}.webp`]),
+  );
 });

@@ -16,7 +16,7 @@ export async function startFaultProxy(serverUrl: string) {
       request.resume().on('end', () => response.writeHead(fault, { 'content-type': 'text/html' }).end('<p>Proxy'));
     } else {
       const { method, headers } = request;
-      const upstreamRequest = sendRequest(serverUrl + request.url, { method, headers }, (upstreamResponse) => {
+      const upstreamRequest = sendRequest(proxy.serverUrl + request.url, { method, headers }, (upstreamResponse) => {
         proxy.exchanges.push({ requestLine, status: upstreamResponse.statusCode! });
         if (fault === 'dropResponse') upstreamResponse.resume().on('end', () => response.destroy());
         else upstreamResponse.pipe(response.writeHead(upstreamResponse.statusCode!, upstreamResponse.headers));
@@ -30,6 +30,7 @@ export async function startFaultProxy(serverUrl: string) {
 
   const proxy = {
     url: `http://127.0.0.1:${(proxyServer.address() as AddressInfo).port}`,
+    serverUrl,
     isOffline: false,
     getFault: (_requestLine: string): Fault | undefined => undefined,
     /** The requests that the server answered. */

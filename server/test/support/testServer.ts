@@ -1,6 +1,7 @@
 import type { Session } from '@hemlore/contract';
-import { afterAll, beforeAll, inject, vi } from 'vitest';
+import { afterAll, beforeAll, inject } from 'vitest';
 import { createApiClient } from './apiClient.ts';
+import { waitUntilJobsFinish } from './jobs.ts';
 import { generateHandle, registerMember, type MemberOptions } from './members.ts';
 import { startTemporaryServer, type TemporaryServerOptions } from './temporaryServer.ts';
 
@@ -37,17 +38,7 @@ export async function startTestServer(options: TemporaryServerOptions = {}) {
       return { ...client, ...tokens, id: user.id, email: user.email, handle };
     },
 
-    /** Waits until no job is running or due. */
-    async waitUntilJobsFinish(): Promise<void> {
-      const isQueueIdle = async () => {
-        const { rowCount } = await pool.query(
-          `SELECT FROM graphile_worker.jobs
-           WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts)`,
-        );
-        return rowCount === 0;
-      };
-      await vi.waitUntil(isQueueIdle, { timeout: 50_000, interval: 20 });
-    },
+    waitUntilJobsFinish: () => waitUntilJobsFinish(pool),
   };
 }
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
