@@ -7,29 +7,39 @@ import { parseYear } from './year.ts';
 /** An archive entry or a piece. Only a piece in its owner's closet has `notes`. */
 export type SearchableGarment = GarmentFields & { season?: string[]; notes?: string | null };
 
+const MAX_MEMOIZED_TEXT_COUNT = 2000;
+
+/** Most garments repeat the labels and makers of others. */
+function memoizeTokenizer(tokenize: (text: string) => string[]): (text: string) => string[] {
+  const tokensByText = new Map<string, string[]>();
+  return (text) => {
+    if (tokensByText.size >= MAX_MEMOIZED_TEXT_COUNT) tokensByText.clear();
+    const tokens = tokensByText.get(text) ?? tokenize(text);
+    tokensByText.set(text, tokens);
+    return tokens;
+  };
+}
+
+const getLabelTokens = memoizeTokenizer(tokenizeText);
+const getMakerTokens = memoizeTokenizer(tokenizeMakerName);
+
 export function tokenizeGarment(garment: SearchableGarment): string[] {
   const { name, category, brand, designer, yearOrSeason, colours, tags, season = [], notes } = garment;
-  const texts = [
-    name,
-    category,
-    yearOrSeason,
-    parseYear(yearOrSeason)?.toString(),
-    notes,
-    ...colours,
-    ...tags,
-    ...season,
-  ];
-  return [
-    ...new Set([
-      ...texts.flatMap((text) => (text ? tokenizeText(text) : [])),
-      ...[brand, designer].flatMap((makerName) => (makerName ? tokenizeMakerName(makerName) : [])),
-    ]),
-  ];
+  const tokens = tokenizeText(name);
+  if (notes) tokens.push(...tokenizeText(notes));
+  for (const label of [category, yearOrSeason, parseYear(yearOrSeason)?.toString(), ...colours, ...tags, ...season]) {
+    if (label) tokens.push(...getLabelTokens(label));
+  }
+  for (const makerName of [brand, designer]) {
+    if (makerName) tokens.push(...getMakerTokens(makerName));
+  }
+  return [...new Set(tokens)];
 }
 
 const tokenCache = new WeakMap<SearchableGarment, string[]>();
 
-function getCachedTokens(garment: SearchableGarment): string[] {
+/** Tokenizes each `garment` object once. */
+export function getGarmentTokens(garment: SearchableGarment): string[] {
   const tokens = tokenCache.get(garment) ?? tokenizeGarment(garment);
   tokenCache.set(garment, tokens);
   return tokens;
@@ -43,7 +53,7 @@ export function filterGarments<Garment extends SearchableGarment>(
   if (query.trim() === '') return [...garments];
   const tokenLists = tokenizeQuery(query);
   return garments.filter((garment) => {
-    const garmentTokens = getCachedTokens(garment);
+    const garmentTokens = getGarmentTokens(garment);
     return tokenLists.some((prefixes) =>
       prefixes.every((prefix) => garmentTokens.some((token) => token.startsWith(prefix))),
     );
@@ -58,7 +68,7 @@ export function searchGarments<Garment extends SearchableGarment>(
   const items = filterGarments(garments, query);
   if (items.length > 0 || tokenizeQuery(query).length === 0) return { items, correctedQuery: null };
 
-  const correctedQuery = correctQuery(query, [...new Set(garments.flatMap(getCachedTokens))]);
+  const correctedQuery = correctQuery(query, [...new Set(garments.flatMap(getGarmentTokens))]);
   const correctedItems = filterGarments(garments, correctedQuery);
   return { items: correctedItems, correctedQuery: correctedItems.length > 0 ? correctedQuery : null };
 }

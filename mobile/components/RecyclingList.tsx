@@ -8,6 +8,8 @@ import { useRefreshControl } from './ui/useRefreshControl';
 
 /** By default FlashList follows the first visible item, which moves the scroll offset after a sort or an insertion. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
+/** FlashList's default on phones. Its default in browsers is twice as far. */
+const DRAW_DISTANCE = 250;
 
 export interface RecyclingListProps<Item> {
   items: readonly Item[];
@@ -74,6 +76,7 @@ export function RecyclingList<Item extends object>({
       contentContainerStyle={contentStyle}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
       // A browser treats every scroll event as a drag, so new search results would blur the search field.

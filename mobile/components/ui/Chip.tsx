@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../src/styles/layout';
 import { BORDER_WIDTH, DISABLED_OPACITY, MIN_TOUCH_TARGET, spacing } from '../../src/styles/tokens';
@@ -20,7 +21,7 @@ export interface ChipProps {
   'aria-label'?: string;
 }
 
-export function Chip({
+export const Chip = memo(function Chip({
   label,
   onPress,
   isSelected,
@@ -60,7 +61,7 @@ export function Chip({
       {content}
     </PressableScale>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colours, radii }) => ({
   target: { maxWidth: '100%', paddingVertical: (MIN_TOUCH_TARGET - CHIP_HEIGHT) / 2 },

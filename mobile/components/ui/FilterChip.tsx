@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Chip } from './Chip';
-import { OptionsSheet, type OptionListProps, type OptionValue } from './OptionsSheet';
+import { OptionsSheet, resolveOptions, type OptionListProps, type OptionValue } from './OptionsSheet';
 
 interface FilterChipProps<Value extends OptionValue> extends OptionListProps<Value> {
   label: string;
@@ -13,9 +13,11 @@ export function FilterChip<Value extends OptionValue>({
   ...listProps
 }: FilterChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
+  const openSheet = useCallback(() => setIsOpen(true), []);
   const [firstValue, ...otherValues] = listProps.selectedValues;
   const isActive = firstValue !== undefined;
-  const firstLabel = listProps.options.find(({ value }) => value === firstValue)?.label ?? String(firstValue);
+  const options = isActive ? resolveOptions(listProps.options) : [];
+  const firstLabel = options.find(({ value }) => value === firstValue)?.label ?? String(firstValue);
   const summary = otherValues.length > 0 ? `${firstLabel} +${otherValues.length}` : firstLabel;
   return (
     <>
@@ -24,7 +26,7 @@ export function FilterChip<Value extends OptionValue>({
         aria-label={isActive ? `${label}: ${summary}` : label}
         isSelected={isActive}
         trailingIcon={isActive ? undefined : 'chevron-down'}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <OptionsSheet
         {...listProps}

@@ -19,7 +19,8 @@ export interface SelectOption<Value extends OptionValue = string> extends Option
 }
 
 export interface OptionListProps<Value extends OptionValue> {
-  options: readonly SelectOption<Value>[];
+  /** A function is called only while the options are displayed. It must cache its result. */
+  options: readonly SelectOption<Value>[] | (() => readonly SelectOption<Value>[]);
   selectedValues: readonly Value[];
   onChange: (values: Value[]) => void;
   isMultiple?: boolean;
@@ -32,15 +33,20 @@ interface OptionsSheetProps<Value extends OptionValue>
   isClearable?: boolean;
 }
 
+export function resolveOptions<Value extends OptionValue>(options: OptionListProps<Value>['options']) {
+  return typeof options === 'function' ? options() : options;
+}
+
 function OptionList<Value extends OptionValue>({
   title,
-  options,
+  options: optionSource,
   selectedValues,
   onChange,
   onClose,
   isMultiple,
   emptyMessage = 'Nothing to choose from yet.',
 }: OptionsSheetProps<Value>) {
+  const options = resolveOptions(optionSource);
   const [searchText, setSearchText] = useState('');
   const searchKey = compactText(searchText);
   const matchingOptions = searchKey ? options.filter(({ label }) => compactText(label).includes(searchKey)) : options;

@@ -18,17 +18,21 @@ export interface PhotoProps extends Pick<ImageProps, 'onLoad'> {
 }
 
 function PhotoLayer({ url, thumbhash, contentFit = 'cover', style, onLoad }: PhotoProps) {
-  const { source, cachePolicy, onError } = usePhotoSource(url);
+  const { source, hasFailed, cachePolicy, onError } = usePhotoSource(url);
+  const fadeDurationMs = useDurationMs('fade');
+  if (url && !source && !hasFailed) return <View style={style} />;
+  // A file on the device decodes within a frame or two, so a placeholder and a fade would only delay it.
+  const isLocalFile = source !== null && !source.headers;
   return (
     <Image
       source={source}
       // A recycled list cell must not show its previous photo while `url` loads.
       recyclingKey={url}
-      placeholder={thumbhash ? { thumbhash } : null}
+      placeholder={thumbhash && !isLocalFile ? { thumbhash } : null}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
       cachePolicy={cachePolicy}
-      transition={useDurationMs('fade')}
+      transition={isLocalFile ? 0 : fadeDurationMs}
       accessibilityLabel=""
       draggable={false}
       onLoad={onLoad}

@@ -15,6 +15,9 @@ export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
 export function PressableScale({ style, onPressIn, onPressOut, onLongPress, ...pressableProps }: PressableScaleProps) {
   const isMotionReduced = useReducedMotion();
   const [animatedValue] = useState(() => new Animated.Value(1));
+  // Most pressables are never pressed, and each animated style costs animated nodes and a paint layer.
+  const [hasBeenPressed, setHasBeenPressed] = useState(false);
+  const feedbackStyle = isMotionReduced ? { opacity: animatedValue } : { transform: [{ scale: animatedValue }] };
 
   function animateValue(toValue: number, duration: number) {
     Animated.timing(animatedValue, { toValue, duration, useNativeDriver: HAS_NATIVE_ANIMATION_DRIVER }).start();
@@ -25,6 +28,7 @@ export function PressableScale({ style, onPressIn, onPressOut, onLongPress, ...p
       role="button"
       {...pressableProps}
       onPressIn={(event) => {
+        setHasBeenPressed(true);
         animateValue(isMotionReduced ? PRESSED_OPACITY : PRESSED_SCALE, durationsMs.pressIn);
         onPressIn?.(event);
       }}
@@ -40,7 +44,7 @@ export function PressableScale({ style, onPressIn, onPressOut, onLongPress, ...p
           onLongPress(event);
         })
       }
-      style={[isMotionReduced ? { opacity: animatedValue } : { transform: [{ scale: animatedValue }] }, style]}
+      style={hasBeenPressed ? [feedbackStyle, style] : style}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
 import { OptionsSheet, type OptionValue, type SelectOption } from './OptionsSheet';
@@ -20,6 +20,7 @@ export function SelectChip<Value extends OptionValue>({
   icon,
 }: SelectChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
+  const openSheet = useCallback(() => setIsOpen(true), []);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? label;
   return (
     <>
@@ -28,7 +29,7 @@ export function SelectChip<Value extends OptionValue>({
         aria-label={`${label}: ${selectedLabel}`}
         icon={icon}
         trailingIcon={icon ? undefined : 'chevron-down'}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <OptionsSheet
         title={label}

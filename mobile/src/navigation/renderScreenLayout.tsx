@@ -19,5 +19,5 @@ export function renderScreenLayout({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   // A native screen stays visible during a transition, when a second tap would push its destination twice.
-  unfocused: Platform.OS === 'web' ? { visibility: 'hidden' } : { pointerEvents: 'none' },
+  unfocused: Platform.OS === 'web' ? { contentVisibility: 'hidden' } : { pointerEvents: 'none' },
 });

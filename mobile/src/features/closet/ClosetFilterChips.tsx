@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipRow } from '../../../components/ui/ChipRow';
@@ -21,17 +22,17 @@ interface ClosetFilterChipsProps extends FilterProps {
 }
 
 function OptionGroupChip({ group, pieces, today, filters, onFiltersChange }: FilterProps & { group: OptionGroup }) {
-  // Counting reads every piece, so it waits until the grid has painted.
+  // Counting reads every piece, so it runs only for a chip in use, after the grid has painted.
   const countedPieces = useDeferredValue(pieces);
   const countedFilters = useDeferredValue(filters);
-  const options = useMemo(
-    () => listFilterOptions(countedPieces, countedFilters, group, today),
+  const getOptions = useMemo(
+    () => lruMemoize(() => listFilterOptions(countedPieces, countedFilters, group, today)),
     [countedPieces, countedFilters, group, today],
   );
   return (
     <FilterChip
       label={FILTER_GROUP_LABELS[group]}
-      options={options}
+      options={getOptions}
       selectedValues={filters[group] ?? []}
       onChange={(values) => onFiltersChange({ ...filters, [group]: values })}
       emptyMessage={`None of these pieces has a ${group} yet. Edit a piece to add one.`}

@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { formatCount } from '../../format/numbers';
 import { SearchButton } from '../search/SearchButton';
 
-export function ClosetHeader({ pieceCount }: { pieceCount: number }) {
+export const ClosetHeader = memo(function ClosetHeader({ pieceCount }: { pieceCount: number }) {
   const router = useRouter();
   return (
     <ScreenHeader
@@ -21,4 +22,4 @@ export function ClosetHeader({ pieceCount }: { pieceCount: number }) {
       }
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { MAX_ROTATION_SIZE } from '@hemlore/contract';
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '../../../components/ui/Icon';
 import { Photo } from '../../../components/ui/Photo';
@@ -35,7 +36,7 @@ function ShortcutTile({ icon, label, isHighlighted, onPress }: ShortcutTileProps
   );
 }
 
-export function ClosetShortcuts() {
+export const ClosetShortcuts = memo(function ClosetShortcuts() {
   const styles = useStyles();
   const router = useRouter();
   const rotation = useRotation();
@@ -70,7 +71,7 @@ export function ClosetShortcuts() {
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((theme) => ({
   rotationStrip: {

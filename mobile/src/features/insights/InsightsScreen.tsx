@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { Deferred } from '../../../components/ui/Deferred';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { StatRow } from '../../../components/ui/StatRow';
@@ -31,8 +32,10 @@ function InsightCharts({ insights }: { insights: ClosetInsights }) {
       />
       <PaletteChart insights={insights} />
       <WearChart insights={insights} />
-      <CategoryChart insights={insights} />
-      <PieceRankings insights={insights} />
+      <Deferred>
+        <CategoryChart insights={insights} />
+        <PieceRankings insights={insights} />
+      </Deferred>
     </>
   );
 }

@@ -5,6 +5,8 @@ import { sortPieces } from '../closet/pieceSorts';
 import { getCostPerWear } from '../closet/wears';
 
 const RANKING_LENGTH = 5;
+/** One object, so that `countFilterValues` filters once for all groups. */
+const NO_FILTERS = {};
 
 export function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
@@ -19,11 +21,11 @@ export function formatShare(count: number, totalCount: number): string {
 
 /** Counts with My Closet's own filters, so that each figure equals the number of pieces that its chart opens. */
 export function computeInsights(closetPieces: readonly ClosetPiece[], today: string) {
-  const pieces = sortPieces(filterPieces(closetPieces, {}, today), 'mostWorn');
-  const prices = pieces.flatMap(({ purchasePrice }) => purchasePrice ?? []);
+  const pieces = sortPieces(filterPieces(closetPieces, NO_FILTERS, today), 'mostWorn');
+  const prices = pieces.map(({ purchasePrice }) => purchasePrice).filter((price) => price !== null);
 
   function rankValues<Value extends string>(group: FilterGroup, values: readonly Value[]) {
-    const counts = countFilterValues(pieces, {}, group, today);
+    const counts = countFilterValues(pieces, NO_FILTERS, group, today);
     return values
       .map((value) => ({ value, count: counts.get(value) ?? 0 }))
       .filter(({ count }) => count > 0)
@@ -34,7 +36,7 @@ export function computeInsights(closetPieces: readonly ClosetPiece[], today: str
     pieceCount: pieces.length,
     wearCount: sumValues(pieces.map(({ wearCount }) => wearCount)),
     totalPrice: prices.length > 0 ? sumValues(prices) : null,
-    countsByWearPeriod: countFilterValues(pieces, {}, 'wear', today),
+    countsByWearPeriod: countFilterValues(pieces, NO_FILTERS, 'wear', today),
     colours: rankValues('colour', COLOURS),
     categories: rankValues('category', CATEGORIES).map((entry) => ({
       ...entry,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SyncFailureNotice } from '../../../components/sync/SyncFailureNotice';
 import { Badge } from '../../../components/ui/Badge';
+import { Deferred } from '../../../components/ui/Deferred';
 import { Notice } from '../../../components/ui/Notice';
 import { spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
@@ -48,9 +49,11 @@ export function PieceDetails({ piece }: { piece: ClosetPiece }) {
           onChange={(visibility) => runAction(() => updatePiece(id, { visibility }))}
         />
       </View>
-      <PieceAttributes piece={piece} />
-      <PieceOutfits piece={piece} />
-      <WearHistory piece={piece} />
+      <Deferred>
+        <PieceAttributes piece={piece} />
+        <PieceOutfits piece={piece} />
+        <WearHistory piece={piece} />
+      </Deferred>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
+import { Deferred } from '../../../components/ui/Deferred';
 import { Notice } from '../../../components/ui/Notice';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { AutofillFields } from '../autofill/AutofillFields';
@@ -15,10 +16,13 @@ import { TagsField } from './TagsField';
 import { useClosetVocabulary } from './useClosetVocabulary';
 import { usePieceForm } from './usePieceForm';
 
+function ClosetTagsField() {
+  return <TagsField knownTags={useClosetVocabulary().tags} />;
+}
+
 /** Add Piece, or Edit Piece when `piece` is given. */
 export function PieceForm({ piece }: { piece?: ClosetPiece }) {
   const { form, submitForm } = usePieceForm(piece);
-  const vocabulary = useClosetVocabulary();
   const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
   const saveError = form.formState.errors.root?.message;
 
@@ -46,11 +50,15 @@ export function PieceForm({ piece }: { piece?: ClosetPiece }) {
           <CategoryField />
           <ColoursField />
           <ClosetMakerField name="brand" adjacentField={<GarmentTextField name="size" />} />
-          <SeasonField />
-          <TagsField knownTags={vocabulary.tags} />
+          <Deferred>
+            <SeasonField />
+            <ClosetTagsField />
+          </Deferred>
         </AutofillFields>
-        <PieceToggles piece={piece} />
-        <MoreDetails />
+        <Deferred>
+          <PieceToggles piece={piece} />
+          <MoreDetails />
+        </Deferred>
       </GarmentFormScreen>
     </FormProvider>
   );

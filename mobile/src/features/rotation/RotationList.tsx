@@ -2,6 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { useCallback, useState } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
+import { Deferred } from '../../../components/ui/Deferred';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import { layout } from '../../styles/layout';
 import type { ClosetPiece } from '../../sync/closetTypes';
@@ -11,6 +12,9 @@ import { RotationRow } from './RotationRow';
 import { RotationRowMenu } from './RotationRowMenu';
 import { RotationSuggestions } from './RotationSuggestions';
 import { RotationSummary } from './RotationSummary';
+
+/** The rows that fit on a phone's screen. */
+const INITIAL_ROW_COUNT = 7;
 
 /**
  * The vertical distance that starts a drag. On phones it leaves horizontal swipes to the suggestions and the back
@@ -61,11 +65,17 @@ export function RotationList({ rotation }: { rotation: ClosetPiece[] }) {
         data={droppedOrder ?? rotation}
         keyExtractor={(piece) => piece.id}
         renderItem={renderRow}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={INITIAL_ROW_COUNT}
         activationDistance={ACTIVATION_DISTANCE}
         onDragEnd={storeOrder}
         onPlaceholderIndexChange={Platform.OS === 'web' ? undefined : () => Haptics.selectionAsync()}
         ListHeaderComponent={<RotationSummary rotation={rotation} />}
-        ListFooterComponent={<RotationSuggestions />}
+        ListFooterComponent={
+          <Deferred>
+            <RotationSuggestions />
+          </Deferred>
+        }
         style={BROWSER_LIST_STYLE}
         containerStyle={layout.fill}
         contentContainerStyle={[layout.column, { paddingBottom }]}

@@ -13,6 +13,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { searchRecorded } from '../../store/recentSearchesSlice';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
+import { usePieces } from '../../sync/useCloset';
 import { useIsOnline } from '../../sync/useIsOnline';
 import { ArchiveResults } from './ArchiveResults';
 import { ClosetResults } from './ClosetResults';
@@ -20,6 +21,7 @@ import { PeopleResults } from './PeopleResults';
 import { SEARCH_SCOPE_DETAILS } from './searchScopes';
 import { SearchSuggestions } from './SearchSuggestions';
 import { useDebouncedQuery } from './useDebouncedQuery';
+import { useSearchTokenPrefetch } from './useSearchTokenPrefetch';
 
 const SCOPE_TABS = SEARCH_SCOPES.map((value) => ({ value, label: SEARCH_SCOPE_DETAILS[value].label }));
 const RESULTS_BY_SCOPE = { closet: ClosetResults, archive: ArchiveResults, people: PeopleResults };
@@ -33,6 +35,7 @@ export function SearchScreen({ initialScope, initialText }: { initialScope: Sear
   const [text, setText] = useState(initialText);
   const query = useDebouncedQuery(text);
   const Results = RESULTS_BY_SCOPE[scope];
+  useSearchTokenPrefetch(usePieces().pieces);
 
   const commitSearch = useCallback(() => {
     Keyboard.dismiss();

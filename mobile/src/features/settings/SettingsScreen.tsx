@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/ui/Avatar';
+import { Deferred } from '../../../components/ui/Deferred';
 import { ListRow } from '../../../components/ui/ListRow';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
@@ -57,30 +58,32 @@ export function SettingsScreen() {
         )}
       </View>
 
-      <View style={styles.section}>
-        <SectionHeading title="Account" />
-        <CurrencyRow />
-        <ExportRow />
-        <ListRow
-          icon="log-out-outline"
-          title="Sign out"
-          subtitle={account.email}
-          hasChevron={false}
-          onPress={signOut}
-        />
-        <ListRow
-          icon="trash-outline"
-          title="Delete account"
-          isDestructive
-          onPress={() => router.push('/settings/delete-account')}
-        />
-      </View>
+      <Deferred>
+        <View style={styles.section}>
+          <SectionHeading title="Account" />
+          <CurrencyRow />
+          <ExportRow />
+          <ListRow
+            icon="log-out-outline"
+            title="Sign out"
+            subtitle={account.email}
+            hasChevron={false}
+            onPress={signOut}
+          />
+          <ListRow
+            icon="trash-outline"
+            title="Delete account"
+            isDestructive
+            onPress={() => router.push('/settings/delete-account')}
+          />
+        </View>
 
-      <View style={styles.section}>
-        <SectionHeading title="About Hemlore" />
-        <ListRow icon="people-outline" title="Community Rules" onPress={() => router.push('/legal/rules')} />
-        <ListRow icon="document-text-outline" title="Privacy" onPress={() => router.push('/legal/privacy')} />
-      </View>
+        <View style={styles.section}>
+          <SectionHeading title="About Hemlore" />
+          <ListRow icon="people-outline" title="Community Rules" onPress={() => router.push('/legal/rules')} />
+          <ListRow icon="document-text-outline" title="Privacy" onPress={() => router.push('/legal/privacy')} />
+        </View>
+      </Deferred>
     </ScrollScreen>
   );
 }
