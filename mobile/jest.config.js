@@ -3,7 +3,6 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
   'standard-navigation',
-  '@shopify/flash-list',
   'react-redux',
   '@reduxjs/toolkit',
   'immer',
@@ -14,9 +13,14 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeModules.ts'],
+    // The preset omits `engine`, so Babel would apply the slower transforms for old engines, which Metro does not.
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+      '/node_modules/react-native-(svg|screens)/lib/commonjs/',
     ],
   };
 }

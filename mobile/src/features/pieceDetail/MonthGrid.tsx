@@ -1,4 +1,10 @@
-import { addDays, addMonths, format, isSameMonth, parseISO, startOfISOWeek, startOfMonth } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
