@@ -120,6 +120,18 @@ test('a piece keeps a visible photo when the connection drops right after its up
   expect(createPhotoLoader(device.client, device.getPiece(id)?.thumbnailUrl).getState().source?.uri).toMatch(/^file:/);
 });
 
+test('thumbnails that the server cannot deliver do not hold back the others', async () => {
+  const member = await server.createMember();
+  const device = await createDevice(member);
+  const { photoKey } = await member.createPiece();
+  device.network.getFault = (requestLine) =>
+    requestLine.startsWith('GET /media') && !requestLine.includes(photoKey) ? 500 : undefined;
+  for (let index = 0; index < 3; index++) await member.createPiece();
+
+  await device.synchronize().then(device.synchronize);
+  expect(device.listFiles('thumbnails')).toEqual([expect.stringContaining(photoKey)]);
+});
+
 test('a batch of 200 pieces is stored completely or not at all', async () => {
   const device = await createDevice(await server.createMember());
   device.goOffline();

@@ -9,7 +9,10 @@ test('a record made private or deleted offline is not public at any point of the
   const member = await server.createMember();
   const device = await createDevice(member);
   device.goOffline();
-  const pieceIds = [await device.addPiece({ visibility: 'public' }), await device.addPiece({ visibility: 'public' })];
+  const pieceIds = [
+    await device.addPiece({ visibility: 'public' }),
+    await device.addPiece({ visibility: 'public', brand: 'Tern', shouldContribute: true }),
+  ];
   const outfitId = await device.actions.createOutfit({ name: 'Monday', pieceIds, visibility: 'public' });
   await device.actions.updatePiece(pieceIds[0], { visibility: 'private' });
   await device.actions.updateOutfit(outfitId, { visibility: 'private' });
@@ -19,6 +22,7 @@ test('a record made private or deleted offline is not public at any point of the
   await device.goOnline();
   const records = [...(await readServerPieces(member)), ...(await readServerOutfits(member))];
   expect(records.map(({ visibility }) => visibility)).toEqual(['private', 'private', 'private']);
+  expect(device.network.countRequests('POST /archive')).toBe(0);
 });
 
 test('a piece made private during its upload is created private', async () => {

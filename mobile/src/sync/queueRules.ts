@@ -92,32 +92,31 @@ function collectRecordIds(queue: QueuedMutation[], isSelected: (mutation: Queued
   return new Set(queue.filter(isSelected).map(({ recordId }) => recordId));
 }
 
-/** Drops the mutations of a piece that `mutations` delete before its upload, unless an outfit or entry needs it. */
+/** Drops the mutations of a piece that `mutations` delete before its upload, unless a queued outfit needs it. */
 function cancelUploads(queue: QueuedMutation[], mutations: QueuedMutation[]): QueuedMutation[] {
   const deletedIds = collectRecordIds(mutations, isDelete);
   const cancelledIds = collectRecordIds(
     queue,
     (mutation) => mutation.type === 'createPiece' && !mutation.photo.photoKey && deletedIds.has(mutation.recordId),
   );
-  for (const mutation of queue) {
-    const requiredIds = mutation.type === 'contributePiece' ? [mutation.recordId] : getOutfitPieceIds(mutation);
-    for (const id of requiredIds) cancelledIds.delete(id);
-  }
+  for (const pieceId of queue.flatMap(getOutfitPieceIds)) cancelledIds.delete(pieceId);
   return queue.filter(({ recordId }) => !cancelledIds.has(recordId));
 }
 
 /** Keeps the replay from publishing, even briefly, a record that `mutations` make private or delete. */
 function cancelPublications(queue: QueuedMutation[], mutations: QueuedMutation[]): QueuedMutation[] {
-  const recordIds = collectRecordIds(
-    mutations,
-    (mutation) => isDelete(mutation) || getMutationVisibility(mutation) === 'private',
+  const deletedIds = collectRecordIds(mutations, isDelete);
+  const privateIds = collectRecordIds(mutations, (mutation) => getMutationVisibility(mutation) === 'private');
+  return overrideVisibility(
+    queue.filter(({ type, recordId }) => type !== 'contributePiece' || !deletedIds.has(recordId)),
+    'private',
+    ({ recordId }) => deletedIds.has(recordId) || privateIds.has(recordId),
   );
-  return overrideVisibility(queue, 'private', ({ recordId }) => recordIds.has(recordId));
 }
 
 export function appendMutations(queue: QueuedMutation[], mutations: QueuedMutation[]): QueuedMutation[] {
   const failedIds = queue.filter(({ status }) => status === 'failed').map(({ id }) => id);
-  const earlierMutations = cancelPublications(cancelUploads(queue, mutations), mutations);
+  const earlierMutations = cancelUploads(cancelPublications(queue, mutations), mutations);
   return failedIds.reduce(resolveFailure, [...earlierMutations, ...mutations]);
 }
 

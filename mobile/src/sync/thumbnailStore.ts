@@ -12,6 +12,7 @@ export function createThumbnailStore({ platformServices, closetView, api, userId
   const { thumbnailDirectory } = getUserPaths(userId);
   const downloadsByPhotoKey = new Map<string, Promise<void>>();
   const storedFileNames = new Set<string>();
+  const failedPhotoKeys = new Set<string>();
   let hasListedFiles = false;
 
   async function downloadThumbnail(photoKey: string): Promise<void> {
@@ -19,6 +20,7 @@ export function createThumbnailStore({ platformServices, closetView, api, userId
       await fileStore.writeFile(getThumbnailPath(userId, photoKey), await api.downloadThumbnail(photoKey, signal));
       storedFileNames.add(getThumbnailFileName(photoKey));
     } catch (error) {
+      failedPhotoKeys.add(photoKey);
       // A 404 means that the photo has been replaced or deleted meanwhile.
       if (!(error instanceof ApiError && error.status === 404)) throw error;
     } finally {
@@ -49,6 +51,8 @@ export function createThumbnailStore({ platformServices, closetView, api, userId
       storedFileNames.delete(fileName);
     }
 
+    // A failure stops its worker, so a download that keeps failing must not come first.
+    missingPhotoKeys.sort((first, second) => Number(failedPhotoKeys.has(first)) - Number(failedPhotoKeys.has(second)));
     const workers = Array.from({ length: DOWNLOAD_CONCURRENCY }, async () => {
       for (let key = missingPhotoKeys.shift(); key; key = missingPhotoKeys.shift()) await storeThumbnail(key);
     });
