@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { renderApp } from '../support/renderApp';
 
@@ -8,7 +9,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
 }));
 
-const CAPTURE = { uri: 'file:///capture.jpg', width: 300, height: 400 };
+const CAPTURE = { uri: new File(Paths.cache, 'capture.jpg').uri, width: 300, height: 400 };
 const JPEG_BYTES = Uint8Array.from(Buffer.from('\xff\xd8\xff\xda\0\x02data\xff\xd9', 'latin1'));
 
 test('bulk add stores each capture and reopens the camera until the user cancels', async () => {
@@ -17,7 +18,7 @@ test('bulk add stores each capture and reopens the camera until the user cancels
     .mockResolvedValueOnce({ canceled: false, assets: [CAPTURE] })
     .mockResolvedValueOnce({ canceled: false, assets: [CAPTURE] })
     .mockResolvedValue({ canceled: true, assets: null });
-  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true, arrayBuffer: async () => JPEG_BYTES.buffer });
+  new File(CAPTURE.uri).write(JPEG_BYTES);
   const memory = await renderApp({ url: '/pieces/bulk-add' });
   memory.cacheFiles.set(CAPTURE.uri, JPEG_BYTES);
 
