@@ -3,8 +3,10 @@ CREATE EXTENSION IF NOT EXISTS btree_gin;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 ALTER TABLE pieces ADD COLUMN search_text text NOT NULL DEFAULT '';
+CREATE INDEX pieces_newest_index ON pieces (owner_id, created_at, id);
 ALTER TABLE users ADD COLUMN search_prefixes text[] COLLATE "C" NOT NULL DEFAULT '{}';
 CREATE INDEX users_search_index ON users USING gin (search_prefixes) WITH (fastupdate = off);
+CREATE INDEX users_search_rank_index ON users ((-follower_count), handle) WHERE handle IS NOT NULL;
 
 -- The fill factor leaves room for heap-only updates of save_count, which skip the search index.
 CREATE TABLE archive_entries (

@@ -1,10 +1,11 @@
 import express, { type Express } from 'express';
+import { createBatchLoader } from './database/batchLoader.ts';
 import type { Dependencies } from './dependencies.ts';
 import { registerAccountRoutes } from './features/account/routes.ts';
 import { registerAccountDeletionRoutes } from './features/accountDeletion/routes.ts';
 import { registerArchiveRoutes } from './features/archive/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
-import { findViewer } from './features/auth/sessions.ts';
+import { findViewers } from './features/auth/sessions.ts';
 import { registerFeedRoutes } from './features/feed/routes.ts';
 import { registerExportRoutes } from './features/export/routes.ts';
 import { registerHealthRoutes } from './features/health/routes.ts';
@@ -51,7 +52,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.disable('etag');
   app.use(createMiddleware(dependencies.logger));
 
-  const router = createEndpointRouter(app, (accessToken) => findViewer(dependencies.pool, accessToken));
+  const findViewer = createBatchLoader((accessTokens: string[]) => findViewers(dependencies.pool, accessTokens));
+  const router = createEndpointRouter(app, findViewer);
   for (const registerRoutes of FEATURE_ROUTES) registerRoutes(router, dependencies);
 
   app.use((_request, _response, next) => next(new ApiError('not_found', 'route not found')));

@@ -52,7 +52,7 @@ export async function startServer(config: ServerConfig, overrides: DependencyOve
     rateLimiter: overrides.rateLimiter ?? createRateLimiter(pool),
     signInProviders: overrides.signInProviders ?? createSignInProviders(config),
   };
-  listener.server.on('request', createApp(dependencies));
+  listener.serve(createApp(dependencies));
   const jobRunner = startJobRunner(dependencies);
   const cancelBackfills = scheduleBackfills(dependencies);
   logger.info({ url: listener.url }, 'server listening');

@@ -1,5 +1,6 @@
 import { accountSchema } from '@hemlore/contract';
 import { expect, test } from 'vitest';
+import { createApiClient } from './support/apiClient.ts';
 import { expectApiError } from './support/assertions.ts';
 import { setUpTestServer } from './support/testServer.ts';
 
@@ -58,4 +59,13 @@ test('the default visibility reaches existing pieces only with applyVisibilityTo
   await owner.patch('/account', { applyVisibilityToAll: true }).expect(200);
   await visitor.get(`/pieces/${piece.id}`).expect(404);
   await visitor.get(piece.thumbnailUrl).expect(404);
+});
+
+test('concurrent requests each act as the owner of their own token', async () => {
+  const members = await Promise.all([server.createMember(), server.createMember(), server.createMember()]);
+  const callers = Array.from({ length: 10 }, () => [createApiClient(server.url, 'unknown'), ...members]).flat();
+  const responses = await Promise.all(callers.map((caller) => caller.get('/account')));
+  expect(responses.map(({ body }) => body.id ?? body.error.code)).toEqual(
+    callers.map((caller) => caller.id ?? 'unauthenticated'),
+  );
 });

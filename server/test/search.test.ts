@@ -114,19 +114,35 @@ test('people search puts an exact handle first and omits hidden and blocked memb
   expect(await listHandles('popular')).toEqual([]);
 });
 
+test('people search keeps its order beyond the members that it scans', async () => {
+  const { rows } = await server.pool.query(
+    `INSERT INTO users (email, handle, follower_count, search_prefixes)
+     SELECT number || '@example.test', CASE number WHEN 900 THEN 'zed' ELSE 'm' || 1000 + number END, (900 - number) / 7,
+       CASE WHEN number % 20 = 0 OR number BETWEEN 390 AND 410 THEN ARRAY['zed'] ELSE '{}' END
+     FROM generate_series(1, 900) number RETURNING handle, search_prefixes <> '{}' AS "isMatch"`,
+  );
+  const expectedHandles = ['zed', ...rows.flatMap(({ handle, isMatch }) => (isMatch ? handle : [])).slice(0, -1)];
+  for (const limit of [7, 100]) {
+    const members = await listAllItems(visitor, `/search?scope=people&q=zed&limit=${limit}`);
+    expect(members.map(({ handle }) => handle)).toEqual(expectedHandles);
+  }
+});
+
 test('a search with too many old matches to sort at once still pages in order', async () => {
   const contributor = await server.createMember();
-  const { id } = await contributeEntry(contributor, { name: 'Plentiful' });
+  const { id } = await contributeEntry(contributor, { name: 'Plentiful', category: 'other' });
   await server.pool.query(
     `INSERT INTO archive_entries (id, sequence_number, name, category, brand, brand_key, photo_key, thumbhash, search_prefixes)
-     SELECT gen_random_uuid(), copy_index * CASE WHEN copy_index > 1090 THEN 200 ELSE 20 END,
+     SELECT gen_random_uuid(), copy_index * CASE WHEN copy_index > 1090 THEN 200 ELSE 32 END,
        name, category, brand, brand_key, photo_key, thumbhash, search_prefixes
      FROM archive_entries, generate_series(1, 1100) copy_index WHERE id = $1`,
     [id],
   );
-  const sequenceNumbers = (await listAllItems(visitor, '/archive?q=plentiful&limit=100')).map(
-    (entry) => entry.sequenceNumber,
-  );
-  expect(sequenceNumbers).toHaveLength(1101);
-  expect(sequenceNumbers).toEqual([...new Set(sequenceNumbers)].sort((left, right) => right - left));
+  for (const query of ['q=plentiful', 'category=other']) {
+    const sequenceNumbers = (await listAllItems(visitor, `/archive?${query}&limit=100`)).map(
+      (entry) => entry.sequenceNumber,
+    );
+    expect(sequenceNumbers).toHaveLength(1101);
+    expect(sequenceNumbers).toEqual([...new Set(sequenceNumbers)].sort((left, right) => right - left));
+  }
 });

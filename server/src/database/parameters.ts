@@ -12,3 +12,11 @@ export function createParameterList(initialValues: unknown[]): ParameterList {
   const values = [...initialValues];
   return { values, add: (value, sqlType) => `(SELECT $${values.push(value)}::${sqlType})` };
 }
+
+/**
+ * Makes the planner assume that half of the rows meet `condition`. When it expects only one, it sorts the whole
+ * list instead of reading an index in order until the page is full.
+ */
+export function hideSelectivity(condition: string): string {
+  return `coalesce(${condition}, false)`;
+}

@@ -1,6 +1,6 @@
 import { createMakerKey, type ArchiveFilters, type ArchiveQuery } from '@hemlore/contract';
 import { buildEntryAccessCondition, buildProfileAccessCondition } from '../../access/conditions.ts';
-import { createParameterList, type ParameterList } from '../../database/parameters.ts';
+import { createParameterList, hideSelectivity, type ParameterList } from '../../database/parameters.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryRows } from '../../database/queries.ts';
 import { buildSearchCondition } from '../search/searchCondition.ts';
@@ -11,6 +11,9 @@ export type EntryCriteria = ArchiveFilters & Pick<ArchiveQuery, 'q' | 'limit'>;
 
 /** The `timeline_year` of an entry without a year. */
 export const UNDATED_TIMELINE_YEAR = 32767;
+
+/** Filters alone and one-letter queries match a large share of the entries, so they scan this many before using GIN. */
+const DENSE_MATCH_SCAN_COUNT = 512;
 
 const ENTRY_COLUMNS = selectEntryColumns('$1');
 const ACCESS_CONDITION = buildEntryAccessCondition('entry', '$1');
@@ -42,6 +45,7 @@ export function listNewestEntries(
   const upperBound = parameters.add(beforeSequenceNumber, 'bigint');
   const rowLimit = parameters.add(criteria.limit + 1, 'integer');
   const matchConditions = buildMatchConditions(criteria, parameters);
+  const scanCount = criteria.q.length <= 1 ? DENSE_MATCH_SCAN_COUNT : 0;
   const pageCondition = `entry.sequence_number < ${upperBound} AND ${ACCESS_CONDITION}`;
 
   // `OFFSET 0` keeps the order of the matches, and limits the access check and the select list to one page of them.
@@ -50,7 +54,7 @@ export function listNewestEntries(
       ? `SELECT ${ENTRY_COLUMNS} FROM archive_entries entry
          WHERE ${pageCondition} ORDER BY entry.sequence_number DESC LIMIT ${rowLimit}`
       : `SELECT entry.* FROM (
-           SELECT row_id FROM (${selectOrderedMatches(matchConditions.join(' AND '), upperBound)} OFFSET 0) entry
+           SELECT row_id FROM (${selectOrderedMatches(matchConditions.join(' AND '), upperBound, scanCount)} OFFSET 0) entry
            WHERE ${pageCondition} LIMIT ${rowLimit}
          ) page, LATERAL (SELECT ${ENTRY_COLUMNS} FROM archive_entries entry WHERE ctid = page.row_id OFFSET 0) entry`;
   return queryRows(database, prepareStatement(sql), parameters.values);
@@ -65,12 +69,12 @@ export function listTimelineEntries(
 ): Promise<EntryRow[]> {
   const parameters = createParameterList([viewerId]);
   const kind = criteria.brand?.length === 1 ? 'brand' : 'designer';
+  const filterConditions = buildMatchConditions({ ...criteria, [kind]: undefined }, parameters);
   const conditions = [
     `entry.${kind}_key = ${parameters.add(criteria[kind]?.map(createMakerKey)[0], 'text')}`,
     `(entry.timeline_year, entry.sequence_number) >
        (${parameters.add(afterYear, 'smallint')}, ${parameters.add(afterSequenceNumber, 'bigint')})`,
-    ...buildMatchConditions({ ...criteria, [kind]: undefined }, parameters),
-    ACCESS_CONDITION,
+    hideSelectivity([...filterConditions, ACCESS_CONDITION].join(' AND ')),
   ];
   const sql = `SELECT ${ENTRY_COLUMNS} FROM archive_entries entry WHERE ${conditions.join(' AND ')}
     ORDER BY entry.timeline_year, entry.sequence_number LIMIT ${parameters.add(criteria.limit + 1, 'integer')}`;
@@ -82,7 +86,7 @@ const LIST_PROFILE_ENTRIES = prepareStatement(`
   WHERE entry.contributor_id = (
       SELECT id FROM users member WHERE lower(handle) = lower($2 COLLATE "C") AND ${buildProfileAccessCondition('member', '$1')}
     )
-    AND entry.sequence_number < (SELECT $3::bigint) AND ${ACCESS_CONDITION}
+    AND entry.sequence_number < (SELECT $3::bigint) AND ${hideSelectivity(ACCESS_CONDITION)}
   ORDER BY entry.sequence_number DESC LIMIT (SELECT $4::integer)`);
 
 export function listProfileEntries(

@@ -1,7 +1,7 @@
 import type { Session } from '@hemlore/contract';
 import type pg from 'pg';
 import type { Database } from '../../database/pool.ts';
-import { prepareStatement, queryOptionalRow, queryRow } from '../../database/queries.ts';
+import { prepareStatement, queryOptionalRow, queryRow, queryRows } from '../../database/queries.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { Viewer } from '../../http/viewer.ts';
 import { generateToken, hashSecret } from './secrets.ts';
@@ -11,13 +11,19 @@ const SESSION_IDLE_LIFETIME = '180 days';
 
 export type TokenPair = Pick<Session, 'accessToken' | 'refreshToken'>;
 
-const FIND_VIEWER_STATEMENT = prepareStatement(`
-  SELECT u.id, u.handle, u.is_moderator AS "isModerator"
-  FROM session_tokens t JOIN sessions s ON s.id = t.session_id JOIN users u ON u.id = s.user_id
-  WHERE t.access_token_hash = $1 AND t.access_expires_at > now()`);
+const FIND_VIEWERS_STATEMENT = prepareStatement(`
+  SELECT (
+    SELECT json_build_object('id', u.id, 'handle', u.handle, 'isModerator', u.is_moderator)
+    FROM session_tokens t JOIN sessions s ON s.id = t.session_id JOIN users u ON u.id = s.user_id
+    WHERE t.access_token_hash = token.hash AND t.access_expires_at > now()
+  ) AS viewer
+  FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY token (hash, ordinal) ORDER BY token.ordinal`);
 
-export function findViewer(database: Database, accessToken: string): Promise<Viewer | undefined> {
-  return queryOptionalRow<Viewer>(database, FIND_VIEWER_STATEMENT, [hashSecret(accessToken)]);
+/** Returns the viewer of each of `accessTokens` in order, or `undefined` for an unknown or expired one. */
+export async function findViewers(database: Database, accessTokens: string[]): Promise<(Viewer | undefined)[]> {
+  const tokenHashes = accessTokens.map(hashSecret);
+  const rows = await queryRows<{ viewer: Viewer | null }>(database, FIND_VIEWERS_STATEMENT, [tokenHashes]);
+  return rows.map(({ viewer }) => viewer ?? undefined);
 }
 
 async function issueTokens(database: Database, sessionId: string, generation: number): Promise<TokenPair> {

@@ -26,29 +26,30 @@ export interface DiscoverItemRow extends MemberListItemRow {
   pieces: PiecePreviewRow[];
 }
 
-function buildFeedKeysQuery(ownerId: string, limit: string): string {
+function buildFeedKeysQuery(ownerId: string, limit: string, condition = 'true'): string {
   return `
     SELECT owner_id, published_at, id, type FROM feed_items
-    WHERE owner_id = ${ownerId} AND (published_at, id) < (coalesce($3::timestamptz, 'infinity'), $4)
+    WHERE owner_id = ${ownerId} AND (published_at, id) < (coalesce($3::timestamptz, 'infinity'), $4) AND ${condition}
     ORDER BY published_at DESC, id DESC
     LIMIT ${limit}`;
 }
 
 // Fan-out on read over index keys. A page of N items can only come from the N followees whose newest item is most
-// recent, so every other followee costs one index probe.
+// recent, so every other followee costs one index probe. No item of the page is older than the Nth of those items.
+const PAGE_RANGE_CONDITION = `published_at >= coalesce((SELECT published_at FROM page_owners OFFSET $2 - 1), '-infinity')`;
 const FEED_STATEMENT = prepareStatement(`
   WITH newest_keys AS (
     SELECT k.* FROM follows f, LATERAL (${buildFeedKeysQuery('f.followee_id', '1')}) k
     WHERE f.follower_id = $1
     ORDER BY k.published_at DESC, k.id DESC
   ), page_owners AS (
-    SELECT k.owner_id
+    SELECT k.owner_id, k.published_at
     FROM newest_keys k,
       LATERAL (SELECT FROM users u WHERE u.id = k.owner_id AND ${buildProfileAccessCondition('u', '$1')} LIMIT 1) u
     ORDER BY k.published_at DESC, k.id DESC
     LIMIT $2
   ), page_keys AS (
-    SELECT k.* FROM page_owners, LATERAL (${buildFeedKeysQuery('page_owners.owner_id', '$2')}) k
+    SELECT k.* FROM page_owners, LATERAL (${buildFeedKeysQuery('page_owners.owner_id', '$2', PAGE_RANGE_CONDITION)}) k
     ORDER BY k.published_at DESC, k.id DESC
     LIMIT $2
   )

@@ -1,4 +1,5 @@
 import { MAX_REPORT_GROUP_NOTE_COUNT, type ReportGroup, type ReportStatus } from '@hemlore/contract';
+import { hideSelectivity } from '../../database/parameters.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryRows } from '../../database/queries.ts';
 import { formatCursorTimestamp } from '../../http/cursor.ts';
@@ -21,6 +22,7 @@ interface ReportGroupRow extends Omit<ReportGroup, 'owner' | 'preview'> {
 }
 
 const GROUP_CONDITION = '(g.target_id, g.target_type, g.status) = (r.target_id, r.target_type, r.status)';
+const FIRST_IN_GROUP_CONDITION = `r.id = (SELECT g.id FROM reports g WHERE ${GROUP_CONDITION} ORDER BY g.created_at, g.id LIMIT 1)`;
 
 const TARGET_QUERY = Object.entries(TARGET_DEFINITIONS)
   .map(
@@ -54,9 +56,9 @@ function prepareGroupsStatement(direction: 'ASC' | 'DESC') {
       FROM (SELECT g.reason, count(*) AS report_count FROM reports g WHERE ${GROUP_CONDITION} GROUP BY g.reason) reasons
     ) totals
     WHERE r.status = $2 AND (r.status_changed_at, r.id) ${operator} (coalesce($4::timestamptz, '${initialBound}'), $5)
-      AND r.id = (SELECT g.id FROM reports g WHERE ${GROUP_CONDITION} ORDER BY g.created_at, g.id LIMIT 1)
+      AND ${hideSelectivity(FIRST_IN_GROUP_CONDITION)}
     ORDER BY r.status_changed_at ${direction}, r.id ${direction}
-    LIMIT $3`);
+    LIMIT (SELECT $3::integer)`);
 }
 
 const OLDEST_FIRST_STATEMENT = prepareGroupsStatement('ASC');

@@ -4,6 +4,7 @@ import {
   buildPieceAccessCondition,
   buildProfileAccessCondition,
 } from '../../access/conditions.ts';
+import { hideSelectivity } from '../../database/parameters.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryOptionalRow, queryRows } from '../../database/queries.ts';
 import { requireFound } from '../../http/apiError.ts';
@@ -23,7 +24,11 @@ export interface ProfileScope {
 type ProfileRow = MemberListItemRow & Omit<Profile, 'avatarUrl'>;
 
 const PROFILE_CONDITION = `lower(u.handle) = lower($2 COLLATE "C") AND ${buildProfileAccessCondition('u', '$1')}`;
-const PUBLIC_PIECE_CONDITION = `p.owner_id = u.id AND p.is_public AND ${buildPieceAccessCondition('p', '$1', 'u')}`;
+
+function buildPublicPieceCondition(filterCondition = 'true'): string {
+  const accessCondition = buildPieceAccessCondition('p', '$1', 'u');
+  return `p.owner_id = u.id AND p.is_public AND ${hideSelectivity(`${filterCondition} AND ${accessCondition}`)}`;
+}
 
 const PROFILE_STATEMENT = prepareStatement(`
   SELECT ${buildMemberListItemColumns('u', '$1')}, u.bio, u.following_count AS "followingCount",
@@ -52,16 +57,18 @@ async function queryProfileRows<Row extends object>(
   return rows;
 }
 
+const PIECE_FILTER_CONDITION = `
+  ($7::text[] = '{}' OR p.category = ANY ($7)) AND ($8::text[] = '{}' OR p.colours && $8)
+  AND ($9::text[] = '{}' OR p.season && $9) AND ($10::text[] = '{}' OR p.tags && $10)`;
+
 const PIECES_STATEMENT = prepareProfileStatement(`
   SELECT ${buildPublicPieceColumns('p')}, ${formatCursorTimestamp('p.published_at')} AS "cursorPublishedAt",
     ${formatCursorTimestamp('p.created_at')} AS "cursorCreatedAt"
   FROM pieces p
-  WHERE ${PUBLIC_PIECE_CONDITION}
+  WHERE ${buildPublicPieceCondition(PIECE_FILTER_CONDITION)}
     AND (p.published_at, p.created_at, p.id) < (coalesce($4::timestamptz, 'infinity'), $5, $6)
-    AND ($7::text[] = '{}' OR p.category = ANY ($7)) AND ($8::text[] = '{}' OR p.colours && $8)
-    AND ($9::text[] = '{}' OR p.season && $9) AND ($10::text[] = '{}' OR p.tags && $10)
   ORDER BY p.published_at DESC, p.created_at DESC, p.id DESC
-  LIMIT $3`);
+  LIMIT (SELECT $3::integer)`);
 
 export function listPublicPieceRows(
   database: Database,
@@ -84,7 +91,7 @@ const FACETS_STATEMENT = prepareProfileStatement(`
     SELECT 'category', p.category UNION ALL SELECT 'colour', unnest(p.colours)
     UNION ALL SELECT 'season', unnest(p.season) UNION ALL SELECT 'tag', unnest(p.tags)
   ) facet (field, value)
-  WHERE ${PUBLIC_PIECE_CONDITION}
+  WHERE ${buildPublicPieceCondition()}
   GROUP BY field, value
   ORDER BY field = 'tag', count(*) DESC, value
   LIMIT ${MAX_FACET_COUNT}`);

@@ -1,5 +1,6 @@
 import { correctQuery, tokenizeQuery, type SearchQuery, type SearchResults } from '@hemlore/contract';
 import { z } from 'zod';
+import { hideSelectivity } from '../../database/parameters.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryRows } from '../../database/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -12,16 +13,16 @@ const closetCursorSchema = timeAndIdCursorSchema.rest(z.string());
 // A closet is small enough to scan, so `search_text` (a space before each token) has no index.
 const SEARCH_PIECES = prepareStatement(`
   SELECT ${pieceStore.selectList}, ${formatCursorTimestamp('r.created_at')} AS "cursorTime" FROM pieces r
-  WHERE owner_id = $1 AND (search_text LIKE ALL ($2) OR search_text LIKE ALL ($3)) AND (created_at, id) < ($4, $5)
-  ORDER BY created_at DESC, id DESC LIMIT $6`);
+  WHERE owner_id = $1 AND ${hideSelectivity('search_text LIKE ALL ($2) OR search_text LIKE ALL ($3)')}
+    AND (created_at, id) < ($4, $5)
+  ORDER BY created_at DESC, id DESC LIMIT (SELECT $6::integer)`);
+
+const LIST_WORDS = prepareStatement(`
+  SELECT word FROM (SELECT unnest(string_to_array(search_text, ' ')) AS word FROM pieces WHERE owner_id = $1) words
+  GROUP BY word ORDER BY count(*) DESC, word`);
 
 async function listClosetWords(database: Database, ownerId: string): Promise<string[]> {
-  const rows = await queryRows<{ word: string }>(
-    database,
-    `SELECT word FROM pieces, string_to_table(search_text, ' ') word
-     WHERE owner_id = $1 GROUP BY word ORDER BY count(*) DESC, word`,
-    [ownerId],
-  );
+  const rows = await queryRows<{ word: string }>(database, LIST_WORDS, [ownerId]);
   return rows.map(({ word }) => word);
 }
 

@@ -1,7 +1,7 @@
 import { handleSchema, listTokenPrefixes, tokenizeText, type SearchQuery, type SearchResults } from '@hemlore/contract';
 import { z } from 'zod';
 import { buildProfileAccessCondition } from '../../access/conditions.ts';
-import { createParameterList } from '../../database/parameters.ts';
+import { createParameterList, type ParameterList } from '../../database/parameters.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryRow, queryRows } from '../../database/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -10,6 +10,9 @@ import { buildMemberListItemColumns, toMemberListItem, type MemberListItemRow } 
 import { buildSearchCondition, EXACT_MATCH_RANK } from './searchCondition.ts';
 
 type RankedMemberRow = MemberListItemRow & { rank: number };
+
+const MAX_SHORT_QUERY_LENGTH = 3;
+const SHORT_QUERY_SCAN_COUNT = 400;
 
 const peopleCursorSchema = z.tuple([z.int32(), handleSchema]);
 
@@ -23,25 +26,48 @@ export async function updateMemberSearchIndex(database: Database, userId: string
   ]);
 }
 
+/**
+ * Selects the matches that follow the cursor, in order. The branches run lazily: the exact handle; a scan of the next
+ * most followed members, which fills the page of a short query; and the search index, whose matches must be sorted.
+ */
+function selectRankedMatches(query: string, [afterRank, afterHandle]: [number, string], parameters: ParameterList) {
+  const cursor = `(${parameters.add(afterRank, 'integer')}, ${parameters.add(afterHandle, 'text')})`;
+  const scanCount = parameters.add(query.length <= MAX_SHORT_QUERY_LENGTH ? SHORT_QUERY_SCAN_COUNT : 1, 'integer');
+  const matchCondition = `${buildSearchCondition('member', query, parameters)}
+    AND handle IS DISTINCT FROM (SELECT handle FROM exact_match)`;
+  // `OFFSET 0` keeps the last branch off users_search_rank_index, which would visit every member for a rare name.
+  return `
+    WITH exact_match AS (
+      SELECT ctid AS row_id, ${EXACT_MATCH_RANK} AS rank, handle FROM users
+      WHERE lower(handle) = ${parameters.add(query.replace(/^@/, '').toLowerCase(), 'text')}
+    ), scanned_members AS (
+      SELECT ctid AS row_id, -follower_count AS rank, handle, ${matchCondition} AS is_match FROM users member
+      WHERE handle IS NOT NULL AND (-follower_count, handle) > ${cursor}
+      ORDER BY rank, handle LIMIT ${scanCount}
+    )
+    SELECT row_id, rank FROM exact_match WHERE (rank, handle) > ${cursor}
+    UNION ALL SELECT row_id, rank FROM scanned_members WHERE is_match
+    UNION ALL (
+      SELECT row_id, rank
+      FROM (SELECT ctid AS row_id, -follower_count AS rank, handle FROM users member WHERE ${matchCondition} OFFSET 0) member
+      WHERE (rank, handle) > (SELECT rank, handle FROM scanned_members OFFSET ${scanCount} - 1) AND handle IS NOT NULL
+      ORDER BY rank, handle
+    )`;
+}
+
 /** Lists an exact handle first, then other matches by follower count. */
 export async function searchPeople(
   { config, pool }: Dependencies,
   viewerId: string,
   query: SearchQuery,
 ): Promise<SearchResults<'people'>> {
-  const [afterRank, afterHandle] = decodeCursor(query.cursor, peopleCursorSchema) ?? [EXACT_MATCH_RANK, ''];
+  const cursor = decodeCursor(query.cursor, peopleCursorSchema) ?? [EXACT_MATCH_RANK, ''];
   const parameters = createParameterList([viewerId]);
-  const exactCondition = `lower(handle) = ${parameters.add(query.q.replace(/^@/, '').toLowerCase(), 'text')}`;
-  // The access check and the follow lookup run after the sort, on the rows of one page only.
   const sql = `
-    SELECT ${buildMemberListItemColumns('member', '$1')}, rank FROM (
-      SELECT *, CASE WHEN ${exactCondition} THEN ${EXACT_MATCH_RANK} ELSE -follower_count END AS rank
-      FROM users member WHERE handle IS NOT NULL AND (${exactCondition} OR ${buildSearchCondition('member', query.q, parameters)})
-      ORDER BY rank, handle OFFSET 0
-    ) member
-    WHERE (rank, handle) > (${parameters.add(afterRank, 'integer')}, ${parameters.add(afterHandle, 'text')})
-      AND ${buildProfileAccessCondition('member', '$1')}
-    ORDER BY rank, handle LIMIT ${parameters.add(query.limit + 1, 'integer')}`;
+    SELECT member.*, match.rank FROM (${selectRankedMatches(query.q, cursor, parameters)} OFFSET 0) match, LATERAL (
+      SELECT ${buildMemberListItemColumns('member', '$1')} FROM users member
+      WHERE ctid = match.row_id AND ${buildProfileAccessCondition('member', '$1')} OFFSET 0
+    ) member LIMIT ${parameters.add(query.limit + 1, 'integer')}`;
   const rows = await queryRows<RankedMemberRow>(pool, prepareStatement(sql), parameters.values);
   const getCursor = (row: RankedMemberRow) => [row.rank, row.handle];
   return {
