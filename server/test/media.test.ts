@@ -8,6 +8,7 @@ import { copyPhoto, storePhoto } from '../src/features/media/service.ts';
 import { MAX_PENDING_BYTES } from '../src/features/media/uploadParser.ts';
 import { enqueueJob } from '../src/jobs/queue.ts';
 import { buildPieceBody } from './support/apiClient.ts';
+import { contributeEntry } from './support/archive.ts';
 import { expectApiError } from './support/assertions.ts';
 import { runDelayedJobs } from './support/jobs.ts';
 import { listMediaFileNames, startPartialUpload } from './support/mediaFiles.ts';
@@ -74,6 +75,15 @@ test('a photo leaves the disk with the last piece that uses it, and a copy outli
   expect(await countFiles(photoKey)).toBe(2);
   await owner.delete(`/pieces/${secondPiece.id}`).expect(204);
   expect([await countFiles(photoKey), await countFiles(copy.photoKey)]).toEqual([0, 2]);
+});
+
+test('editing an archive entry copies no photo for an unknown entry or above the contribution limit', async () => {
+  const [{ id }, { photoKey }] = [await contributeEntry(owner), await owner.uploadPhoto()];
+  const initialFileCount = await countFiles();
+  await expectApiError(owner.patch(`/archive/${randomUUID()}`, { photoKey }), 'not_found');
+  await server.pool.query(`UPDATE rate_limits SET points = 2000 WHERE key LIKE 'contribution:%'`);
+  await expectApiError(owner.patch(`/archive/${id}`, { photoKey }), 'rate_limited');
+  expect(await countFiles()).toBe(initialFileCount);
 });
 
 test('an avatar is readable by other members until it is removed', async () => {

@@ -34,18 +34,23 @@ async function findReplayedEntry(database: Database, contributorId: string, body
   return entry;
 }
 
+/** A small request writes a whole photo to disk, so each copy counts against `CONTRIBUTION_LIMIT`. */
+async function copyEntryPhoto(dependencies: Dependencies, contributorId: string, photoKey: string) {
+  await dependencies.rateLimiter.consume(CONTRIBUTION_LIMIT, contributorId);
+  return copyPhoto(dependencies, contributorId, photoKey);
+}
+
 export async function createEntry(
   dependencies: Dependencies,
   contributorId: string,
   body: CreateArchiveEntryBody,
 ): Promise<EntryRow> {
-  const { pool, rateLimiter } = dependencies;
+  const { pool } = dependencies;
   // A replay must succeed even if `photoKey` has been released since, so this check precedes the copy.
   const replayedEntry = await findReplayedEntry(pool, contributorId, body);
   if (replayedEntry) return replayedEntry;
   if (body.sourcePieceId) await pieceStore.requireRow(pool, contributorId, body.sourcePieceId);
-  await rateLimiter.consume(CONTRIBUTION_LIMIT, contributorId);
-  const photo = await copyPhoto(dependencies, contributorId, body.photoKey);
+  const photo = await copyEntryPhoto(dependencies, contributorId, body.photoKey);
 
   return withOwnerLock(pool, contributorId, async (client) => {
     const concurrentEntry = await findReplayedEntry(client, contributorId, body);
@@ -69,7 +74,8 @@ export async function updateEntry(
   id: string,
   { photoKey, ...fieldChanges }: UpdateArchiveEntryBody,
 ): Promise<EntryRow> {
-  const photo = photoKey === undefined ? undefined : await copyPhoto(dependencies, contributorId, photoKey);
+  if (photoKey) requireFound(await findEntryContent(dependencies.pool, contributorId, id), 'archive entry');
+  const photo = photoKey === undefined ? undefined : await copyEntryPhoto(dependencies, contributorId, photoKey);
 
   return withOwnerLock(dependencies.pool, contributorId, async (client) => {
     const previousContent = requireFound(await findEntryContent(client, contributorId, id), 'archive entry');
