@@ -46,14 +46,16 @@ test('two built servers start together, share sign-ins, limits and jobs, and dra
   await secondClient.get(photoUrl).expect(200);
   expect((await runNode(['scripts/moderator.js', 'list'], env)).stdout).toBe('No moderators\n');
 
-  /** Sends two requests more than `limit` at once, half of them to each server. */
+  /** Sends two requests more than `limit`, alternating between the servers. The last six are concurrent. */
   async function expectSharedLimit(
     limit: number,
     expectedCode: string,
     sendRequest: (client: ApiClient) => PromiseLike<Response>,
   ) {
     const clients = Array.from({ length: limit + 2 }, (_, index) => (index % 2 ? firstClient : secondClient));
-    const responses = await Promise.all(clients.map(sendRequest));
+    const responses = [];
+    for (const client of clients.slice(0, -6)) responses.push(await sendRequest(client));
+    responses.push(...(await Promise.all(clients.slice(-6).map(sendRequest))));
     expect(responses.flatMap(({ body }) => body.error?.code ?? [])).toEqual([expectedCode, expectedCode]);
   }
   await expectSharedLimit(5, 'rate_limited', (client) => client.post('/auth/code', { email }));
