@@ -53,9 +53,9 @@ async function runDevEnvironment(): Promise<number> {
     MAIL_FROM: 'Hemlore <hello@example.com>',
     APP_REDIRECT_URIS: settings.appRedirectUris.join(','),
   });
-  const aiProvider = startVisionWithFallback(config);
-  runningServices.push({ stop: aiProvider.close });
-  const server = await startServer(config, { aiProvider, signInProviders: openIdProvider.signInProviders });
+  const visionProvider = startVisionWithFallback(config);
+  runningServices.push({ stop: visionProvider.close });
+  const server = await startServer(config, { visionProvider, signInProviders: openIdProvider.signInProviders });
   runningServices.push(server);
 
   const expoServer = startExpoServer(settings);

@@ -26,7 +26,7 @@ export const accountSchema = z.object({
   followingCount: z.int(),
   createdAt: z.iso.datetime(),
 });
-export type Account = z.infer<typeof accountSchema>;
+export type Account = z.output<typeof accountSchema>;
 
 function isValidTimeZone(timeZone: string): boolean {
   try {

@@ -18,7 +18,7 @@ export const signInCodeSchema = z
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), `Enter the ${SIGN_IN_CODE_LENGTH}-digit code.`);
 
 export const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: accountSchema });
-export type Session = z.infer<typeof sessionSchema>;
+export type Session = z.output<typeof sessionSchema>;
 
 const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(200) });
 

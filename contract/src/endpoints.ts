@@ -8,13 +8,13 @@ import { makerEndpoints } from './maker.ts';
 import { mediaEndpoints } from './media.ts';
 import { outfitEndpoints } from './outfit.ts';
 import { pieceEndpoints } from './piece.ts';
-import { stylistEndpoints } from './stylist.ts';
 import { profileEndpoints } from './profile.ts';
 import { relationshipEndpoints } from './relationship.ts';
 import { reportEndpoints } from './report.ts';
-import { visionEndpoints } from './vision.ts';
 import { searchEndpoints } from './search.ts';
 import { socialSignInEndpoints } from './socialSignIn.ts';
+import { stylistEndpoints } from './stylist.ts';
+import { visionEndpoints } from './vision.ts';
 import { wishlistEndpoints } from './wishlist.ts';
 
 /** Every route of the HTTP API, by operation name. */
@@ -29,13 +29,13 @@ export const endpoints = {
   ...mediaEndpoints,
   ...outfitEndpoints,
   ...pieceEndpoints,
-  ...stylistEndpoints,
   ...profileEndpoints,
   ...relationshipEndpoints,
   ...reportEndpoints,
-  ...visionEndpoints,
   ...searchEndpoints,
   ...socialSignInEndpoints,
+  ...stylistEndpoints,
+  ...visionEndpoints,
   ...wishlistEndpoints,
 };
 export type EndpointName = keyof typeof endpoints;

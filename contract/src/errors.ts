@@ -46,4 +46,4 @@ export const errorResponseSchema = z.object({
     fields: z.record(z.string(), z.string()).optional(),
   }),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+export type ErrorResponse = z.output<typeof errorResponseSchema>;

@@ -4,10 +4,10 @@ import { idSchema } from './primitives.ts';
 
 /** The fields needed to display a photo. Both URLs are absolute and require the bearer token. */
 export const photoReferenceSchema = z.object({ photoUrl: z.string(), thumbnailUrl: z.string(), thumbhash: z.string() });
-export type PhotoReference = z.infer<typeof photoReferenceSchema>;
+export type PhotoReference = z.output<typeof photoReferenceSchema>;
 
 export const uploadedPhotoSchema = photoReferenceSchema.extend({ photoKey: z.uuid() });
-export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;
+export type UploadedPhoto = z.output<typeof uploadedPhotoSchema>;
 
 export const photoKeySchema = z.uuid('Add a photo.').toLowerCase();
 const photoParamsSchema = z.object({ photoKey: idSchema });

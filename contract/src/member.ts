@@ -19,4 +19,4 @@ export const memberSummarySchema = z.object({
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
 });
-export type MemberSummary = z.infer<typeof memberSummarySchema>;
+export type MemberSummary = z.output<typeof memberSummarySchema>;

@@ -14,7 +14,7 @@ export const memberListItemSchema = memberSummarySchema.extend({
   /** True when the caller follows this member. */
   isFollowing: z.boolean(),
 });
-export type MemberListItem = z.infer<typeof memberListItemSchema>;
+export type MemberListItem = z.output<typeof memberListItemSchema>;
 
 export const profileSchema = memberListItemSchema.extend({
   bio: z.string(),
@@ -25,7 +25,7 @@ export const profileSchema = memberListItemSchema.extend({
   /** Only the member and moderators receive a hidden profile. */
   isHidden: z.boolean(),
 });
-export type Profile = z.infer<typeof profileSchema>;
+export type Profile = z.output<typeof profileSchema>;
 
 /** Values combine with OR inside a field and with AND across fields. */
 export const profilePieceFiltersSchema = z
@@ -43,7 +43,7 @@ export const profileFacetSchema = z.object({
   value: z.string(),
   pieceCount: z.int(),
 });
-export type ProfileFacet = z.infer<typeof profileFacetSchema>;
+export type ProfileFacet = z.output<typeof profileFacetSchema>;
 
 export const profileParamsSchema = z.object({ handle: handleSchema });
 

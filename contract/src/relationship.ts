@@ -5,7 +5,7 @@ import { createPageSchema, pageQuerySchema } from './paging.ts';
 import { idSchema } from './primitives.ts';
 
 export const followSchema = z.object({ followerId: z.uuid(), followeeId: z.uuid(), createdAt: z.iso.datetime() });
-export type Follow = z.infer<typeof followSchema>;
+export type Follow = z.output<typeof followSchema>;
 
 const followeeSchema = z.object({ followeeId: idSchema });
 const blockParamsSchema = z.object({ userId: idSchema });

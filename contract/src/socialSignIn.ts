@@ -10,7 +10,7 @@ export const socialSignInResultSchema = z.union([
   z.object({ code: z.string() }),
   z.object({ error: z.enum(['cancelled', 'expired', 'email_unverified', 'provider_failed']) }),
 ]);
-export type SocialSignInResult = z.infer<typeof socialSignInResultSchema>;
+export type SocialSignInResult = z.output<typeof socialSignInResultSchema>;
 export type SocialSignInError = Extract<SocialSignInResult, { error: string }>['error'];
 
 const providerNameSchema = z.enum(SIGN_IN_PROVIDER_NAMES);

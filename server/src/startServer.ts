@@ -20,7 +20,7 @@ import { createSmtpMailer } from './mail/mailer.ts';
 /** `publicUrl` defaults to the bound address, which is not known in advance when `port` is 0. */
 export type ServerConfig = Omit<Config, 'publicUrl'> & { publicUrl?: string };
 export type DependencyOverrides = Partial<
-  Omit<Dependencies, 'config' | 'pool' | 'photoProcessor' | 'aiProvider'> & { aiProvider: VisionProvider }
+  Pick<Dependencies, 'logger' | 'signInProviders'> & { visionProvider: VisionProvider }
 >;
 
 export interface RunningServer {
@@ -34,22 +34,22 @@ export interface RunningServer {
 /** Applies migrations, then serves the API and runs jobs. */
 export async function startServer(config: ServerConfig, overrides: DependencyOverrides = {}): Promise<RunningServer> {
   const logger = overrides.logger ?? createLogger(config.logLevel);
-  const mediaStore = overrides.mediaStore ?? (await createDirectoryMediaStore(config.mediaDirectory));
+  const mediaStore = await createDirectoryMediaStore(config.mediaDirectory);
   await migrateDatabase(config.databaseUrl, logger);
 
   const listener = await startListener(config.host, config.port);
   const pool = createRequestPool(config.databaseUrl, config.databasePoolSize, logger);
   let ownVisionProvider: ReturnType<typeof startVisionProvider> | undefined;
-  const visionProvider = overrides.aiProvider ?? (ownVisionProvider = startVisionProvider(config, logger));
+  const visionProvider = overrides.visionProvider ?? (ownVisionProvider = startVisionProvider(config, logger));
   const dependencies: Dependencies = {
     config: { ...config, publicUrl: config.publicUrl ?? listener.url },
     logger,
     pool,
     mediaStore,
     aiProvider: createAiProvider(visionProvider, createChatModel(config), logger),
-    mailer: overrides.mailer ?? createSmtpMailer(config.smtpUrl, config.mailFrom),
+    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     photoProcessor: createPhotoProcessor(),
-    rateLimiter: overrides.rateLimiter ?? createRateLimiter(pool),
+    rateLimiter: createRateLimiter(pool),
     signInProviders: overrides.signInProviders ?? createSignInProviders(config),
   };
   listener.serve(createApp(dependencies));

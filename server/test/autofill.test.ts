@@ -5,7 +5,7 @@ import { GARMENT_TRAITS, GARMENT_TYPES, MATERIALS, PATTERNS } from '../src/ai/ga
 import { buildPieceSuggestion } from '../src/ai/pieceSuggestion.ts';
 import { runAiOperation } from '../src/features/vision/deadline.ts';
 import { contributeEntry } from './support/archive.ts';
-import { FAKE_DESCRIPTION } from './support/fakeAiProvider.ts';
+import { FAKE_DESCRIPTION } from './support/fakeVisionProvider.ts';
 import { generatePhoto } from './support/photos.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
 

@@ -1,13 +1,13 @@
 import type { ImageMatch } from '@hemlore/contract';
 import { afterEach, expect, test, vi } from 'vitest';
 import { contributeEntry } from './support/archive.ts';
-import { createFakeAiProvider } from './support/fakeAiProvider.ts';
+import { createFakeVisionProvider } from './support/fakeVisionProvider.ts';
 import { generatePhoto } from './support/photos.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
 
 const RED = '#ff0000';
-const aiProvider = createFakeAiProvider();
-const server = setUpTestServer({ overrides: { aiProvider }, env: { LOG_LEVEL: 'silent' } });
+const visionProvider = createFakeVisionProvider();
+const server = setUpTestServer({ overrides: { visionProvider }, env: { LOG_LEVEL: 'silent' } });
 
 afterEach(async () => {
   vi.restoreAllMocks();
@@ -108,13 +108,13 @@ test('a new model analyses every entry and piece again, including those added wh
   const [contributor, member] = [await server.createMember(), await server.createMember()];
   await contributeColour(contributor, 'Before');
   await server.waitUntilJobsFinish();
-  aiProvider.setModelStatus({ state: 'unavailable' });
+  visionProvider.setModelStatus({ state: 'unavailable' });
   await contributeColour(contributor, 'During');
   await contributor.createPiece();
   await server.waitUntilJobsFinish();
   await member.post('/ai/match', await uploadColour(member)).expect(503);
 
-  aiProvider.setModelStatus({ state: 'ready', modelId: 'fake-2' });
+  visionProvider.setModelStatus({ state: 'ready', modelId: 'fake-2' });
   await expect.poll(() => getPendingPhotoCount(contributor), { timeout: 50_000 }).toBe(0);
   expect(await findMatchNames(member)).toEqual(['Before', 'During']);
 });

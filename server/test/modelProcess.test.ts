@@ -24,23 +24,23 @@ const waitUntilReady = (provider: VisionProvider) =>
   vi.waitUntil(() => provider.getModelStatus().state === 'ready', { timeout: 50_000 });
 
 test('a killed model process fails its request, restarts, and analyses the photos added meanwhile', async () => {
-  const aiProvider = startProvider();
-  const server = await startTestServer({ overrides: { aiProvider }, env: { LOG_LEVEL: 'silent' } });
+  const visionProvider = startProvider();
+  const server = await startTestServer({ overrides: { visionProvider }, env: { LOG_LEVEL: 'silent' } });
   onTestFinished(server.stop);
   const member = await server.createMember();
   const { photoKey } = await member.uploadPhoto();
-  await waitUntilReady(aiProvider);
-  const firstProcessId = await aiProvider.embedTexts(['process id']);
+  await waitUntilReady(visionProvider);
+  const firstProcessId = await visionProvider.embedTexts(['process id']);
 
   vi.spyOn(server.dependencies.aiProvider, 'embedImage').mockImplementationOnce(async (photo) => {
-    await aiProvider.embedTexts(['SIGKILL']);
-    return aiProvider.embedImage(photo);
+    await visionProvider.embedTexts(['SIGKILL']);
+    return visionProvider.embedImage(photo);
   });
   await expectApiError(member.post('/ai/autofill', { photoKey }), 'ai_unavailable');
   await member.createPiece({ photoKey });
 
-  await waitUntilReady(aiProvider);
-  expect(await aiProvider.embedTexts(['process id'])).not.toEqual(firstProcessId);
+  await waitUntilReady(visionProvider);
+  expect(await visionProvider.embedTexts(['process id'])).not.toEqual(firstProcessId);
   await expect
     .poll(async () => (await member.get('/ai/status')).body, { timeout: 50_000 })
     .toEqual({ state: 'ready', pendingPhotoCount: 0 });

@@ -1,5 +1,5 @@
 import { serveModel } from '../../src/ai/vision/protocol.ts';
-import { createFakeAiProvider } from './fakeAiProvider.ts';
+import { createFakeVisionProvider } from './fakeVisionProvider.ts';
 
 // The fake provider behind the real child-process protocol. The model name `test/missing` fails to load.
 await serveModel(async (onProgress) => {
@@ -7,7 +7,7 @@ await serveModel(async (onProgress) => {
   onProgress(0.5);
   return {
     modelId: 'fake',
-    analysePhoto: (photo) => createFakeAiProvider().embedImage(Buffer.from(photo)),
+    analysePhoto: (photo) => createFakeVisionProvider().embedImage(Buffer.from(photo)),
     async embedText(text) {
       if (text === 'SIGKILL') process.kill(process.pid, 'SIGKILL');
       return Float32Array.of(process.pid);

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { loadConfig } from '../../src/config.ts';
 import { startServer, type DependencyOverrides } from '../../src/startServer.ts';
-import { createFakeAiProvider } from './fakeAiProvider.ts';
+import { createFakeVisionProvider } from './fakeVisionProvider.ts';
 import { createTemporaryDatabase } from './postgres.ts';
 import { startSmtpServer } from './smtpServer.ts';
 
@@ -36,7 +36,7 @@ export async function startTemporaryServer({ env, overrides, templateName }: Tem
   try {
     const config = loadConfig(serverEnv);
     const server = await startServer(env?.PUBLIC_URL ? config : { ...config, publicUrl: undefined }, {
-      aiProvider: createFakeAiProvider(),
+      visionProvider: createFakeVisionProvider(),
       ...overrides,
     });
     return {

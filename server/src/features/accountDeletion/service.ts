@@ -3,7 +3,7 @@ import { withTransaction } from '../../database/pool.ts';
 import { detachUserFromArchive } from '../archive/accountDeletion.ts';
 import { releasePhotos } from '../media/service.ts';
 import { insertHiddenEntryReports } from '../moderation/repository.ts';
-import { removeUserFollows } from '../social/followService.ts';
+import { removeUserFollows } from '../social/service.ts';
 import { enqueueProviderRevocations } from '../socialSignIn/revocation.ts';
 import { deleteOneTimeCodes, deleteUser, detachUploadedPhotos, lockUserForDeletion } from './repository.ts';
 

@@ -8,17 +8,17 @@ export interface EntryRow extends Omit<ArchiveEntry, keyof PhotoReference | 'con
 }
 
 /** An unlisted entry keeps its typed spelling unless listed entries share its maker. */
-function selectMakerName(kind: MakerKind): string {
+function buildMakerNameColumn(kind: MakerKind): string {
   return `coalesce((
     SELECT name FROM makers WHERE kind = '${kind}' AND key = entry.${kind}_key AND entry_count > 0
   ), entry.${kind}) AS ${kind}`;
 }
 
 /** The select list of an EntryRow. It needs only `archive_entries entry` in the FROM clause. */
-export function selectEntryColumns(viewerId: string): string {
+export function buildEntryColumns(viewerId: string): string {
   return `
     entry.id, entry.sequence_number AS "sequenceNumber", entry.name, entry.category,
-    ${selectMakerName('brand')}, ${selectMakerName('designer')},
+    ${buildMakerNameColumn('brand')}, ${buildMakerNameColumn('designer')},
     entry.year_or_season AS "yearOrSeason", entry.year,
     to_json(entry.colours) AS colours, to_json(entry.tags) AS tags,
     entry.photo_key AS "photoKey", entry.thumbhash, entry.contributor_id AS "contributorId",

@@ -4,8 +4,8 @@ import { createParameterList, hideSelectivity, type ParameterList } from '../../
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryRows } from '../../database/queries.ts';
 import { buildSearchCondition } from '../search/searchCondition.ts';
-import { selectEntryColumns, type EntryRow } from './entryRows.ts';
-import { selectOrderedMatches } from './orderedMatches.ts';
+import { buildEntryColumns, type EntryRow } from './entryRows.ts';
+import { buildOrderedMatchesQuery } from './orderedMatches.ts';
 
 export type EntryCriteria = ArchiveFilters & Pick<ArchiveQuery, 'q' | 'limit'>;
 
@@ -15,7 +15,7 @@ export const UNDATED_TIMELINE_YEAR = 32767;
 /** Filters alone and one-letter queries match a large share of the entries, so they scan this many before using GIN. */
 const DENSE_MATCH_SCAN_COUNT = 512;
 
-const ENTRY_COLUMNS = selectEntryColumns('$1');
+const ENTRY_COLUMNS = buildEntryColumns('$1');
 const ACCESS_CONDITION = buildEntryAccessCondition('entry', '$1');
 
 /** Each expression is a column of archive_entries_search_index. */
@@ -54,7 +54,7 @@ export function listNewestEntries(
       ? `SELECT ${ENTRY_COLUMNS} FROM archive_entries entry
          WHERE ${pageCondition} ORDER BY entry.sequence_number DESC LIMIT ${rowLimit}`
       : `SELECT entry.* FROM (
-           SELECT row_id FROM (${selectOrderedMatches(matchConditions.join(' AND '), upperBound, scanCount)} OFFSET 0) entry
+           SELECT row_id FROM (${buildOrderedMatchesQuery(matchConditions.join(' AND '), upperBound, scanCount)} OFFSET 0) entry
            WHERE ${pageCondition} LIMIT ${rowLimit}
          ) page, LATERAL (SELECT ${ENTRY_COLUMNS} FROM archive_entries entry WHERE ctid = page.row_id OFFSET 0) entry`;
   return queryRows(database, prepareStatement(sql), parameters.values);
@@ -81,7 +81,7 @@ export function listTimelineEntries(
   return queryRows(database, prepareStatement(sql), parameters.values);
 }
 
-const LIST_PROFILE_ENTRIES = prepareStatement(`
+const LIST_PROFILE_ENTRIES_STATEMENT = prepareStatement(`
   SELECT ${ENTRY_COLUMNS} FROM archive_entries entry
   WHERE entry.contributor_id = (
       SELECT id FROM users member WHERE lower(handle) = lower($2 COLLATE "C") AND ${buildProfileAccessCondition('member', '$1')}
@@ -96,5 +96,5 @@ export function listProfileEntries(
   limit: number,
   beforeSequenceNumber = Number.MAX_SAFE_INTEGER,
 ): Promise<EntryRow[]> {
-  return queryRows(database, LIST_PROFILE_ENTRIES, [viewerId, handle, beforeSequenceNumber, limit + 1]);
+  return queryRows(database, LIST_PROFILE_ENTRIES_STATEMENT, [viewerId, handle, beforeSequenceNumber, limit + 1]);
 }

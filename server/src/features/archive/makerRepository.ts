@@ -14,7 +14,7 @@ import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryOptionalRow, queryRows } from '../../database/queries.ts';
 import { buildSearchCondition, EXACT_MATCH_RANK } from '../search/searchCondition.ts';
 import { UNDATED_TIMELINE_YEAR } from './listRepository.ts';
-import { buildVisibleMakerCount, selectVisibleCounts } from './visibleCounts.ts';
+import { buildVisibleMakerCount, buildVisibleCountsQuery } from './visibleCounts.ts';
 
 export interface MakerRow extends Omit<Maker, 'cover'> {
   photoKey: string;
@@ -38,7 +38,7 @@ export async function upsertMakers(database: Database, names: Record<MakerKind, 
 }
 
 /** `OFFSET 0` stops the planner from copying the count's subquery into each place that reads `entry_count`. */
-function selectMakers(kind: MakerKind, condition: string): string {
+function buildMakersQuery(kind: MakerKind, condition: string): string {
   return `SELECT kind, key, name, ${buildVisibleMakerCount(kind)} AS entry_count FROM makers maker
     WHERE kind = '${kind}' AND ${condition} ORDER BY key OFFSET 0`;
 }
@@ -47,7 +47,7 @@ function selectMakers(kind: MakerKind, condition: string): string {
  * Adds the cover and years to the makers that `makersSql` selects. They come from listed entries; a maker without
  * any is returned only to a viewer who may see one of its hidden entries.
  */
-function selectMakerRows(kind: MakerKind, makersSql: string): string {
+function buildMakerRowsQuery(kind: MakerKind, makersSql: string): string {
   const entryCondition = `entry.${kind}_key = maker.key AND (entry.is_listed OR maker.entry_count = 0)
     AND ${buildEntryAccessCondition('entry', '$1')}`;
   return `
@@ -71,18 +71,18 @@ export function listMakers(
 ): Promise<MakerRow[]> {
   const parameters = createParameterList([viewerId]);
   const lowerKey = parameters.add(afterKey, 'text');
-  // The A–Z page keeps the order of `selectMakers`; a second ORDER BY would make the planner read every maker.
+  // The A–Z page keeps the order of `buildMakersQuery`; a second ORDER BY would make the planner read every maker.
   const pageSql =
     q === ''
       ? `SELECT *, 0 AS rank
-         FROM (${selectMakers(kind, `key > ${lowerKey} AND key >= ${parameters.add(fromLetter, 'text')}`)}) maker
+         FROM (${buildMakersQuery(kind, `key > ${lowerKey} AND key >= ${parameters.add(fromLetter, 'text')}`)}) maker
          WHERE entry_count > 0`
       : `SELECT * FROM (
            SELECT *, CASE key WHEN ${parameters.add(createMakerKey(q), 'text')} THEN ${EXACT_MATCH_RANK} ELSE -entry_count END AS rank
-           FROM (${selectMakers(kind, buildSearchCondition('maker', q, parameters))}) maker
+           FROM (${buildMakersQuery(kind, buildSearchCondition('maker', q, parameters))}) maker
          ) maker
          WHERE entry_count > 0 AND (rank, key) > (${parameters.add(afterRank, 'integer')}, ${lowerKey}) ORDER BY rank, key`;
-  const sql = selectMakerRows(kind, `${pageSql} LIMIT ${parameters.add(limit + 1, 'integer')}`);
+  const sql = buildMakerRowsQuery(kind, `${pageSql} LIMIT ${parameters.add(limit + 1, 'integer')}`);
   return queryRows(database, prepareStatement(sql), parameters.values);
 }
 
@@ -92,7 +92,7 @@ export function findMaker(
   kind: MakerKind,
   key: string,
 ): Promise<MakerRow | undefined> {
-  const sql = selectMakerRows(kind, `SELECT *, 0 AS rank FROM (${selectMakers(kind, 'key = $2')}) maker`);
+  const sql = buildMakerRowsQuery(kind, `SELECT *, 0 AS rank FROM (${buildMakersQuery(kind, 'key = $2')}) maker`);
   return queryOptionalRow(database, prepareStatement(sql), [viewerId, key]);
 }
 
@@ -106,7 +106,7 @@ export function listRelatedMakers(
 ): Promise<MakerSummary[]> {
   const sql = `
     SELECT maker.kind, maker.key, maker.name, relation.entry_count AS "entryCount"
-    FROM (${selectVisibleCounts(`facet = '${kind}_relation' AND value = $2`, `entry.${kind}_key = $2`)}) relation
+    FROM (${buildVisibleCountsQuery(`facet = '${kind}_relation' AND value = $2`, `entry.${kind}_key = $2`)}) relation
     JOIN makers maker ON maker.kind = $3 AND maker.key = relation.qualifier
     ORDER BY relation.entry_count DESC, maker.key LIMIT $4`;
   return queryRows(database, prepareStatement(sql), [viewerId, key, kind === 'brand' ? 'designer' : 'brand', limit]);

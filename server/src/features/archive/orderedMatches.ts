@@ -16,10 +16,10 @@ const MATCH_COLUMNS = `ctid AS row_id, ${PAGING_COLUMNS}`;
  * 3. one scan of the whole index, if it finds few enough matches to sort; this costs a third of visiting every bucket;
  * 4. otherwise the remaining buckets.
  */
-export function selectOrderedMatches(matchCondition: string, upperBound: string, scanCount: number): string {
+export function buildOrderedMatchesQuery(matchCondition: string, upperBound: string, scanCount: number): string {
   const unscannedCondition = 'sequence_number + 0 < (SELECT scan_start FROM bounds)';
   // LATERAL forces a nested loop, which keeps the bucket order. `+ 0` rules out a scan of the sequence number index.
-  const selectBuckets = (firstBucket: string, lastBucket: string) => `
+  const buildBucketsQuery = (firstBucket: string, lastBucket: string) => `
     SELECT entry.* FROM generate_series((SELECT ${firstBucket} FROM bounds), (SELECT ${lastBucket} FROM bounds), -1) bucket,
     LATERAL (
       SELECT ${MATCH_COLUMNS} FROM archive_entries entry
@@ -43,12 +43,12 @@ export function selectOrderedMatches(matchCondition: string, upperBound: string,
        WHERE sequence_number >= (SELECT scan_start FROM bounds) AND sequence_number < ${upperBound}
        ORDER BY sequence_number DESC OFFSET 0
      ) entry WHERE is_match)
-    UNION ALL ${selectBuckets('newest_bucket', 'greatest(older_bucket + 1, 0)')}
+    UNION ALL ${buildBucketsQuery('newest_bucket', 'greatest(older_bucket + 1, 0)')}
     UNION ALL (
       SELECT * FROM sampled_matches
       WHERE (SELECT count(*) FROM sampled_matches) < ${SPARSE_MATCH_LIMIT}
         AND sequence_number / ${BUCKET_SIZE} <= (SELECT older_bucket FROM bounds)
       ORDER BY sequence_number DESC
     )
-    UNION ALL ${selectBuckets('older_bucket', '0')} WHERE (SELECT count(*) FROM sampled_matches) = ${SPARSE_MATCH_LIMIT}`;
+    UNION ALL ${buildBucketsQuery('older_bucket', '0')} WHERE (SELECT count(*) FROM sampled_matches) = ${SPARSE_MATCH_LIMIT}`;
 }

@@ -9,7 +9,7 @@ import { buildEntryAccessCondition } from '../../access/conditions.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryOptionalRow, queryRow, queryRows } from '../../database/queries.ts';
 import { insertRow, updateRow, type ColumnValues } from '../../database/rowWrites.ts';
-import { selectEntryColumns, type EntryRow } from './entryRows.ts';
+import { buildEntryColumns, type EntryRow } from './entryRows.ts';
 
 /** The editable columns of an entry, with the brand and designer as typed. */
 export interface EntryContent extends ArchiveEntryFields {
@@ -37,21 +37,21 @@ function buildColumnValues(content: EntryContent): ColumnValues {
   };
 }
 
-const LIST_ENTRIES_BY_IDS = prepareStatement(`
-  SELECT ${selectEntryColumns('$1')} FROM archive_entries entry
+const LIST_ENTRIES_BY_IDS_STATEMENT = prepareStatement(`
+  SELECT ${buildEntryColumns('$1')} FROM archive_entries entry
   WHERE entry.id = ANY($2) AND ${buildEntryAccessCondition('entry', '$1')}`);
 
 /** Returns the entries that the viewer may see, in any order. */
 export function listEntriesByIds(database: Database, viewer: { id: string }, ids: string[]): Promise<EntryRow[]> {
-  return queryRows(database, LIST_ENTRIES_BY_IDS, [viewer.id, ids]);
+  return queryRows(database, LIST_ENTRIES_BY_IDS_STATEMENT, [viewer.id, ids]);
 }
 
-const FIND_ENTRY = prepareStatement(`
-  SELECT ${selectEntryColumns('$1')} FROM archive_entries entry
+const FIND_ENTRY_STATEMENT = prepareStatement(`
+  SELECT ${buildEntryColumns('$1')} FROM archive_entries entry
   WHERE entry.id = $2 AND ${buildEntryAccessCondition('entry', '$1')}`);
 
 export function findEntry(database: Database, viewerId: string, id: string): Promise<EntryRow | undefined> {
-  return queryOptionalRow(database, FIND_ENTRY, [viewerId, id]);
+  return queryOptionalRow(database, FIND_ENTRY_STATEMENT, [viewerId, id]);
 }
 
 /** Finds the contributor's entry with this `id`, or else their entry for `sourcePieceId`. */
@@ -62,7 +62,7 @@ export function findContributedEntry(
 ): Promise<EntryRow | undefined> {
   return queryOptionalRow(
     database,
-    `SELECT ${selectEntryColumns('$1')} FROM archive_entries entry
+    `SELECT ${buildEntryColumns('$1')} FROM archive_entries entry
      WHERE entry.contributor_id = $1 AND (entry.id = $2 OR entry.source_piece_id = $3)
      ORDER BY entry.id = $2 DESC LIMIT 1`,
     [contributorId, id, sourcePieceId],

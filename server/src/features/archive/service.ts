@@ -20,7 +20,7 @@ import {
   updateEntryContent,
 } from './repository.ts';
 
-const CONTRIBUTION_LIMIT: RateLimit = { name: 'contribution', maxCount: 2000, windowSeconds: 3600 };
+const CONTRIBUTION_RATE_LIMIT: RateLimit = { name: 'contribution', maxCount: 2000, windowSeconds: 3600 };
 const ENTRY_FIELD_DEFAULTS = { designer: null, yearOrSeason: null, colours: [], tags: [] };
 
 /** Returns the entry that an earlier request created for this id or piece. Throws if that entry was deleted. */
@@ -34,9 +34,9 @@ async function findReplayedEntry(database: Database, contributorId: string, body
   return entry;
 }
 
-/** A small request writes a whole photo to disk, so each copy counts against `CONTRIBUTION_LIMIT`. */
+/** A small request writes a whole photo to disk, so each copy counts against `CONTRIBUTION_RATE_LIMIT`. */
 async function copyEntryPhoto(dependencies: Dependencies, contributorId: string, photoKey: string) {
-  await dependencies.rateLimiter.consume(CONTRIBUTION_LIMIT, contributorId);
+  await dependencies.rateLimiter.consume(CONTRIBUTION_RATE_LIMIT, contributorId);
   return copyPhoto(dependencies, contributorId, photoKey);
 }
 

@@ -24,7 +24,7 @@ export function buildVisibleMakerCount(kind: MakerKind): string {
  * Selects the rows of archive_counts that meet `condition`, with the viewer's entry counts.
  * `entryCondition` skips the blocked entries that cannot contribute to those rows.
  */
-export function selectVisibleCounts(condition: string, entryCondition = 'true'): string {
+export function buildVisibleCountsQuery(condition: string, entryCondition = 'true'): string {
   return `
     SELECT facet, value, qualifier, sum(entry_count)::integer AS entry_count FROM (
       SELECT * FROM archive_counts WHERE ${condition}

@@ -11,18 +11,18 @@ import { fetchCorrectedPage } from './correctedPage.ts';
 const closetCursorSchema = timeAndIdCursorSchema.rest(z.string());
 
 // A closet is small enough to scan, so `search_text` (a space before each token) has no index.
-const SEARCH_PIECES = prepareStatement(`
+const SEARCH_PIECES_STATEMENT = prepareStatement(`
   SELECT ${pieceStore.selectList}, ${formatCursorTimestamp('r.created_at')} AS "cursorTime" FROM pieces r
   WHERE owner_id = $1 AND ${hideSelectivity('search_text LIKE ALL ($2) OR search_text LIKE ALL ($3)')}
     AND (created_at, id) < ($4, $5)
   ORDER BY created_at DESC, id DESC LIMIT (SELECT $6::integer)`);
 
-const LIST_WORDS = prepareStatement(`
+const LIST_WORDS_STATEMENT = prepareStatement(`
   SELECT word FROM (SELECT unnest(string_to_array(search_text, ' ')) AS word FROM pieces WHERE owner_id = $1) words
   GROUP BY word ORDER BY count(*) DESC, word`);
 
 async function listClosetWords(database: Database, ownerId: string): Promise<string[]> {
-  const rows = await queryRows<{ word: string }>(database, LIST_WORDS, [ownerId]);
+  const rows = await queryRows<{ word: string }>(database, LIST_WORDS_STATEMENT, [ownerId]);
   return rows.map(({ word }) => word);
 }
 
@@ -45,7 +45,7 @@ export async function searchCloset(
       );
       const values = [ownerId, joinedPatterns, splitPatterns, beforeTime, beforeId, query.limit + 1];
       return createPage(
-        await queryRows<PieceRow & { cursorTime: string }>(pool, SEARCH_PIECES, values),
+        await queryRows<PieceRow & { cursorTime: string }>(pool, SEARCH_PIECES_STATEMENT, values),
         query.limit,
         (row) => [row.cursorTime, row.id, correction],
         (row) => toPiece(config.publicUrl, row),

@@ -6,7 +6,7 @@ const MAX_CANDIDATE_COUNT = 20;
 const MAX_CORRECTION_COUNT = 3;
 
 /** `candidates` is NULL for a token that is a prefix of a known word. */
-const LIST_CANDIDATES = prepareStatement(`
+const LIST_CANDIDATES_STATEMENT = prepareStatement(`
   SELECT token, CASE WHEN NOT EXISTS (
     SELECT FROM archive_counts WHERE facet = 'word' AND value BETWEEN token AND token || U&'\\+10FFFF'
   ) THEN ARRAY(
@@ -25,7 +25,9 @@ const LIST_CANDIDATES = prepareStatement(`
 /** Lists rewrites of `query` whose unknown tokens are replaced by words of listed entries, most likely first. */
 export async function listQueryCorrections(database: Database, query: string): Promise<string[]> {
   const [tokens = []] = tokenizeQuery(query);
-  const rows = await queryRows<{ token: string; candidates: string[] | null }>(database, LIST_CANDIDATES, [tokens]);
+  const rows = await queryRows<{ token: string; candidates: string[] | null }>(database, LIST_CANDIDATES_STATEMENT, [
+    tokens,
+  ]);
   if (rows.every(({ candidates }) => candidates === null)) return [];
 
   return rows

@@ -30,7 +30,7 @@ export async function updateMemberSearchIndex(database: Database, userId: string
  * Selects the matches that follow the cursor, in order. The branches run lazily: the exact handle; a scan of the next
  * most followed members, which fills the page of a short query; and the search index, whose matches must be sorted.
  */
-function selectRankedMatches(query: string, [afterRank, afterHandle]: [number, string], parameters: ParameterList) {
+function buildRankedMatchesQuery(query: string, [afterRank, afterHandle]: [number, string], parameters: ParameterList) {
   const cursor = `(${parameters.add(afterRank, 'integer')}, ${parameters.add(afterHandle, 'text')})`;
   const scanCount = parameters.add(query.length <= MAX_SHORT_QUERY_LENGTH ? SHORT_QUERY_SCAN_COUNT : 1, 'integer');
   const matchCondition = `${buildSearchCondition('member', query, parameters)}
@@ -64,7 +64,7 @@ export async function searchPeople(
   const cursor = decodeCursor(query.cursor, peopleCursorSchema) ?? [EXACT_MATCH_RANK, ''];
   const parameters = createParameterList([viewerId]);
   const sql = `
-    SELECT member.*, match.rank FROM (${selectRankedMatches(query.q, cursor, parameters)} OFFSET 0) match, LATERAL (
+    SELECT member.*, match.rank FROM (${buildRankedMatchesQuery(query.q, cursor, parameters)} OFFSET 0) match, LATERAL (
       SELECT ${buildMemberListItemColumns('member', '$1')} FROM users member
       WHERE ctid = match.row_id AND ${buildProfileAccessCondition('member', '$1')} OFFSET 0
     ) member LIMIT ${parameters.add(query.limit + 1, 'integer')}`;

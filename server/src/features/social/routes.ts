@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { createPage, decodeCursor, timeAndIdCursorSchema } from '../../http/cursor.ts';
 import type { EndpointRouter } from '../../http/endpointRouter.ts';
 import { requireCompleteProfile } from '../../http/viewer.ts';
-import { blockMember, followMember, unfollowMember } from './followService.ts';
+import { blockMember, followMember, unfollowMember } from './service.ts';
 import { toMemberSummary } from './memberRows.ts';
 import { deleteBlock, listBlockedMemberRows } from './repository.ts';
 

@@ -2,7 +2,7 @@ import { buildEntryAccessCondition } from '../../access/conditions.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryOptionalRow, queryRows } from '../../database/queries.ts';
 import { formatCursorTimestamp } from '../../http/cursor.ts';
-import { selectEntryColumns, type EntryRow } from '../archive/entryRows.ts';
+import { buildEntryColumns, type EntryRow } from '../archive/entryRows.ts';
 
 export interface WishlistRow extends EntryRow {
   itemId: string;
@@ -10,11 +10,11 @@ export interface WishlistRow extends EntryRow {
   cursorTime: string;
 }
 
-const LIST_WISHLIST_ROWS = prepareStatement(`
+const LIST_WISHLIST_ROWS_STATEMENT = prepareStatement(`
   SELECT entry.*, item.id AS "itemId", item.created_at AS "savedAt",
     ${formatCursorTimestamp('item.created_at')} AS "cursorTime"
   FROM wishlist_items item, LATERAL (
-    SELECT ${selectEntryColumns('$1')} FROM archive_entries entry
+    SELECT ${buildEntryColumns('$1')} FROM archive_entries entry
     WHERE entry.id = item.archive_entry_id AND ${buildEntryAccessCondition('entry', '$1')} OFFSET 0
   ) entry
   WHERE item.user_id = $1 AND (item.created_at, item.id) < ((SELECT $2::timestamptz), (SELECT $3::uuid))
@@ -26,7 +26,7 @@ export function listWishlistRows(
   limit: number,
   [beforeTime, beforeId]: [string, string] = ['infinity', userId],
 ): Promise<WishlistRow[]> {
-  return queryRows(database, LIST_WISHLIST_ROWS, [userId, beforeTime, beforeId, limit + 1]);
+  return queryRows(database, LIST_WISHLIST_ROWS_STATEMENT, [userId, beforeTime, beforeId, limit + 1]);
 }
 
 // A trigger maintains save_count. Both writes lock the entry before the item, in the same order as entry deletion.

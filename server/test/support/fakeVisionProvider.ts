@@ -14,10 +14,10 @@ export const FAKE_DESCRIPTION: PhotoDescription = {
   colours: ['black'],
 };
 
-export type FakeAiProvider = VisionProvider & { setModelStatus(status: ModelStatus): void };
+export type FakeVisionProvider = VisionProvider & { setModelStatus(status: ModelStatus): void };
 
 /** Describes every photo as a black blazer. A photo's embedding is its mean colour relative to mid grey. */
-export function createFakeAiProvider(): FakeAiProvider {
+export function createFakeVisionProvider(): FakeVisionProvider {
   const readyListeners = new Set<() => void>();
   let status: ModelStatus = { state: 'ready', modelId: 'fake' };
   return {
