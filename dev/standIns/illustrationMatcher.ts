@@ -69,10 +69,12 @@ export async function createIllustrationMatcher(
   return async function matchIllustration(photo: Buffer) {
     const features = await extractFeatures(photo);
     const similarities = references.map((reference) => computeDotProduct(features, reference));
-    const illustration = illustrations[similarities.indexOf(Math.max(...similarities))];
+    const similarity = Math.max(...similarities);
+    const illustration = illustrations[similarities.indexOf(similarity)];
     if (!illustration) throw new Error('illustrations is empty');
     return {
       ...illustration,
+      similarity,
       vector: combineVectors([features, meanFeatures], [1, -computeDotProduct(features, meanFeatures)]),
     };
   };

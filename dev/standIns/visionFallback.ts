@@ -30,6 +30,7 @@ export function startVisionWithFallback(settings: VisionSettings): ReturnType<ty
     ...modelProvider,
     getModelStatus: () => selectProvider().getModelStatus(),
     embedImage: (photo, options) => selectProvider().embedImage(photo, options),
+    suggestPieceDetails: (request) => selectProvider().suggestPieceDetails(request),
     close() {
       clearInterval(statusTimer);
       return modelProvider.close();
