@@ -58,7 +58,7 @@ export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
         onLongPress={onLongPress && (() => onLongPress(id))}
       >
         <View style={[styles.card, isSelected && styles.selected]}>
-          <Photo url={props.photoUrl} thumbhash={props.thumbhash} style={styles.photo} />
+          <Photo url={props.photoUrl} thumbhash={props.thumbhash} recyclingKey={id} style={styles.photo} />
           <View style={styles.caption}>
             <Typography variant="secondaryStrong" numberOfLines={1}>
               {title}

@@ -45,7 +45,7 @@ export const Avatar = memo(function Avatar({ name, url, size = 44 }: AvatarProps
       ) : (
         <Icon name="person" size={size * 0.45} colour="accent" />
       )}
-      {url ? <Photo url={url} style={styles.photo} /> : null}
+      {url ? <Photo url={url} fallback={null} style={styles.photo} /> : null}
     </View>
   );
 });

@@ -1,9 +1,14 @@
 import { Image, type ImageProps } from 'expo-image';
-import { memo } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View, type ImageStyle, type StyleProp } from 'react-native';
+import { layout } from '../../src/styles/layout';
 import { useDurationMs } from '../../src/styles/motion';
+import type { PhotoSource } from '../../src/sync/photoLoader';
 import { usePhotoSource } from '../../src/sync/usePhotoSource';
 import { createThemedStyles } from '../../src/theme/createThemedStyles';
+import { Icon } from './Icon';
+
+const DEFAULT_FALLBACK = <Icon name="image-outline" size={28} colour="textSubtle" />;
 
 export interface PhotoProps extends Pick<ImageProps, 'onLoad'> {
   /** A server URL or a local URI. */
@@ -13,13 +18,33 @@ export interface PhotoProps extends Pick<ImageProps, 'onLoad'> {
   previewUrl?: string | null;
   /** Without it, the photo is decorative. */
   alt?: string;
+  /** Defaults to `url`. While it is unchanged, a photo without a `thumbhash` stays visible until the next `url` loads. */
+  recyclingKey?: string;
+  /** Replaces a photo that has no `thumbhash` and cannot be loaded or decoded, such as a HEIC in a browser. */
+  fallback?: ReactNode;
   contentFit?: 'cover' | 'contain';
   style?: StyleProp<ImageStyle>;
 }
 
-function PhotoLayer({ url, thumbhash, contentFit = 'cover', style, onLoad }: PhotoProps) {
-  const { source, hasFailed, cachePolicy, onError } = usePhotoSource(url);
+function PhotoLayer(props: PhotoProps) {
+  const {
+    url,
+    thumbhash,
+    recyclingKey = url,
+    fallback = DEFAULT_FALLBACK,
+    contentFit = 'cover',
+    style,
+    onLoad,
+  } = props;
+  const { source: resolvedSource, hasFailed, cachePolicy, onError } = usePhotoSource(url);
+  const [retainedPhoto, setRetainedPhoto] = useState<{ key: string; source: PhotoSource }>();
+  if (props.recyclingKey && !thumbhash && resolvedSource && resolvedSource !== retainedPhoto?.source) {
+    setRetainedPhoto({ key: props.recyclingKey, source: resolvedSource });
+  }
+  const retainedSource = retainedPhoto && retainedPhoto.key === recyclingKey ? retainedPhoto.source : null;
+  const source = resolvedSource ?? retainedSource;
   const fadeDurationMs = useDurationMs('fade');
+  if (hasFailed && !thumbhash) return <View style={[style, layout.centre]}>{fallback}</View>;
   if (url && !source && !hasFailed) return <View style={style} />;
   // A file on the device decodes within a frame or two, so a placeholder and a fade would only delay it.
   const isLocalFile = source !== null && !source.headers;
@@ -27,8 +52,8 @@ function PhotoLayer({ url, thumbhash, contentFit = 'cover', style, onLoad }: Pho
     <Image
       source={source}
       // A recycled list cell must not show its previous photo while `url` loads.
-      recyclingKey={url}
-      placeholder={thumbhash && !isLocalFile ? { thumbhash } : null}
+      recyclingKey={recyclingKey}
+      placeholder={thumbhash && !isLocalFile && !retainedSource ? { thumbhash } : null}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
       cachePolicy={cachePolicy}
@@ -48,7 +73,7 @@ export const Photo = memo(function Photo({ previewUrl, alt, style, ...layerProps
   return (
     <View role={alt ? 'img' : undefined} aria-label={alt} accessible={Boolean(alt)} style={[styles.frame, style]}>
       {previewUrl ? <PhotoLayer {...layerProps} url={previewUrl} style={styles.layer} /> : null}
-      <PhotoLayer {...layerProps} thumbhash={previewUrl ? null : layerProps.thumbhash} style={styles.layer} />
+      <PhotoLayer {...layerProps} {...(previewUrl ? { thumbhash: null, fallback: null } : {})} style={styles.layer} />
     </View>
   );
 });

@@ -12,7 +12,7 @@ export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A pressable that shrinks while pressed, or dims when the system's reduce-motion setting is on. */
-export function PressableScale({ style, onPressIn, onPressOut, onLongPress, ...pressableProps }: PressableScaleProps) {
+export function PressableScale({ style, onPressIn, onPressOut, ...pressableProps }: PressableScaleProps) {
   const isMotionReduced = useReducedMotion();
   const [animatedValue] = useState(() => new Animated.Value(1));
   // Most pressables are never pressed, and each animated style costs animated nodes and a paint layer.
@@ -36,14 +36,6 @@ export function PressableScale({ style, onPressIn, onPressOut, onLongPress, ...p
         animateValue(1, isMotionReduced ? 0 : durationsMs.pressOut);
         onPressOut?.(event);
       }}
-      // A long press can change `role`, which replaces the element in a browser before `onPressOut` fires.
-      onLongPress={
-        onLongPress &&
-        ((event) => {
-          animateValue(1, durationsMs.pressOut);
-          onLongPress(event);
-        })
-      }
       style={hasBeenPressed ? [feedbackStyle, style] : style}
     />
   );

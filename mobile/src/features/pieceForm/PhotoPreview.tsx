@@ -12,23 +12,18 @@ export function PhotoPreview({ photo }: { photo: FormPhoto | undefined }) {
     const { thumbnailUrl, thumbhash } = photo.storedPhoto;
     return <Photo url={thumbnailUrl} thumbhash={thumbhash} style={styles.photo} />;
   }
-  return (
+  const fallback = (
     <>
-      {/* Wherever the platform can decode HEIC, the photo covers this fallback. */}
-      {photo.localPhoto.mimeType === 'image/heic' && (
-        <>
-          <Icon name="checkmark-circle" size={32} colour="success" />
-          <Typography variant="caption" colour="textSubtle" align="center" style={styles.fallbackText}>
-            Photo added. You’ll see it once saved.
-          </Typography>
-        </>
-      )}
-      <Photo url={photo.localPhoto.uri} style={styles.photo} />
+      <Icon name="checkmark-circle" size={32} colour="success" />
+      <Typography variant="caption" colour="textSubtle" align="center" style={styles.fallbackText}>
+        Photo added. You’ll see it once saved.
+      </Typography>
     </>
   );
+  return <Photo url={photo.localPhoto.uri} fallback={fallback} style={styles.photo} />;
 }
 
 const styles = StyleSheet.create({
-  photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
+  photo: { position: 'absolute', inset: 0 },
   fallbackText: { padding: spacing.sm },
 });
