@@ -53,6 +53,7 @@ test('refused photos and invalid fields name their cause, and the form keeps its
   await page.getByRole('switch', { name: 'In rotation' }).click();
   await page.getByRole('switch', { name: 'Contribute to archive' }).click();
   await getButton(page, 'More details').click();
+  await expect(getField('Price paid')).toBeInViewport();
   await getField('Designer').fill('Rei Okada');
   await getField('Year or season').fill('AW97');
   await getField('Price paid').fill('about 50');
@@ -85,6 +86,7 @@ test('refused photos and invalid fields name their cause, and the form keeps its
   await expectSaveError('Enter a price such as 49.90.');
   await getField('Price paid').fill('49,90');
   await getButton(page, 'Save').click();
+  await getButton(page, 'View').click();
 
   await expect
     .poll(async () => (await listServerPieces(member)).find(({ name }) => name === 'Wool coat'))
@@ -102,7 +104,6 @@ test('refused photos and invalid fields name their cause, and the form keeps its
       notes: 'Dry clean',
       archiveEntryId: expect.any(String),
     });
-  await getPieceCards(page, 'Wool coat').click();
   await getButton(page, 'Edit piece').click();
   await expect(page.getByText('Contributed to the archive')).toBeVisible();
 });

@@ -18,6 +18,8 @@ export interface ChipProps {
   trailingIcon?: IconName;
   role?: 'button' | 'checkbox' | 'radio';
   disabled?: boolean;
+  /** Set when the parent fixes the width, so that the label and the tick may use all of it. */
+  hasFixedWidth?: boolean;
   'aria-label'?: string;
 }
 
@@ -29,13 +31,14 @@ export const Chip = memo(function Chip({
   trailingIcon,
   role = 'button',
   disabled,
+  hasFixedWidth,
   'aria-label': accessibleName = label,
 }: ChipProps) {
   const styles = useStyles();
   const colour = isSelected ? 'onAccent' : 'textPrimary';
   const leadingIcon = isSelected ? 'checkmark' : icon;
   const content = (
-    <View style={[styles.chip, isSelected && styles.selected]}>
+    <View style={[styles.chip, hasFixedWidth && styles.fixedWidth, isSelected && styles.selected]}>
       {leadingIcon && <Icon name={leadingIcon} size={16} colour={colour} />}
       <Typography variant="label" colour={colour} numberOfLines={1} style={layout.shrink}>
         {label}
@@ -77,6 +80,7 @@ const useStyles = createThemedStyles(({ colours, radii }) => ({
     borderWidth: BORDER_WIDTH,
     borderColor: colours.outline,
   },
+  fixedWidth: { paddingHorizontal: 0 },
   selected: { backgroundColor: colours.accent, borderColor: colours.accent },
   disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -34,7 +34,7 @@ describe('filters', () => {
   });
 
   test('spellings of a brand form one option, and a selected value stays listed without matches', () => {
-    const pieces = ['apc', 'A.P.C.', 'A.P.C.', 'Kōbō', null].map((brand) => buildPiece({ brand }));
+    const pieces = ['apc', 'apc', 'A.P.C.', 'Kōbō', null].map((brand) => buildPiece({ brand }));
     expect(listFilterOptions(pieces, { brand: ['tern'] }, 'brand', TODAY)).toEqual([
       { value: 'apc', label: 'A.P.C.', count: 3 },
       { value: 'kobo', label: 'Kōbō', count: 1 },

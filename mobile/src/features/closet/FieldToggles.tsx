@@ -22,20 +22,30 @@ export function RotationToggle({ inRotation, lifecycleStatus, onChange }: Rotati
   );
 }
 
-interface VisibilityToggleProps extends Pick<PieceFields, 'visibility' | 'lifecycleStatus'> {
+interface VisibilityToggleProps {
+  visibility: Visibility;
+  /** Replaces the description of a public record that other members cannot see. */
+  restrictionNote?: string;
   onChange: (visibility: Visibility) => void;
 }
 
-export function VisibilityToggle({ visibility, lifecycleStatus, onChange }: VisibilityToggleProps) {
+export function VisibilityToggle({ visibility, restrictionNote, onChange }: VisibilityToggleProps) {
   const isPublic = visibility === 'public';
   const { icon, description } = VISIBILITY_DETAILS[visibility];
   return (
     <Toggle
       icon={icon}
       label="Public"
-      description={isPublic && lifecycleStatus === 'retired' ? 'Off your profile while retired' : description}
+      description={isPublic ? (restrictionNote ?? description) : 'Off, so only you can see it'}
       value={isPublic}
       onValueChange={(value) => onChange(value ? 'public' : 'private')}
     />
   );
+}
+
+type PieceVisibilityToggleProps = Omit<VisibilityToggleProps, 'restrictionNote'> & Pick<PieceFields, 'lifecycleStatus'>;
+
+export function PieceVisibilityToggle({ lifecycleStatus, ...toggleProps }: PieceVisibilityToggleProps) {
+  const restrictionNote = lifecycleStatus === 'retired' ? 'Off your profile while retired' : undefined;
+  return <VisibilityToggle {...toggleProps} restrictionNote={restrictionNote} />;
 }

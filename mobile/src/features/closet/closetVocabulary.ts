@@ -10,11 +10,15 @@ function rankValues(pieces: readonly ClosetPiece[], readValues: (piece: ClosetPi
     .map(([value]) => value);
 }
 
-/** Merges the spellings of each name into its most frequent one. */
+const hasCapitals = (name: string) => name !== name.toLowerCase();
+
+/** Merges the spellings of each name into the best one, as the archive does: with capitals, then the most frequent. */
 function rankMakerNames(pieces: readonly ClosetPiece[], fieldName: 'brand' | 'designer'): string[] {
   const spellingsByKey = new Map<string, string>();
   for (const name of rankValues(pieces, ({ [fieldName]: value }) => (value ? [value] : []))) {
-    if (!spellingsByKey.has(getMakerKey(name))) spellingsByKey.set(getMakerKey(name), name);
+    const key = getMakerKey(name);
+    const spelling = spellingsByKey.get(key);
+    if (spelling === undefined || (hasCapitals(name) && !hasCapitals(spelling))) spellingsByKey.set(key, name);
   }
   return [...spellingsByKey.values()];
 }

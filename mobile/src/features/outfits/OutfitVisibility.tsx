@@ -1,9 +1,8 @@
 import type { Visibility } from '@hemlore/contract';
 import { View } from 'react-native';
 import { Notice } from '../../../components/ui/Notice';
-import { Toggle } from '../../../components/ui/Toggle';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { VISIBILITY_DETAILS } from '../closet/fieldDescriptions';
+import { VisibilityToggle } from '../closet/FieldToggles';
 import { describePieces, usePieceEdits } from '../closet/usePieceEdits';
 import { findVisibilityRestriction, isOutfitComplete } from './outfitRules';
 
@@ -35,20 +34,16 @@ interface OutfitVisibilityProps {
 }
 
 export function OutfitVisibility({ visibility, pieces, onChange }: OutfitVisibilityProps) {
-  const { icon, description } = VISIBILITY_DETAILS[visibility];
-  const isPublic = visibility === 'public';
   const restriction = findVisibilityRestriction(pieces);
   const isRestricted = restriction !== undefined || !isOutfitComplete(pieces);
   return (
     <View>
-      <Toggle
-        icon={icon}
-        label="Public"
-        description={isPublic && isRestricted ? 'Not on your profile yet' : description}
-        value={isPublic}
-        onValueChange={() => onChange(isPublic ? 'private' : 'public')}
+      <VisibilityToggle
+        visibility={visibility}
+        restrictionNote={isRestricted ? 'Not on your profile yet' : undefined}
+        onChange={onChange}
       />
-      {isPublic && restriction && <RestrictionNotice {...restriction} />}
+      {visibility === 'public' && restriction && <RestrictionNotice {...restriction} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
-import { RotationToggle, VisibilityToggle } from '../closet/FieldToggles';
+import { PieceVisibilityToggle, RotationToggle } from '../closet/FieldToggles';
 import { useRunAction } from '../closet/useRunAction';
 import { PieceOutfits } from '../outfits/PieceOutfits';
 import { PieceActions } from './PieceActions';
@@ -43,7 +43,7 @@ export function PieceDetails({ piece }: { piece: ClosetPiece }) {
           lifecycleStatus={lifecycleStatus}
           onChange={(inRotation) => runAction(() => updatePiece(id, { inRotation }))}
         />
-        <VisibilityToggle
+        <PieceVisibilityToggle
           visibility={piece.visibility}
           lifecycleStatus={lifecycleStatus}
           onChange={(visibility) => runAction(() => updatePiece(id, { visibility }))}

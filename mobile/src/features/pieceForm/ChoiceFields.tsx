@@ -1,18 +1,12 @@
-import { CATEGORIES, LIFECYCLE_STATUSES, SEASONS } from '@hemlore/contract';
+import { CATEGORIES, LIFECYCLE_STATUSES } from '@hemlore/contract';
 import { View } from 'react-native';
 import { Field } from '../../../components/ui/Field';
-import {
-  CATEGORY_LABELS,
-  COLOUR_LABELS,
-  joinDetails,
-  LIFECYCLE_STATUS_LABELS,
-  SEASON_LABELS,
-} from '../../format/labels';
+import { CATEGORY_LABELS, COLOUR_LABELS, joinDetails, LIFECYCLE_STATUS_LABELS } from '../../format/labels';
 import { STATUS_DETAILS } from '../closet/fieldDescriptions';
-import { toggleItem } from '../closet/toggleItem';
 import { ChoiceChips } from './ChoiceChips';
 import { ColourChoices } from './ColourChoices';
 import { useScrollOnFocus } from './GarmentFormScreen';
+import { SeasonChoices } from './SeasonChoices';
 import { useFormField } from './useFormField';
 
 export function CategoryField() {
@@ -41,12 +35,7 @@ export function SeasonField() {
   const { value, onChange, error, isSuggested } = useFormField('season');
   return (
     <Field label="Season" error={error} isSuggested={isSuggested}>
-      <ChoiceChips
-        options={SEASONS}
-        labels={SEASON_LABELS}
-        selected={value}
-        onToggle={(season) => onChange(toggleItem(value, season))}
-      />
+      <SeasonChoices seasons={value} onChange={onChange} />
     </Field>
   );
 }

@@ -4,7 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { FormScreen } from '../../../components/ui/FormScreen';
 import { spacing } from '../../styles/tokens';
 
-const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
 
 /** A `FormScreen` that can scroll to invalid fields that have no text input to focus. */
 export function GarmentFormScreen({ children, ...screenProps }: Omit<ComponentProps<typeof FormScreen>, 'scrollRef'>) {

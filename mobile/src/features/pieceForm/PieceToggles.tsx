@@ -4,7 +4,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { Toggle } from '../../../components/ui/Toggle';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { RotationToggle, VisibilityToggle } from '../closet/FieldToggles';
+import { PieceVisibilityToggle, RotationToggle } from '../closet/FieldToggles';
 import { useScrollOnFocus } from './GarmentFormScreen';
 import type { PieceFormValues } from './pieceFormValues';
 import { useFormField } from './useFormField';
@@ -24,7 +24,7 @@ function RotationField() {
 function VisibilityField() {
   const { value, onChange } = useFormField('visibility');
   const lifecycleStatus = useWatch<PieceFormValues, 'lifecycleStatus'>({ name: 'lifecycleStatus' });
-  return <VisibilityToggle visibility={value} lifecycleStatus={lifecycleStatus} onChange={onChange} />;
+  return <PieceVisibilityToggle visibility={value} lifecycleStatus={lifecycleStatus} onChange={onChange} />;
 }
 
 function ContributionField({ piece }: { piece?: ClosetPiece }) {

@@ -1,5 +1,6 @@
 import { applyLifecycleRule } from '@hemlore/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import { useToast } from '../../../components/ui/ToastProvider';
@@ -56,7 +57,9 @@ export function usePieceForm(piece: ClosetPiece | undefined) {
       form.setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
       return;
     }
-    showToast({ message: initialPiece ? 'Changes saved.' : 'Added to your closet.' });
+    // The grid keeps its filters, sort and scroll offset, any of which can put a new piece out of view.
+    const viewAction = { label: 'View', onPress: () => router.navigate(`/pieces/${pieceId}`) };
+    showToast(initialPiece ? { message: 'Changes saved.' } : { message: 'Added to your closet.', action: viewAction });
     leave();
   });
 

@@ -8,13 +8,14 @@ import type { ProfileForm } from './useProfileForm';
 const FORMAT_HINT = `${MIN_HANDLE_LENGTH}–${MAX_HANDLE_LENGTH} letters, digits or underscores.`;
 
 export function HandleField({ control }: Pick<ProfileForm, 'control'>) {
-  const { handle, isAvailable, formatErrorMessage } = useHandleAvailability(useWatch({ control, name: 'handle' }));
+  const typedHandle = useWatch({ control, name: 'handle' });
+  const { handle, isAvailable, formatErrorMessage } = useHandleAvailability(typedHandle);
   return (
     <FormTextField
       control={control}
       name="handle"
       label="Handle"
-      prefix="@"
+      prefix={typedHandle.startsWith('@') ? undefined : '@'}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

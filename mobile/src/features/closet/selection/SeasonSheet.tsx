@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { Button } from '../../../../components/ui/Button';
 import { Field } from '../../../../components/ui/Field';
 import { Sheet } from '../../../../components/ui/Sheet';
-import { SEASON_LABELS } from '../../../format/labels';
-import { ChoiceChips } from '../../pieceForm/ChoiceChips';
-import { toggleItem } from '../toggleItem';
+import { SeasonChoices } from '../../pieceForm/SeasonChoices';
 import { describePieces, usePieceEdits } from '../usePieceEdits';
 import type { SelectionSheetProps } from './TagSheet';
 
@@ -27,12 +25,7 @@ export function SeasonSheet({ pieces, ...sheetProps }: SelectionSheetProps) {
       footer={<Button label="Apply" size="large" disabled={draft === null} onPress={applyDraft} />}
     >
       <Field label="Wear in" hint={`This replaces the seasons of ${describePieces(pieces)}.`}>
-        <ChoiceChips
-          options={SEASONS}
-          labels={SEASON_LABELS}
-          selected={seasons}
-          onToggle={(season) => setDraft(toggleItem(seasons, season))}
-        />
+        <SeasonChoices seasons={seasons} onChange={setDraft} />
       </Field>
     </Sheet>
   );
