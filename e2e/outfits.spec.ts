@@ -73,6 +73,7 @@ test('an outfit that lost a piece is completed from Piece Detail, then renamed a
   await expectNoAxeViolations(page);
   await getButton(page, 'Options for Friday').click();
   await pressSheetButton(page, 'Rename');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
   await page.getByRole('textbox', { name: 'Name' }).fill(' ');
   await getButton(page, 'Save').click();
   await expect(page.getByText('Enter a name.')).toBeVisible();

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReactNativeModal } from 'react-native-modal';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { layout } from '../../src/styles/layout';
 import { HAS_NATIVE_ANIMATION_DRIVER, useDurationMs } from '../../src/styles/motion';
 import { OVERLAY_COLOURS } from '../../src/styles/palettes';
 import { ToastOutlet } from './ToastProvider';
+import { useDialogSize } from './useDialogSize';
 
 /**
  * Omits the base class's `BackHandler` and dimension subscriptions. The former logs an error in browsers and never
@@ -21,6 +21,8 @@ class ModalWithoutSubscriptions extends ReactNativeModal {
 
 export interface DialogControlProps {
   isVisible: boolean;
+  /** Called after the opening animation. Until then, the modal can take the focus from its content. */
+  onOpened?: () => void;
   /** Called when the user asks to dismiss the dialog. */
   onClose: () => void;
   /** Called after the dismissal completes. Until then, iOS cannot present another modal or a system picker. */
@@ -36,8 +38,9 @@ interface DialogProps extends DialogControlProps {
 }
 
 /** The full-window modal under sheets and the photo viewer. It mounts `children` only while open or animating. */
-export function Dialog({ isVisible, onClose, onClosed, label, animation, backdropOpacity, children }: DialogProps) {
-  const { width, height } = useSafeAreaFrame();
+export function Dialog(props: DialogProps) {
+  const { isVisible, onOpened, onClose, onClosed, label, animation, backdropOpacity, children } = props;
+  const { width, height } = useDialogSize();
   // react-native-modal replaces a duration of 0 with 1000 ms.
   const durationMs = Math.max(useDurationMs('sheet'), 1);
   const [isMounted, setIsMounted] = useState(isVisible);
@@ -69,6 +72,7 @@ export function Dialog({ isVisible, onClose, onClosed, label, animation, backdro
       useNativeDriverForBackdrop={HAS_NATIVE_ANIMATION_DRIVER}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
+      onModalShow={() => onOpened?.()}
       onModalWillHide={Keyboard.dismiss}
       {...(Platform.OS === 'ios' ? { onDismiss: handleClosed } : { onModalHide: handleClosed })}
       style={styles.modal}

@@ -4,11 +4,13 @@ import { BORDER_WIDTH, FIELD_HEIGHT, MAX_FONT_SCALE, spacing } from '../../src/s
 import { createThemedStyles } from '../../src/theme/createThemedStyles';
 import { useTheme } from '../../src/theme/useTheme';
 
+export type InputHandle = TextInput;
+
 export interface InputBoxProps extends TextInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   isInvalid?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<InputHandle>;
 }
 
 /** The bordered text input that `TextField` and `SearchField` share. */

@@ -3,13 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../src/styles/layout';
 import { durationsMs, GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, spacing } from '../../src/styles/tokens';
 import { createThemedStyles } from '../../src/theme/createThemedStyles';
 import { Dialog, type DialogControlProps } from './Dialog';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
+import { useDialogSize } from './useDialogSize';
 
 const MAX_HEIGHT_FRACTION = 0.88;
 const DISMISS_DISTANCE = 80;
@@ -27,7 +28,7 @@ export interface SheetProps extends DialogControlProps {
 function SheetPanel({ onClose, title, children, footer, isScrollable = true, hasCloseButton = true }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
+  const maxHeight = useDialogSize().height * MAX_HEIGHT_FRACTION;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -89,10 +90,11 @@ function SheetPanel({ onClose, title, children, footer, isScrollable = true, has
 }
 
 export function Sheet(props: SheetProps) {
-  const { isVisible, onClose, onClosed, title } = props;
+  const { isVisible, onOpened, onClose, onClosed, title } = props;
   return (
     <Dialog
       isVisible={isVisible}
+      onOpened={onOpened}
       onClose={onClose}
       onClosed={onClosed}
       label={title}

@@ -1,7 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useDialogSize } from './useDialogSize';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -16,7 +16,7 @@ function clampOffset(offset: number, length: number, scale: number): number {
 
 /** Pinch, double-tap and pan for full-window content. A vertical drag at scale 1 calls `onDismiss`. */
 export function useZoomGesture(onDismiss: () => void) {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useDialogSize();
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);

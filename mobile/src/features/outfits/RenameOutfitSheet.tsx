@@ -1,6 +1,7 @@
 import { MAX_OUTFIT_NAME_LENGTH, outfitFieldsSchema } from '@hemlore/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from '../../../components/ui/Button';
+import type { InputHandle } from '../../../components/ui/InputBox';
 import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
 import { TextField } from '../../../components/ui/TextField';
 import type { ClosetOutfit } from '../../sync/closetTypes';
@@ -15,6 +16,7 @@ interface RenameOutfitSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose
 export function RenameOutfitSheet({ outfit, ...sheetProps }: RenameOutfitSheetProps) {
   const { updateOutfit } = useClosetActions();
   const runAction = useRunAction();
+  const inputRef = useRef<InputHandle>(null);
   const [input, setInput] = useState<{ text: string; error?: string }>();
   const text = input?.text ?? outfit.name;
 
@@ -28,15 +30,16 @@ export function RenameOutfitSheet({ outfit, ...sheetProps }: RenameOutfitSheetPr
     <Sheet
       {...sheetProps}
       title="Rename outfit"
+      onOpened={() => inputRef.current?.focus()}
       onClosed={() => setInput(undefined)}
       footer={<Button label="Save" size="large" onPress={submitName} />}
     >
       <TextField
+        ref={inputRef}
         label="Name"
         value={text}
         error={input?.error}
         maxCharacterCount={MAX_OUTFIT_NAME_LENGTH}
-        autoFocus
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={(typedText) => setInput({ text: typedText })}
