@@ -1,3 +1,4 @@
+import { AUTOFILL_TIMEOUT_MS } from '@hemlore/contract';
 import type { Page } from '@playwright/test';
 import { ModelUnavailableError } from '../server/src/ai/aiProvider.ts';
 import { choosePhoto, getButton, getPieceCards, listServerPieces } from './support/closet.ts';
@@ -35,7 +36,7 @@ test('acceptance check 3: autofill', async ({ page, device, createMember }) => {
   expect(uploadUrls).toHaveLength(1);
 });
 
-test('acceptance check 4: autofill failure, which keeps typed values and lets the piece be saved', async ({
+test('acceptance check 4: autofill failure or timeout, which keeps typed values and lets the piece be saved', async ({
   page,
   device,
   createMember,
@@ -43,6 +44,7 @@ test('acceptance check 4: autofill failure, which keeps typed values and lets th
 }) => {
   overrideAiProvider({ suggestPieceDetails: () => Promise.reject(new ModelUnavailableError('injected failure')) });
   const failureNote = page.getByText('Autofill unavailable, fill in manually.');
+  await page.clock.install();
   await device.openApp(await createMember(), '/pieces/new');
   await choosePhoto(page);
   await getButton(page, 'Autofill').click();
@@ -55,7 +57,10 @@ test('acceptance check 4: autofill failure, which keeps typed values and lets th
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
 
   await getNameField(page).fill('Linen shirt');
-  await Promise.all([page.waitForResponse('**/ai/autofill'), getButton(page, 'Autofill').click()]);
+  await page.route('**/ai/autofill', () => undefined);
+  await Promise.all([page.waitForRequest('**/ai/autofill'), getButton(page, 'Autofill').click()]);
+  await expect(failureNote).toBeHidden();
+  await page.clock.fastForward(AUTOFILL_TIMEOUT_MS);
   await expect(failureNote).toBeVisible();
   await page.getByRole('radio', { name: 'Top', exact: true }).click();
   await getButton(page, 'Save').click();

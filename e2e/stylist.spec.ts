@@ -13,7 +13,7 @@ const CLOSET = [
 ];
 
 async function createClosetOwner(createMember) {
-  const member = await createMember();
+  const member = await createMember({ timeZone: 'Asia/Tokyo' });
   return { member, pieces: await member.createPieces(CLOSET.length, (index) => CLOSET[index]) };
 }
 
@@ -33,6 +33,10 @@ test('acceptance check 6: stylist minimum', async ({ page, device, createMember 
   await page.getByRole('button', { name: 'Style me' }).click();
   await expect(page.getByText('Add at least two pieces first.')).toBeVisible();
   await expectNoAxeViolations(page);
+  await page.getByRole('button', { name: 'Add a piece' }).click();
+  await page.waitForURL('/pieces/new');
+  await page.goBack();
+  await expect(page.getByText('Add at least two pieces first.')).toHaveCount(0);
 
   await device.goOffline();
   await page.getByRole('button', { name: 'Style me' }).click();
@@ -46,6 +50,7 @@ test('acceptance check 7: stylist output', async ({ page, device, createMember }
   await page.getByRole('button', { name: 'Style me' }).click();
   await expect(page.getByRole('article')).toHaveCount(3);
   await expectNoAxeViolations(page);
+  expect(await member.request(endpoints.getAccount, {})).toMatchObject({ timeZone: 'Europe/London' });
   const firstOutfits = await readOutfits(page);
 
   await page.getByRole('button', { name: 'Regenerate' }).click();

@@ -23,8 +23,8 @@ const server = setUpTestServer({
   env: { CHAT_MODEL_URL: chatUrl, CHAT_MODEL_NAME: 'test-model', CHAT_MODEL_API_KEY: 'test-key' },
 });
 
-const formatChoice = (candidateId, name = 'Chosen') =>
-  JSON.stringify({ outfits: [{ candidateId, name, rationale: 'A\nreason.' }] });
+const formatChoice = (candidateId, name = 'Chosen', rationale = 'A fine\njumper.') =>
+  JSON.stringify({ outfits: [{ candidateId, name, rationale }] });
 
 beforeEach(() => {
   receivedRequests = [];
@@ -49,7 +49,7 @@ test('with consent, the chat model chooses from the shortlist and writes the rat
   const { member, top, bottom, requestOutfits } = await createStylistMember(server, { hasAiConsent: true });
   replyContent = formatChoice('c1', 'n'.repeat(50));
   expect((await requestOutfits().expect(200)).body.outfits).toEqual([
-    { name: `${'n'.repeat(39)}…`, rationale: 'A reason.', pieceIds: [top.id, bottom.id] },
+    { name: `${'n'.repeat(39)}…`, rationale: 'A fine jumper.', pieceIds: [top.id, bottom.id] },
   ]);
 
   const [{ headers, body }] = receivedRequests;
@@ -58,6 +58,15 @@ test('with consent, the chat model chooses from the shortlist and writes the rat
   expect(JSON.stringify(body)).toContain('Jumper');
   for (const privateText of [member.id, member.email, 'private note'])
     expect(JSON.stringify(body)).not.toContain(privateText);
+});
+
+test('the built-in wording replaces a name or rationale that describes other pieces', async () => {
+  const { member, requestOutfits } = await createStylistMember(server);
+  const expectedOutfits = (await requestOutfits().expect(200)).body.outfits;
+  await member.patch('/account', { hasAiConsent: true }).expect(200);
+  replyContent = formatChoice('c1', 'Purple reign', 'The blazer sharpens the jumper.');
+  expect((await requestOutfits().expect(200)).body.outfits).toEqual(expectedOutfits);
+  expect(receivedRequests).toHaveLength(1);
 });
 
 test.each([

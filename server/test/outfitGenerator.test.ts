@@ -149,6 +149,56 @@ describe('built-in generator', () => {
     ]);
   });
 
+  test('without suitable shoes, the best everyday pair completes the outfit and the rationale says so', async () => {
+    const pieces = [buildPiece('Silk dress', 'dress'), buildPiece('Trainers', 'shoes'), buildPiece('Slides', 'shoes')];
+    expect(
+      await provider.generateOutfits(buildRequest([...pieces, tee, jeans], { occasion: 'wedding guest' })),
+    ).toMatchObject([
+      { pieceIds: [pieces[0].id, pieces[1].id], rationale: expect.stringContaining('The trainers may feel casual') },
+    ]);
+  });
+
+  test('short sleeves are not shorts, and a tie needs a shirt', async () => {
+    const pieces = [
+      buildPiece('Short-sleeve blouse', 'top'),
+      buildPiece('Shirt', 'top'),
+      buildPiece('Tailored trousers', 'bottom'),
+      buildPiece('Tie', 'accessory'),
+    ];
+    expect(await generateOutfitNames(pieces, { occasion: 'Job interview' })).toEqual([
+      ['Short-sleeve blouse', 'Tailored trousers'],
+      ['Shirt', 'Tailored trousers', 'Tie'],
+    ]);
+  });
+
+  test.each([
+    ['running', 'Leggings'],
+    ['running errands', 'Jeans'],
+    ['10k race', 'Leggings'],
+    ['formal job interview', 'Tailored trousers'],
+    ['casual dinner', 'Jeans'],
+  ])('the occasion "%s" prefers %s', async (occasion, expectedName) => {
+    const bottoms = ['Satin evening pencil skirt', 'Tailored trousers', 'Leggings'].map((name) =>
+      buildPiece(name, 'bottom'),
+    );
+    const [outfit] = await generateOutfitNames([buildPiece('Top', 'top'), ...bottoms, jeans], { occasion });
+    expect(outfit).toContain(expectedName);
+  });
+
+  test.each([
+    [{ 'Striped top': 'black', Skirt: 'black' }, 'Black runs through every piece.'],
+    [{ Tshirt: 'blue', Jeans: 'blue', 'Lace-up boots': 'black' }, 'Denim and black let the blue T-shirt stand out.'],
+    [
+      { 'Lace blouse': 'white', Skirt: 'navy' },
+      'White and navy make an easy palette. The blouse adds a little romance.',
+    ],
+  ])('the rationale for %o is "%s"', async (coloursByName, rationale) => {
+    const pieces = Object.entries(coloursByName).map(([name, colour], index) =>
+      buildPiece(name, ['top', 'bottom', 'shoes'][index], [colour]),
+    );
+    expect(await provider.generateOutfits(buildRequest(pieces, { mood: 'Romantic' }))).toMatchObject([{ rationale }]);
+  });
+
   test('an untagged closet is styled from its photos', async () => {
     const types = ['hoodie', 'shirt', 'joggers', 'tailored trousers', 'slides', 'dress shoes'];
     const pieces = types.map((type, index) =>
@@ -173,8 +223,8 @@ describe('built-in generator', () => {
     ).toBe('Red tee');
   });
 
-  test('regenerating yields every combination once, then none', async () => {
-    const pieces = [jeans, ...Array.from({ length: 20 }, () => buildPiece('Tee', 'top'))];
+  test('regenerating yields every combination once, including low-scoring ones, then none', async () => {
+    const pieces = [jeans, ...Array.from({ length: 20 }, (_, index) => buildPiece(index < 12 ? 'Polo' : 'Tee', 'top'))];
     const excludedOutfits = [];
     for (let requestIndex = 0; requestIndex < 8; requestIndex += 1) {
       const outfits = await provider.generateOutfits(buildRequest(pieces, { excludedOutfits }));

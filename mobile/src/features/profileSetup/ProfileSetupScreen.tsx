@@ -1,4 +1,3 @@
-import { accountChangesSchema } from '@hemlore/contract';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,16 +7,12 @@ import { Surface } from '../../../components/ui/Surface';
 import { Typography } from '../../../components/ui/Typography';
 import { useAccount } from '../../auth/useAccount';
 import { useSession } from '../../auth/useSession';
+import { getDeviceTimeZone } from '../../format/timeZone';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { ProfileFormScreen } from './ProfileFormScreen';
 import { useProfileForm } from './useProfileForm';
 import { VisibilityOptions } from './VisibilityOptions';
-
-/** Returns `undefined` when the device reports a time zone that the server would reject. */
-function getDeviceTimeZone(): string | undefined {
-  return accountChangesSchema.shape.timeZone.safeParse(Intl.DateTimeFormat().resolvedOptions().timeZone).data;
-}
 
 /** Saving sets the account's handle, which makes the root navigator open My Closet. */
 export function ProfileSetupScreen() {

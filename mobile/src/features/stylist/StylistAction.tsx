@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
+import { Button, type ButtonAction } from '../../../components/ui/Button';
 import type { IconName } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { hasErrorCode } from '../../api/apiError';
@@ -18,6 +18,8 @@ interface StylistActionProps {
   variant: 'primary' | 'tonal';
   /** Shown when the latest request yielded no outfit. */
   emptyMessage: string;
+  /** Offered beside the message when the source has too few pieces. */
+  addPiecesAction?: ButtonAction;
   onPress: () => void;
 }
 
@@ -30,14 +32,21 @@ function getFailureMessage(error: Error | null, isOnline: boolean): string | und
 }
 
 /** The button that floats above the tab bar and starts a request, with the reason that the latest one gave no outfit. */
-export function StylistAction({ stylist, emptyMessage, variant, ...buttonProps }: StylistActionProps) {
+export function StylistAction({ stylist, emptyMessage, addPiecesAction, variant, ...buttonProps }: StylistActionProps) {
   const styles = useStyles();
   const bottom = useBottomInset() - spacing.sm;
   const failureMessage = getFailureMessage(stylist.error, useIsOnline());
   const message = failureMessage ?? (stylist.isLatestResultEmpty ? emptyMessage : undefined);
+  const needsPieces = stylist.isLatestResultEmpty || hasErrorCode(stylist.error, 'not_enough_pieces');
   return (
     <View style={[layout.column, styles.container, { bottom }]}>
-      {message ? <Notice tone={failureMessage ? 'error' : 'info'} message={message} /> : null}
+      {message ? (
+        <Notice
+          tone={failureMessage ? 'error' : 'info'}
+          message={message}
+          action={needsPieces ? addPiecesAction : undefined}
+        />
+      ) : null}
       <Button
         {...buttonProps}
         variant={variant}

@@ -7,6 +7,7 @@ import {
   type StylistBody,
   stylistBodySchema,
 } from '@hemlore/contract';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -24,6 +25,11 @@ import { ChatModelConsentToggle } from './ChatModelConsentToggle';
 import { SOURCE_LABELS } from './sourceLabels';
 import { StylistAction, StylistActionSpacer } from './StylistAction';
 import type { Stylist } from './useStylist';
+
+const ADD_PIECES_ACTIONS = {
+  closet: { label: 'Add a piece', onPress: () => router.push('/pieces/new') },
+  rotation: { label: 'Edit rotation', onPress: () => router.push('/rotation') },
+};
 
 export type StylistOptions = Pick<StylistBody, 'occasion' | 'mood' | 'source'>;
 
@@ -128,6 +134,7 @@ export function StylistForm({ stylist, options, onOptionsChange, anchor, onAncho
         icon="sparkles"
         variant="primary"
         onPress={submitForm}
+        addPiecesAction={ADD_PIECES_ACTIONS[options.source]}
         emptyMessage="These pieces don’t make an outfit for this occasion. Add a top and a bottom, or a dress and shoes."
       />
     </>

@@ -18,6 +18,11 @@ export function StylistScreen({ anchorPieceId = '' }: { anchorPieceId?: string }
   const anchor = requestedAnchor?.lifecycleStatus === 'active' ? requestedAnchor : undefined;
   const { result } = stylist;
 
+  function changeAnchor(pieceId: string | undefined) {
+    router.setParams({ anchorPieceId: pieceId });
+    stylist.clearResult();
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -43,7 +48,7 @@ export function StylistScreen({ anchorPieceId = '' }: { anchorPieceId?: string }
           options={options}
           onOptionsChange={setOptions}
           anchor={anchor}
-          onAnchorChange={(pieceId) => router.setParams({ anchorPieceId: pieceId })}
+          onAnchorChange={changeAnchor}
         />
       )}
     </Screen>

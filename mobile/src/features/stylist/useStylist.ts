@@ -1,7 +1,10 @@
 import { endpoints, MAX_EXCLUDED_OUTFIT_COUNT, STYLIST_TIMEOUT_MS, type StylistBody } from '@hemlore/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useApi } from '../../api/useApi';
+import { useAccount, useUpdateAccount } from '../../auth/useAccount';
+import { getDeviceTimeZone } from '../../format/timeZone';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 import { queryKeys } from '../../query/queryKeys';
 import { useRefreshCloset } from '../../sync/useCloset';
@@ -25,11 +28,17 @@ export function useStylist() {
   const api = useApi();
   const queryClient = useQueryClient();
   const refreshCloset = useRefreshCloset();
+  const account = useAccount();
+  const updateAccount = useUpdateAccount();
+  const navigation = useNavigation();
   const { createUuid } = usePlatformServices();
   const [result, setResult] = useState<StylistResult>();
 
   const mutation = useMutation({
     mutationFn: async (body: StylistBody) => {
+      // The account's time zone determines the season and the reset time of the daily limit.
+      const timeZone = getDeviceTimeZone();
+      if (timeZone && timeZone !== account.timeZone) await updateAccount.mutateAsync({ timeZone });
       await refreshCloset();
       return api.request(endpoints.suggestOutfits, { body }, { timeoutMs: REQUEST_TIMEOUT_MS });
     },
@@ -40,6 +49,10 @@ export function useStylist() {
     onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.stylistStatus }),
   });
 
+  // The closet can change on other screens, which makes the reason for a missing result obsolete.
+  const { isPending, reset } = mutation;
+  useEffect(() => (isPending ? undefined : navigation.addListener('blur', reset)), [isPending, navigation, reset]);
+
   function regenerateOutfits() {
     if (!result) return;
     const { request, suggestions } = result;
@@ -49,13 +62,13 @@ export function useStylist() {
 
   function clearResult() {
     setResult(undefined);
-    mutation.reset();
+    reset();
   }
 
   return {
     result,
     error: mutation.error,
-    isGenerating: mutation.isPending,
+    isGenerating: isPending,
     isLatestResultEmpty: mutation.data?.outfits.length === 0,
     generateOutfits: mutation.mutate,
     regenerateOutfits,

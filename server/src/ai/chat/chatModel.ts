@@ -14,7 +14,8 @@ export interface ChatModel {
   requestJson<Schema extends z.ZodType>(request: JsonRequest<Schema>): Promise<z.output<Schema>>;
 }
 
-const MAX_RESPONSE_TOKEN_COUNT = 700;
+/** Includes the tokens that a reasoning model generates before its reply. */
+const MAX_RESPONSE_TOKEN_COUNT = 2000;
 
 /** Returns `undefined` when no chat model is configured. */
 export function createChatModel({ chatModelUrl, chatModelName, chatModelApiKey }: ChatSettings): ChatModel | undefined {
@@ -26,7 +27,7 @@ export function createChatModel({ chatModelUrl, chatModelName, chatModelApiKey }
       const completion = await client.chat.completions.create(
         {
           model: chatModelName,
-          max_tokens: MAX_RESPONSE_TOKEN_COUNT,
+          max_completion_tokens: MAX_RESPONSE_TOKEN_COUNT,
           messages: [
             { role: 'system', content: instructions },
             { role: 'user', content },

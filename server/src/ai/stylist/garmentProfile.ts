@@ -6,6 +6,7 @@ import type { Garment } from './outfitRequest.ts';
 /** A garment's styling attributes, combined from its fields and its photo. Scales are those of `GarmentTraits`. */
 export interface GarmentProfile {
   category: Category;
+  garmentType: GarmentType | null;
   /** The user-facing noun; it is specific only when the name, a tag or a confident photo analysis supports it. */
   noun: string;
   /** The name, tags and inferred attributes, from `normalizeWords`. */
@@ -28,10 +29,10 @@ const TYPED_SYNONYMS: Partial<Record<GarmentType, string[]>> = {
   'leather jacket': ['biker jacket'],
   'denim jacket': ['trucker jacket'],
   'rain jacket': ['raincoat', 'anorak'],
-  'puffer jacket': ['puffer', 'quilted jacket', 'quilted coat', 'down jacket'],
+  'puffer jacket': ['puffer', 'padded coat', 'down coat', 'quilted jacket', 'quilted coat', 'down jacket'],
   'fleece jacket': ['fleece'],
   'trench coat': ['trench'],
-  heels: ['heeled sandals', 'court shoes', 'stilettos'],
+  heels: ['heeled sandals', 'heel sandals', 'slingbacks', 'court shoes', 'stilettos'],
   'dress shoes': ['brogues', 'derby shoes', 'oxfords'],
   'outdoor boots': ['wellies', 'walking boots', 'snow boots'],
   'tote bag': ['tote'],
@@ -112,16 +113,16 @@ export function buildGarmentProfile({
   const analysis =
     description?.garmentType && GARMENT_TRAITS[description.garmentType].category === category ? description : undefined;
   const traits = typePhrase ? GARMENT_TRAITS[typePhrase.type] : (analysis ?? NEUTRAL_TRAITS);
-  const words =
-    typedWords +
-    normalizeWords([typePhrase?.type ?? analysis?.garmentType, description?.pattern, description?.material].join(' '));
+  const garmentType = typePhrase?.type ?? analysis?.garmentType ?? null;
+  const words = typedWords + normalizeWords([garmentType, description?.pattern, description?.material].join(' '));
   const seasonWarmth =
     season.length > 0 ? computeMean(season.map((seasonName) => SEASON_WARMTH[seasonName])) : undefined;
   const analysedNoun = analysis && analysis.typeConfidence >= MIN_NOUN_CONFIDENCE ? analysis.garmentType : null;
 
   return {
     category,
-    noun: typePhrase?.phrase ?? analysedNoun ?? CATEGORY_NOUNS[category],
+    garmentType,
+    noun: (typePhrase?.phrase ?? analysedNoun ?? CATEGORY_NOUNS[category]).replace(/\bt-?shirt/, 'T-shirt'),
     words,
     colours: colours.length > 0 ? colours : (description?.colours ?? []),
     formality: combineEstimates(

@@ -1,4 +1,5 @@
 import type { Colour } from '@hemlore/contract';
+import type { GarmentType } from '../garmentTypes.ts';
 import { buildGarmentProfile, type GarmentProfile } from './garmentProfile.ts';
 import { hasKeyword, parseKeywords } from './keywords.ts';
 import type { Garment } from './outfitRequest.ts';
@@ -16,6 +17,14 @@ const HARMONIOUS_ACCENTS: Partial<Record<Colour, Colour[]>> = {
 
 const SKIRT_KEYWORDS = parseKeywords('skirt');
 const LACE_UP_KEYWORDS = parseKeywords('dress shoes,lace-up');
+
+/** Each pair of types that are not worn together is listed under one of the two. */
+const INCOMPATIBLE_TYPES: Partial<Record<GarmentType, GarmentType[]>> = {
+  belt: ['joggers', 'leggings', 'sports shorts', 'evening dress'],
+  socks: ['sandals', 'slides', 'heels', 'flats'],
+  cardigan: ['jumper', 'hoodie', 'sweatshirt', 'jumper dress'],
+};
+const SHIRT_ONLY_TYPES: GarmentType[] = ['tie', 'waistcoat'];
 
 const MAX_COMPATIBLE_CLASH = 0.12;
 
@@ -35,16 +44,26 @@ function measureColourClash(first: GarmentProfile, second: GarmentProfile): numb
   return isHarmonious ? 0.08 : 0.4;
 }
 
-function isSkirtWithLaceUps(garment: GarmentProfile, shoes: GarmentProfile): boolean {
-  const hasSkirt = garment.category === 'dress' || hasKeyword(garment.words, SKIRT_KEYWORDS);
-  return hasSkirt && shoes.category === 'shoes' && hasKeyword(shoes.words, LACE_UP_KEYWORDS);
+function hasSkirt({ category, words }: GarmentProfile): boolean {
+  return category === 'dress' || hasKeyword(words, SKIRT_KEYWORDS);
+}
+
+/** Applies the rules of the first garment only. */
+function measureShapeClash({ category, garmentType, words }: GarmentProfile, other: GarmentProfile): number {
+  if (category === 'shoes') return hasSkirt(other) && hasKeyword(words, LACE_UP_KEYWORDS) ? 0.15 : 0;
+  if (!garmentType) return 0;
+  const isIncompatible = SHIRT_ONLY_TYPES.includes(garmentType)
+    ? hasSkirt(other) || (other.category === 'top' && other.garmentType !== 'shirt')
+    : INCOMPATIBLE_TYPES[garmentType]?.some((type) => type === other.garmentType);
+  return isIncompatible ? 1.5 : 0;
 }
 
 /** Measures how badly two garments combine in colour, shape, pattern, formality and warmth; 0 is no clash. */
 export function measureClash(first: GarmentProfile, second: GarmentProfile): number {
   return (
     measureColourClash(first, second) +
-    (isSkirtWithLaceUps(first, second) || isSkirtWithLaceUps(second, first) ? 0.15 : 0) +
+    measureShapeClash(first, second) +
+    measureShapeClash(second, first) +
     (first.isPatterned && second.isPatterned ? 0.4 : 0) +
     Math.max(0, Math.abs(first.formality - second.formality) - 0.3) +
     Math.max(0, Math.abs(first.warmth - second.warmth) - 0.45)

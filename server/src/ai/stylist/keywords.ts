@@ -1,10 +1,13 @@
 import { foldText } from '@hemlore/contract';
 
+/** "Shorts", "flats", "heels" and "races" keep their ending, because the singular has another meaning. */
+const PLURAL_ENDING_PATTERN = /(?<!s| short| flat| heel| race)s(?= )/g;
+
 /** Folds case and accents, drops plural endings and surrounds each word with spaces, for whole-word `includes` tests. */
 export function normalizeWords(text: string): string {
-  return ` ${foldText(text)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim()} `.replace(/(?<!s)s(?= )/g, '');
+  const words = foldText(text).replace(/[^\p{L}\p{N}]+/gu, ' ');
+  // "Lace-up" becomes one word, so that it does not match the fabric.
+  return ` ${words.trim()} `.replace(PLURAL_ENDING_PATTERN, '').replaceAll(' lace up', ' laceup');
 }
 
 /** Parses a comma-separated list of phrases. */

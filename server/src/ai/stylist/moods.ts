@@ -8,6 +8,8 @@ export interface MoodStyle {
   patternScore: number;
   preferredKeywords: string[];
   preferredColours: Colour[];
+  /** What a rationale says of a piece that has one of `preferredKeywords`. */
+  effect: { verb: string; complement: string };
 }
 
 const STYLES_BY_MOOD: Record<MoodPreset, MoodStyle> = {
@@ -17,6 +19,7 @@ const STYLES_BY_MOOD: Record<MoodPreset, MoodStyle> = {
     patternScore: -0.05,
     preferredKeywords: parseKeywords('tailored,blazer,classic,elegant,silk,loafers'),
     preferredColours: [],
+    effect: { verb: 'add', complement: 'polish' },
   },
   Relaxed: {
     synonyms: parseKeywords('relaxed,casual,easy,comfortable,comfy,chill,laid back'),
@@ -24,6 +27,7 @@ const STYLES_BY_MOOD: Record<MoodPreset, MoodStyle> = {
     patternScore: 0,
     preferredKeywords: parseKeywords('casual,oversized,linen,jeans,trainers,flats'),
     preferredColours: [],
+    effect: { verb: 'keep', complement: 'it relaxed' },
   },
   Bold: {
     synonyms: parseKeywords('bold,playful,colourful,colorful,bright,fun,happy,daring'),
@@ -31,6 +35,7 @@ const STYLES_BY_MOOD: Record<MoodPreset, MoodStyle> = {
     patternScore: 0.15,
     preferredKeywords: parseKeywords('bold,sequin,glitter,statement'),
     preferredColours: ['red', 'pink', 'orange', 'yellow', 'green', 'purple', 'gold'],
+    effect: { verb: 'make', complement: 'a statement' },
   },
   Minimal: {
     synonyms: parseKeywords('minimal,minimalist,simple,clean,understated,calm,quiet'),
@@ -38,6 +43,7 @@ const STYLES_BY_MOOD: Record<MoodPreset, MoodStyle> = {
     patternScore: -0.35,
     preferredKeywords: parseKeywords('minimal,classic'),
     preferredColours: ['black', 'white', 'grey', 'beige', 'navy'],
+    effect: { verb: 'keep', complement: 'it simple' },
   },
   Romantic: {
     synonyms: parseKeywords('romantic,soft,dreamy,pretty,flirty'),
@@ -45,6 +51,7 @@ const STYLES_BY_MOOD: Record<MoodPreset, MoodStyle> = {
     patternScore: 0,
     preferredKeywords: parseKeywords('romantic,floral,lace,ruffle,silk,satin,tulle,bow'),
     preferredColours: ['pink', 'red', 'white', 'beige'],
+    effect: { verb: 'add', complement: 'a little romance' },
   },
   Cosy: {
     synonyms: parseKeywords('cosy,cozy,snug,warm,tired'),
@@ -52,6 +59,7 @@ const STYLES_BY_MOOD: Record<MoodPreset, MoodStyle> = {
     patternScore: 0,
     preferredKeywords: parseKeywords('cosy,knit,jumper,cardigan,roll-neck,wool,cashmere,scarf,fleece'),
     preferredColours: ['beige', 'brown', 'grey'],
+    effect: { verb: 'keep', complement: 'it cosy' },
   },
   Edgy: {
     synonyms: parseKeywords('edgy,rock,punk,dark,moody,grunge,cool'),
@@ -59,6 +67,7 @@ const STYLES_BY_MOOD: Record<MoodPreset, MoodStyle> = {
     patternScore: 0,
     preferredKeywords: parseKeywords('edgy,leather,biker,boots,distressed,streetwear,chunky'),
     preferredColours: ['black', 'silver'],
+    effect: { verb: 'give', complement: 'it an edge' },
   },
 };
 

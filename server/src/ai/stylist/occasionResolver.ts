@@ -1,6 +1,6 @@
 import { ModelUnavailableError, type VisionProvider } from '../aiProvider.ts';
 import { computeDotProduct } from '../vectors.ts';
-import { hasKeyword, normalizeWords, parseKeywords } from './keywords.ts';
+import { normalizeWords, parseKeywords } from './keywords.ts';
 import { DEFAULT_OCCASION_STYLE, OCCASION_STYLES, type OccasionStyle } from './occasions.ts';
 
 const EMBEDDED_PHRASE_COUNT = 3;
@@ -9,6 +9,18 @@ const formatPrompt = (occasion: string) => `clothes to wear for ${occasion}`;
 const STYLE_PROMPTS = OCCASION_STYLES.map(({ phrases }) =>
   formatPrompt(phrases.split(',', EMBEDDED_PHRASE_COUNT).join(', ')),
 );
+
+const STYLE_KEYWORDS = OCCASION_STYLES.flatMap((style) =>
+  parseKeywords(style.phrases).map((keyword) => ({ style, keyword })),
+);
+
+/** Ignores a phrase that is part of a longer match, such as "running" in "running errands". */
+function findNamedStyle(occasion: string): OccasionStyle | undefined {
+  const words = normalizeWords(occasion);
+  const matches = STYLE_KEYWORDS.filter(({ keyword }) => words.includes(keyword));
+  return matches.find((match) => !matches.some((other) => other !== match && other.keyword.includes(match.keyword)))
+    ?.style;
+}
 
 export type OccasionResolver = (occasion: string, signal: AbortSignal) => Promise<OccasionStyle>;
 
@@ -29,9 +41,6 @@ export function createOccasionResolver(visionProvider: Pick<VisionProvider, 'emb
     }
   }
 
-  return async (occasion, signal) => {
-    const words = normalizeWords(occasion);
-    const namedStyle = OCCASION_STYLES.find(({ phrases }) => hasKeyword(words, parseKeywords(phrases)));
-    return namedStyle ?? (await findNearestStyle(occasion, signal)) ?? DEFAULT_OCCASION_STYLE;
-  };
+  return async (occasion, signal) =>
+    findNamedStyle(occasion) ?? (await findNearestStyle(occasion, signal)) ?? DEFAULT_OCCASION_STYLE;
 }

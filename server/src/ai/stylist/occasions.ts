@@ -40,14 +40,6 @@ const STYLES_BY_OCCASION = {
     avoidedKeywords: parseKeywords('denim,jeans,shorts,trainers,t-shirt'),
     nameEndings: ['for the ceremony', 'for the toast', 'for the first dance'],
   },
-  'Black tie': {
-    phrases: 'black tie,white tie,gala,opera,ball,formal,prom,awards,red carpet',
-    formality: 0.95,
-    isDressy: true,
-    preferredKeywords: parseKeywords('evening,formal,elegant,silk,satin,velvet'),
-    avoidedKeywords: parseKeywords('denim,jeans,shorts,trainers,t-shirt'),
-    nameEndings: ['for the big night', 'under the lights', 'at its finest'],
-  },
   'Job interview': {
     phrases: 'interview,presentation,pitch,court hearing,board meeting',
     formality: 0.8,
@@ -56,13 +48,22 @@ const STYLES_BY_OCCASION = {
     avoidedKeywords: parseKeywords(`${EVENING_KEYWORDS},shorts,mini,jeans`),
     nameEndings: ['and ready', 'for a first impression', 'with confidence'],
   },
+  'Black tie': {
+    phrases: 'black tie,white tie,gala,opera,ball,formal,prom,awards,red carpet',
+    formality: 0.95,
+    isDressy: true,
+    preferredKeywords: parseKeywords('evening,formal,elegant,silk,satin,velvet'),
+    avoidedKeywords: parseKeywords('denim,jeans,shorts,trainers,t-shirt'),
+    nameEndings: ['for the big night', 'under the lights', 'at its finest'],
+  },
   Workout: {
-    phrases: 'workout,work out,working out,gym,yoga,jog,jogging,marathon,running,tennis,pilates,sport,exercise,cycling',
+    phrases:
+      'workout,work out,working out,gym,yoga,jog,jogging,marathon,run,running,race,tennis,pilates,sport,exercise,cycling',
     formality: 0.03,
     maxWarmth: 0.45,
     preferredKeywords: parseKeywords('sporty,sports,gym,running,training,leggings,joggers,trainers,drawstring'),
     avoidedKeywords: parseKeywords(
-      'denim,jeans,dress,sundress,skirt,slides,sandals,slippers,boots,sequin,leather,trousers,chinos',
+      'denim,jeans,dress,sundress,skirt,slides,sandals,slippers,boots,flats,loafers,sequin,leather,trousers,chinos',
     ),
     nameEndings: ['on the move', 'for the warm-up', 'at full pace'],
   },
@@ -112,7 +113,7 @@ const STYLES_BY_OCCASION = {
     nameEndings: ['on view', 'for opening night', 'in the frame'],
   },
   Work: {
-    phrases: 'work,office,meeting,business,conference,client,teaching',
+    phrases: 'work,office,meeting,business,conference,client,teaching,formal meeting,business formal,walk to work',
     formality: 0.7,
     preferredKeywords: parseKeywords('work,tailored,blazer,classic,loafers'),
     avoidedKeywords: parseKeywords(`${EVENING_KEYWORDS},shorts,distressed`),
@@ -126,14 +127,15 @@ const STYLES_BY_OCCASION = {
     nameEndings: ['in transit', 'for the journey', 'on arrival'],
   },
   Weekend: {
-    phrases: 'weekend,brunch,market,picnic,pub,coffee,cinema,bowling,barbecue,festival,concert,gig,shopping',
+    phrases:
+      'weekend,brunch,market,picnic,pub,coffee,cinema,bowling,barbecue,festival,concert,gig,shopping,ball game,coffee date,brunch date,cinema date',
     formality: 0.33,
     preferredKeywords: parseKeywords('casual,denim,jeans'),
     avoidedKeywords: parseKeywords(`${EVENING_KEYWORDS},slippers`),
     nameEndings: ['off duty', 'on Saturday', 'for a slow Sunday'],
   },
   Everyday: {
-    phrases: 'everyday,errands,casual,school,class,university,lunch',
+    phrases: 'everyday,errands,casual,school,class,university,lunch,running errands,school run,book club,lunch date',
     formality: 0.42,
     avoidedKeywords: parseKeywords(`${EVENING_KEYWORDS},slippers`),
     nameEndings: ['for today', 'made easy', 'about town'],

@@ -1,9 +1,13 @@
 import type { SuggestedOutfit } from '@hemlore/contract';
 import { getAccentColour } from './harmony.ts';
+import { hasKeyword } from './keywords.ts';
 import { MIN_COLD_WARMTH } from './outfitSearch.ts';
 import type { ScoredPiece, StyleTarget } from './pieceScoring.ts';
 
 const MIN_NOTABLE_UNWORN_DAYS = 28;
+const MAX_DAYS_IN_WEEKS = 84;
+const MIN_NOTABLE_FORMALITY_GAP = 0.4;
+const MIN_SMART_FORMALITY = 0.6;
 const MIN_WARM_LAYER_WARMTH = 0.7;
 const listFormat = new Intl.ListFormat('en-GB');
 
@@ -11,7 +15,7 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function formatClause({ noun }: ScoredPiece, verb: string): string {
+function formatClause(noun: string, verb: string): string {
   const isPlural = /[^s]s$/.test(noun);
   return `The ${noun} ${verb}${isPlural ? '' : 's'}`;
 }
@@ -26,37 +30,69 @@ function describeColourRepeat(pieces: ScoredPiece[]): string | undefined {
       ({ colours }) => colours.length === 1 && multicolouredPiece.colours.some((colour) => colour === colours[0]),
     );
     if (piece)
-      return `${formatClause(piece, 'pick')} up the ${piece.colours.join()} in the ${multicolouredPiece.noun}.`;
+      return `${formatClause(piece.noun, 'pick')} up the ${piece.colours.join()} in the ${multicolouredPiece.noun}.`;
   }
   return undefined;
 }
 
 /** Describes the palette as a whole, which requires a known colour for every piece. */
-function describePalette(pieces: ScoredPiece[]): string | undefined {
+function describePalette(pieces: ScoredPiece[], target: StyleTarget): string | undefined {
   if (pieces.some(({ colours }) => colours.length === 0)) return undefined;
   const mainColours = listMainColours(pieces);
-  if (mainColours.length === 1) return `All ${mainColours.join()}, so the shapes do the talking.`;
+  if (mainColours.length === 1) {
+    return pieces.some(({ colours, isPatterned }) => colours.length > 1 || isPatterned)
+      ? `${capitalizeText(mainColours.join())} runs through every piece.`
+      : `All ${mainColours.join()}, so the shapes do the talking.`;
+  }
 
   const accentPieces = pieces.filter((piece) => getAccentColour(piece));
-  const neutralColours = listMainColours(pieces.filter((piece) => !accentPieces.includes(piece)));
-  if (accentPieces.length === 0) return `An easy palette of ${listFormat.format(mainColours)}.`;
-  if (accentPieces.length > 2 || neutralColours.length === 0) return undefined;
-  const accents = listFormat.format(accentPieces.map(formatPiece));
-  return `${capitalizeText(listFormat.format(neutralColours))} ${neutralColours.length === 1 ? 'lets' : 'let'} the ${accents} stand out.`;
+  const neutralPieces = pieces.filter((piece) => !accentPieces.includes(piece));
+  // Blue is neutral only on denim.
+  const neutralColours = listMainColours(neutralPieces).map((colour) => (colour === 'blue' ? 'denim' : colour));
+  const neutrals = capitalizeText(listFormat.format(neutralColours));
+  if (accentPieces.length === 0) {
+    return `${neutrals} make an ${target.formality >= MIN_SMART_FORMALITY ? 'understated' : 'easy'} palette.`;
+  }
+  const [neutralPiece] = neutralPieces;
+  const [firstAccentPiece, secondAccentPiece] = accentPieces;
+  if (pieces.length === 2 && firstAccentPiece && secondAccentPiece) {
+    return `${formatClause(formatPiece(secondAccentPiece), 'play')} off the ${formatPiece(firstAccentPiece)}.`;
+  }
+  if (!neutralPiece || accentPieces.length > 2) return undefined;
+  const isSingleAccent = listMainColours(accentPieces).length === 1;
+  const accents = accentPieces.map((piece, index) => (isSingleAccent && index > 0 ? piece.noun : formatPiece(piece)));
+  const clause =
+    neutralPieces.length === 1
+      ? formatClause(formatPiece(neutralPiece), 'let')
+      : `${neutrals} ${neutralColours.length === 1 ? 'pieces let' : 'let'}`;
+  return `${clause} the ${listFormat.format(accents)} stand out.`;
 }
 
 function formatPiece({ colours, noun }: ScoredPiece): string {
   return [...colours.slice(0, 1), noun].join(' ');
 }
 
-function describePracticalBenefit(pieces: ScoredPiece[], target: StyleTarget): string {
+function formatDuration(dayCount: number): string {
+  return dayCount <= MAX_DAYS_IN_WEEKS ? `${Math.floor(dayCount / 7)} weeks` : `${Math.round(dayCount / 30.4)} months`;
+}
+
+function describeUnderdressedPieces(pieces: ScoredPiece[], target: StyleTarget): string | undefined {
+  const casualPieces = pieces.filter(({ formality }) => target.formality - formality >= MIN_NOTABLE_FORMALITY_GAP);
+  if (casualPieces.length === 0) return undefined;
+  return `The ${listFormat.format(casualPieces.map(({ noun }) => noun))} may feel casual for this occasion.`;
+}
+
+function describeBenefit(pieces: ScoredPiece[], target: StyleTarget): string {
   const longestUnwornDays = Math.max(...pieces.map(({ daysSinceWorn }) => daysSinceWorn ?? 0));
   const unwornPiece = pieces.find(({ daysSinceWorn }) => daysSinceWorn === longestUnwornDays);
   if (unwornPiece && longestUnwornDays >= MIN_NOTABLE_UNWORN_DAYS) {
-    return `You last wore the ${unwornPiece.noun} ${Math.floor(longestUnwornDays / 7)} weeks ago.`;
+    return `You last wore the ${unwornPiece.noun} ${formatDuration(longestUnwornDays)} ago.`;
   }
+  const { mood } = target;
+  const moodPiece = pieces.find(({ words }) => hasKeyword(words, mood?.preferredKeywords));
+  if (mood && moodPiece) return `${formatClause(moodPiece.noun, mood.effect.verb)} ${mood.effect.complement}.`;
   const warmLayer = pieces.find(({ category, warmth }) => category === 'outerwear' && warmth >= MIN_WARM_LAYER_WARMTH);
-  return warmLayer && target.warmth >= MIN_COLD_WARMTH ? `${formatClause(warmLayer, 'keep')} out the cold.` : '';
+  return warmLayer && target.warmth >= MIN_COLD_WARMTH ? `${formatClause(warmLayer.noun, 'keep')} out the cold.` : '';
 }
 
 /** Names an outfit and writes its rationale from the attributes of `pieces` alone. */
@@ -64,12 +100,14 @@ export function describeOutfit(pieces: ScoredPiece[], target: StyleTarget, outfi
   const leadColour = pieces.map(getAccentColour).find(Boolean) ?? listMainColours(pieces)[0] ?? 'dressed';
   const colourSentence =
     describeColourRepeat(pieces) ??
-    describePalette(pieces) ??
+    describePalette(pieces, target) ??
     `Your ${listFormat.format(pieces.map(formatPiece))}, worn together.`;
   const unmentionedPieces = pieces.filter(({ noun }) => !colourSentence.includes(noun));
+  const note = describeUnderdressedPieces(pieces, target) ?? describeBenefit(unmentionedPieces, target);
+  const { nameEndings } = target.occasion;
   return {
-    name: capitalizeText([leadColour, target.occasion.nameEndings[outfitIndex]].join(' ')),
+    name: capitalizeText([leadColour, nameEndings[outfitIndex % nameEndings.length]].join(' ')),
     pieceIds: pieces.map(({ id }) => id),
-    rationale: `${colourSentence} ${describePracticalBenefit(unmentionedPieces, target)}`.trim(),
+    rationale: `${colourSentence} ${note}`.trim(),
   };
 }

@@ -17,15 +17,11 @@ export function createOutfitProvider(
   return {
     async generateOutfits(request) {
       const target = buildStyleTarget(request, await resolveOccasion(request.occasion, request.signal));
-      if (chatModel && request.hasAiConsent) {
-        const shortlist = searchOutfits(request, target, CHAT_SHORTLIST_OUTFIT_COUNT).map((pieces) =>
-          pieces.map(({ id }) => id),
-        );
-        return shortlist.length > 0 ? requestChatOutfits(chatModel, request, shortlist) : [];
-      }
-      return searchOutfits(request, target, MAX_SUGGESTED_OUTFIT_COUNT).map((pieces, index) =>
-        describeOutfit(pieces, target, index),
-      );
+      const findOutfits = (maxCount: number) =>
+        searchOutfits(request, target, maxCount).map((pieces, index) => describeOutfit(pieces, target, index));
+      if (!chatModel || !request.hasAiConsent) return findOutfits(MAX_SUGGESTED_OUTFIT_COUNT);
+      const shortlist = findOutfits(CHAT_SHORTLIST_OUTFIT_COUNT);
+      return shortlist.length > 0 ? requestChatOutfits(chatModel, request, shortlist) : [];
     },
   };
 }

@@ -1,4 +1,5 @@
 import { type Category, MIN_OUTFIT_PIECE_COUNT } from '@hemlore/contract';
+import type { GarmentType } from '../garmentTypes.ts';
 import { computeMean } from './garmentProfile.ts';
 import { measureClash } from './harmony.ts';
 import type { OutfitRequest } from './outfitRequest.ts';
@@ -21,8 +22,17 @@ const SHORTLIST_SIZES: Record<Category, number> = {
 const MIN_LAYERING_WARMTH = 0.3;
 export const MIN_COLD_WARMTH = 0.55;
 const MIN_FINISHING_SCORE = -0.15;
+const REPEATED_BASE_PENALTY = 0.25;
+const SPECIAL_PURPOSE_SHOE_TYPES: GarmentType[] = ['slides', 'slippers', 'outdoor boots'];
+const FALLBACK_SHOE_TOLERANCE = { excessFormality: 0.25, warmth: 0.65, score: 0.2 };
 
 type Combination = ScoredPiece[];
+
+interface SearchScope {
+  anchor?: ScoredPiece;
+  /** Multiplies `SHORTLIST_SIZES`. */
+  shortlistScale: number;
+}
 
 function combineOptions(combinations: Combination[], options: Combination[]): Combination[] {
   return combinations.flatMap((combination) => options.map((option) => [...combination, ...option]));
@@ -32,25 +42,26 @@ function sumClashes(piece: ScoredPiece, others: Combination): number {
   return others.reduce((sum, other) => sum + measureClash(piece, other), 0);
 }
 
-function listOptions(pieces: ScoredPiece[], category: Category, anchor: ScoredPiece | undefined): Combination[] {
+function listOptions(
+  pieces: ScoredPiece[],
+  category: Category,
+  { anchor, shortlistScale }: SearchScope,
+): Combination[] {
   if (anchor?.category === category) return [[anchor]];
   return pieces
     .filter((piece) => piece.category === category)
-    .slice(0, SHORTLIST_SIZES[category])
+    .slice(0, SHORTLIST_SIZES[category] * shortlistScale)
     .map((piece) => [piece]);
 }
 
 /** Lists, in order of preference: suitable dresses and top-and-bottom pairs, any of those, and single garments. */
-function listBaseTiers(
-  pieces: ScoredPiece[],
-  suitablePieces: ScoredPiece[],
-  anchor: ScoredPiece | undefined,
-): Combination[][] {
+function listBaseTiers(pieces: ScoredPiece[], suitablePieces: ScoredPiece[], scope: SearchScope): Combination[][] {
+  const { anchor } = scope;
   const listCompleteBases = (candidates: ScoredPiece[]) => [
-    ...listOptions(candidates, 'dress', anchor),
-    ...combineOptions(listOptions(candidates, 'top', anchor), listOptions(candidates, 'bottom', anchor)),
+    ...listOptions(candidates, 'dress', scope),
+    ...combineOptions(listOptions(candidates, 'top', scope), listOptions(candidates, 'bottom', scope)),
   ];
-  const singleGarments = [...listOptions(pieces, 'top', anchor), ...listOptions(pieces, 'bottom', anchor)];
+  const singleGarments = [...listOptions(pieces, 'top', scope), ...listOptions(pieces, 'bottom', scope)];
   const respectsAnchor = (base: Combination) =>
     !anchor || !BASE_CATEGORIES.includes(anchor.category) || base.includes(anchor);
   const tiers = [listCompleteBases(suitablePieces), listCompleteBases(pieces), singleGarments];
@@ -83,7 +94,7 @@ function finishOutfit(
   const outfit = anchor && !clothing.includes(anchor) ? [...clothing, anchor] : [...clothing];
   for (const category of ['bag', 'accessory'] as const) {
     if (anchor?.category === category) continue;
-    const [best] = listOptions(suitablePieces, category, undefined)
+    const [best] = listOptions(suitablePieces, category, { shortlistScale: 1 })
       .flat()
       .map((piece) => ({
         piece,
@@ -95,36 +106,67 @@ function finishOutfit(
   return outfit;
 }
 
+/** Returns the suitable shoes or, since an outfit needs some, the everyday pairs with the highest scores. */
+function selectShoes(pieces: ScoredPiece[], target: StyleTarget): ScoredPiece[] {
+  const shoes = pieces.filter(({ category }) => category === 'shoes');
+  if (shoes.some(({ isSuitable }) => isSuitable)) return shoes.filter(({ isSuitable }) => isSuitable);
+  return shoes
+    .filter(
+      ({ garmentType, formality, warmth }) =>
+        !SPECIAL_PURPOSE_SHOE_TYPES.some((type) => type === garmentType) &&
+        formality - target.formality <= FALLBACK_SHOE_TOLERANCE.excessFormality &&
+        Math.abs(warmth - target.warmth) <= FALLBACK_SHOE_TOLERANCE.warmth,
+    )
+    .filter(({ score }, _index, [best]) => best && best.score - score <= FALLBACK_SHOE_TOLERANCE.score);
+}
+
+function listCombinations(pieces: ScoredPiece[], target: StyleTarget, scope: SearchScope): Combination[] {
+  const { anchor } = scope;
+  const suitablePieces = pieces.filter(({ isSuitable }) => isSuitable);
+  const shoeOptions = listOptions(selectShoes(pieces, target), 'shoes', scope);
+  const layerOptions = listOptions(target.warmth >= MIN_LAYERING_WARMTH ? suitablePieces : [], 'outerwear', scope);
+  for (const bases of listBaseTiers(pieces, suitablePieces, scope)) {
+    const layeredBases = combineOptions(bases, anchor?.category === 'outerwear' ? layerOptions : [[], ...layerOptions]);
+    const combinations = combineOptions(layeredBases, shoeOptions.length > 0 ? shoeOptions : [[]]).filter(
+      (clothing) =>
+        clothing.length >= MIN_OUTFIT_PIECE_COUNT ||
+        finishOutfit(clothing, suitablePieces, anchor, []).length >= MIN_OUTFIT_PIECE_COUNT,
+    );
+    if (combinations.length > 0) return combinations;
+  }
+  return [];
+}
+
+/** Returns a predicate: whether one of `outfits` has the same pieces in `categories` as a given combination. */
+function createOutfitMatcher(outfits: Combination[], categories: Category[]) {
+  const getKey = (outfit: Combination) =>
+    getOutfitKey(outfit.filter(({ category }) => categories.includes(category)).map(({ id }) => id));
+  const keys = new Set(outfits.map(getKey));
+  return (combination: Combination) => keys.has(getKey(combination));
+}
+
 /** Finds up to `maxCount` high-scoring outfits that differ from each other and from `request.excludedOutfits`. */
 export function searchOutfits(request: OutfitRequest, target: StyleTarget, maxCount: number): ScoredPiece[][] {
   const pieces = scorePieces(request, target);
   const suitablePieces = pieces.filter(({ isSuitable }) => isSuitable);
   const anchor = pieces.find(({ id }) => id === request.anchorPieceId);
+  const excludedOutfits = request.excludedOutfits.map((pieceIds) => pieces.filter(({ id }) => pieceIds.includes(id)));
+  const isExcluded = createOutfitMatcher(excludedOutfits, CLOTHING_CATEGORIES);
+  const hasRepeatedBase = createOutfitMatcher(excludedOutfits, BASE_CATEGORIES);
 
-  const shoeOptions = listOptions(suitablePieces, 'shoes', anchor);
-  const layerOptions = listOptions(target.warmth >= MIN_LAYERING_WARMTH ? suitablePieces : [], 'outerwear', anchor);
-  const expandBases = (bases: Combination[]) => {
-    const layeredBases = combineOptions(bases, anchor?.category === 'outerwear' ? layerOptions : [[], ...layerOptions]);
-    return combineOptions(layeredBases, shoeOptions.length > 0 ? shoeOptions : [[]]).filter(
-      (clothing) =>
-        clothing.length >= MIN_OUTFIT_PIECE_COUNT ||
-        finishOutfit(clothing, suitablePieces, anchor, []).length >= MIN_OUTFIT_PIECE_COUNT,
-    );
-  };
-  const combinations =
-    listBaseTiers(pieces, suitablePieces, anchor)
-      .map(expandBases)
-      .find((tier) => tier.length > 0) ?? [];
+  /** Doubles the shortlists until enough combinations remain, or until that adds none. */
+  function listNewCombinations(shortlistScale: number, previousCount: number): Combination[] {
+    const combinations = listCombinations(pieces, target, { anchor, shortlistScale });
+    const newCombinations = combinations.filter((clothing) => !isExcluded(clothing));
+    return newCombinations.length >= maxCount || combinations.length === previousCount
+      ? newCombinations
+      : listNewCombinations(2 * shortlistScale, combinations.length);
+  }
 
-  const clothingIds = new Set(
-    pieces.filter(({ category }) => CLOTHING_CATEGORIES.includes(category)).map(({ id }) => id),
-  );
-  const excludedKeys = new Set(
-    request.excludedOutfits.map((pieceIds) => getOutfitKey(pieceIds.filter((id) => clothingIds.has(id)))),
-  );
-  const candidates = combinations
-    .filter((clothing) => !excludedKeys.has(getOutfitKey(clothing.map(({ id }) => id))))
-    .map((clothing) => ({ clothing, score: scoreCombination(clothing, target) }));
+  const candidates = listNewCombinations(1, 0).map((clothing) => ({
+    clothing,
+    score: scoreCombination(clothing, target) - (hasRepeatedBase(clothing) ? REPEATED_BASE_PENALTY : 0),
+  }));
 
   const outfits: Combination[] = [];
   while (outfits.length < maxCount) {

@@ -27,7 +27,13 @@ const WEATHER_KEYWORDS = [
   { keywords: parseKeywords('beach,pool'), warmth: 0.05 },
 ];
 
+const DRESS_CODE_KEYWORDS = [
+  { keywords: parseKeywords('smart casual,business casual'), maxFormality: 0.62 },
+  { keywords: parseKeywords('casual,informal,relaxed,low key'), maxFormality: 0.5 },
+];
+
 const INDOOR_WARMTH = 0.45;
+const MAX_EXCESS_ACCESSORY_WARMTH = 0.35;
 const MAX_SUITABLE_MISMATCH = 0.75;
 const FULL_RECENCY_SCORE_DAYS = 30;
 const REPEAT_PENALTY = 0.12;
@@ -36,10 +42,12 @@ export function buildStyleTarget(request: OutfitRequest, occasion: OccasionStyle
   const mood = findMoodStyle(request.mood);
   const words = normalizeWords(request.occasion);
   const statedWarmth = WEATHER_KEYWORDS.find(({ keywords }) => hasKeyword(words, keywords))?.warmth;
+  const dressCode = DRESS_CODE_KEYWORDS.find(({ keywords }) => hasKeyword(words, keywords));
+  const formality = Math.min(occasion.formality, dressCode?.maxFormality ?? 1) + (mood?.formalityOffset ?? 0);
   return {
-    occasion,
+    occasion: dressCode ? { ...occasion, isDressy: false } : occasion,
     mood,
-    formality: Math.min(0.95, Math.max(0, occasion.formality + (mood?.formalityOffset ?? 0))),
+    formality: Math.min(0.95, Math.max(0, formality)),
     warmth: statedWarmth ?? occasion.warmth ?? Math.min(SEASON_WARMTH[request.season], occasion.maxWarmth ?? 1),
   };
 }
@@ -56,6 +64,7 @@ function measureMismatch(piece: GarmentProfile, target: StyleTarget): number {
       : 1.5 * Math.max(0, warmth - piece.warmth - 0.2);
   const isAvoided =
     hasKeyword(piece.words, occasion.avoidedKeywords) ||
+    (piece.category === 'accessory' && piece.warmth - target.warmth > MAX_EXCESS_ACCESSORY_WARMTH) ||
     (piece.category === 'dress' && piece.colours.length > 0 && piece.colours[0] === occasion.avoidedDressColour);
   return Math.hypot(formalityMismatch, warmthMismatch) + Number(isAvoided);
 }
