@@ -21,7 +21,7 @@ export function AppProviders({ platformServices, apiUrl, children }: PropsWithCh
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <ActiveThemeProvider>
-              <ToastProvider>
+              <ToastProvider onUnexpectedError={platformServices.crashReporter.recordError}>
                 <ConfirmProvider>{children}</ConfirmProvider>
               </ToastProvider>
             </ActiveThemeProvider>

@@ -1,7 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
+import { useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Button } from '../components/ui/Button';
 import { ScrollScreen } from '../components/ui/ScrollScreen';
+import { queryKeys } from '../src/query/queryKeys';
 import { ACCOUNT, PIECE, RECORD_ID } from './support/fakeApi';
 import { renderApp, routeContext } from './support/renderApp';
 
@@ -51,22 +54,29 @@ test('a system back action on a changed form asks first', async () => {
   expect(await findHeading('My Closet')).toBeOnTheScreen();
 });
 
-test('a render error is reported and the screen recovers', async () => {
-  const renderError = new Error('render failed');
-  let shouldThrow = true;
+test('a render error and a failed action are reported, and Try again discards the response behind the error', async () => {
+  const [renderError, actionError] = [new Error('render failed'), new Error('action failed')];
+  let response = 'malformed';
   function ThrowingScreen() {
-    if (shouldThrow) throw renderError;
-    return <ScrollScreen title="Recovered">{null}</ScrollScreen>;
+    const { data } = useQuery({ queryKey: [...queryKeys.community, 'example'], queryFn: () => response });
+    if (data === 'malformed') throw renderError;
+    return (
+      <ScrollScreen title={data}>
+        <Button label="Run action" onPress={() => Promise.reject(actionError)} />
+      </ScrollScreen>
+    );
   }
   // React logs each error that a boundary catches.
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const memory = await renderApp({ url: '/throwing', extraRoutes: { './throwing.tsx': ThrowingScreen } });
 
   await findHeading('We’ve hit a snag');
-  expect(memory.reportedErrors).toEqual([renderError]);
-
   consoleError.mockRestore();
-  shouldThrow = false;
+  response = 'Recovered';
   await pressButton('Try again');
   expect(await findHeading('Recovered')).toBeOnTheScreen();
+
+  await pressButton('Run action');
+  await screen.findByText('Something went wrong. Please try again.');
+  expect(memory.reportedErrors).toEqual([renderError, actionError]);
 });

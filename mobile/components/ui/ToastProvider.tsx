@@ -11,6 +11,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { ApiError } from '../../src/api/apiError';
 import { getErrorMessage } from '../../src/api/errorMessages';
 import { Toast, type ToastOptions } from './Toast';
 
@@ -19,6 +20,7 @@ const TOAST_DURATION_MS = 3000;
 const EXTENDED_TOAST_DURATION_MS = 6000;
 
 type ShowToast = (options: ToastOptions) => void;
+type ErrorReporter = (error: unknown) => void;
 
 interface OutletState {
   toast: ToastOptions | null;
@@ -28,9 +30,14 @@ interface OutletState {
 }
 
 const ShowToastContext = createContext<ShowToast | null>(null);
+const ErrorReporterContext = createContext<ErrorReporter | undefined>(undefined);
 const OutletContext = createContext<OutletState | null>(null);
 
-export function ToastProvider({ children }: PropsWithChildren) {
+/** `onUnexpectedError` receives each error shown as a toast that is not an ApiError. */
+export function ToastProvider({
+  onUnexpectedError,
+  children,
+}: PropsWithChildren<{ onUnexpectedError?: ErrorReporter }>) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [outletIds, setOutletIds] = useState<string[]>([]);
 
@@ -53,10 +60,12 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ShowToastContext value={showToast}>
-      <OutletContext value={outletState}>
-        {children}
-        <ToastOutlet isRoot />
-      </OutletContext>
+      <ErrorReporterContext value={onUnexpectedError}>
+        <OutletContext value={outletState}>
+          {children}
+          <ToastOutlet isRoot />
+        </OutletContext>
+      </ErrorReporterContext>
     </ShowToastContext>
   );
 }
@@ -95,5 +104,12 @@ export function useToast(): ShowToast {
 /** Returns a function that shows the user-facing message of `error` as a toast. */
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();
-  return useCallback((error) => showToast({ message: getErrorMessage(error), tone: 'error' }), [showToast]);
+  const reportError = useContext(ErrorReporterContext);
+  return useCallback(
+    (error) => {
+      if (!(error instanceof ApiError)) reportError?.(error);
+      showToast({ message: getErrorMessage(error), tone: 'error' });
+    },
+    [reportError, showToast],
+  );
 }
