@@ -22,13 +22,15 @@ test('acceptance check 10: moderation', async ({ page, device, createDevice, cre
       body: { id: randomUUID(), name, brand: 'Quillon', category: 'bag', photoKey },
     });
   await createEntry('Genuine satchel');
-  const entry = await createEntry('Counterfeit satchel');
+  await createEntry('Counterfeit satchel');
   const moderatorDevice = await createDevice();
   const moderatorPage = moderatorDevice.page;
+  const satchelCards = getButton(page, /^(Genuine|Counterfeit) satchel/);
   const reportCard = moderatorPage.getByRole('article').filter({ hasText: 'Counterfeit satchel' });
 
   await test.step('a member reports the entry, and a missing reason keeps their note', async () => {
-    await device.openApp(await createMember(), `/entries/${entry.id}`);
+    await device.openApp(await createMember(), '/search?scope=archive&q=quillon');
+    await getButton(page, /^Counterfeit satchel/).click();
     await openReportSheet(page, 'Report entry');
     await page.getByRole('textbox', { name: 'Note (optional)' }).fill('The stitching is wrong.');
     await getButton(page, 'Send report').click();
@@ -46,12 +48,20 @@ test('acceptance check 10: moderation', async ({ page, device, createDevice, cre
     await expect(reportCard).toHaveCount(0);
   });
 
+  await test.step('opening it from results that predate the hiding removes it from them', async () => {
+    await getButton(page, 'Back').click();
+    await getButton(page, /^Counterfeit satchel/).click();
+    await expect(page.getByText('This entry isn’t available')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await expect(satchelCards).toHaveText([/Genuine satchel/]);
+  });
+
   await test.step('it is gone from Archive and Search for other members', async () => {
     await page.goto('/archive');
-    await expect(getButton(page, /^(Genuine|Counterfeit) satchel/)).toHaveText([/Genuine satchel/]);
+    await expect(satchelCards).toHaveText([/Genuine satchel/]);
     await page.goto('/search?scope=archive');
     await page.getByRole('searchbox').fill('quillon');
-    await expect(getButton(page, /^(Genuine|Counterfeit) satchel/)).toHaveText([/Genuine satchel/]);
+    await expect(satchelCards).toHaveText([/Genuine satchel/]);
   });
 
   await test.step('the hidden list names the moderator and restores the entry', async () => {

@@ -17,6 +17,7 @@ import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { PhotoHeaderScreen } from '../pieceDetail/PhotoHeaderScreen';
 import { MemberMenuButton } from '../social/MemberMenuButton';
+import { useRefreshOnNotFound } from '../social/useRefreshOnNotFound';
 import { useArchiveEntry } from './archiveQueries';
 import { EntryAttributes } from './EntryAttributes';
 import { formatCatalogueNumber, formatContributor } from './entryLabels';
@@ -69,6 +70,7 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
   const router = useRouter();
   const account = useAccount();
   const { data: entry, error, refetch } = useArchiveEntry(entryId);
+  useRefreshOnNotFound(error);
   if (!entry || hasErrorCode(error, 'not_found')) return <EntryStatusScreen error={error} onRetry={refetch} />;
 
   const actions =

@@ -16,6 +16,7 @@ import { EntryCard } from '../archive/EntryCard';
 import { openPublicPiece } from '../social/memberNavigation';
 import { PublicOutfitCard } from '../social/PublicOutfitCard';
 import { useRefetchOnFocus } from '../social/useRefetchOnFocus';
+import { useRefreshOnNotFound } from '../social/useRefreshOnNotFound';
 import { ProfileEmptyState } from './ProfileEmptyState';
 import { ProfileFilterChips } from './ProfileFilterChips';
 import { ProfileSummary, ProfileSummarySkeleton } from './ProfileSummary';
@@ -65,6 +66,7 @@ export function ProfileView({ handle, mode, fallbackProfile, renderActions }: Pr
   const renderCard = useCallback((item: ProfileItem) => <ProfileItemCard handle={handle} item={item} />, [handle]);
   const queryKey = useMemo(() => queryKeys.profile(handle), [handle]);
   useRefetchOnFocus(queryKey);
+  useRefreshOnNotFound(error);
 
   const isFiltered = tab === 'pieces' && Object.values(filters).some((values) => values.length > 0);
   const items = mode === 'preview' ? contentQuery.items.filter((item) => !isHiddenEntry(item)) : contentQuery.items;

@@ -2,6 +2,7 @@ import type { Page } from '@hemlore/contract';
 import { useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { hasErrorCode } from '../../api/apiError';
 import { queryKeys } from '../../query/queryKeys';
+import { useRefreshOnNotFound } from '../social/useRefreshOnNotFound';
 import { useProfile } from './useProfile';
 
 /** Reads a member's piece or outfit together with its owner, starting from the profile's cached list. */
@@ -18,6 +19,7 @@ export function usePublicItem<Item extends { id: string; ownerId: string }>(
     queryFn: ({ signal }) => fetchItem(signal),
     staleTime: 0,
   });
+  useRefreshOnNotFound(error);
 
   const findCachedItem = () =>
     queryClient
