@@ -4,7 +4,7 @@ const SECTIONS: LegalSection[] = [
   {
     icon: 'server-outline',
     heading: 'What we keep',
-    body: 'Your e-mail address, time zone, profile, closet, outfits, wishlist, follows, blocks and reports, and the occasions and moods you give the stylist. Location and camera details are removed from every photo.',
+    body: 'Your e-mail address, time zone, profile, closet, outfits, wishlist, follows, blocks and reports, and the occasions and moods you give the stylist. If you sign in with Apple or Google, we also keep the link to that account. Location and camera details are removed from every photo.',
   },
   {
     icon: 'lock-closed-outline',

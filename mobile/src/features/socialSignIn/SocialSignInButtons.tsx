@@ -50,23 +50,20 @@ export function SocialSignInButtons() {
   return (
     <View style={layout.stack}>
       <Typography variant="caption" colour="textSubtle" align="center">
-        or continue with
+        or
       </Typography>
-      <View style={layout.row}>
-        {data.providers.map((provider) => (
-          <Button
-            key={provider}
-            variant="recessed"
-            icon={`logo-${provider}`}
-            label={PROVIDER_LABELS[provider]}
-            aria-label={`Continue with ${PROVIDER_LABELS[provider]}`}
-            isBusy={attempt.isPending && attempt.variables === provider}
-            disabled={attempt.isPending && attempt.variables !== provider}
-            onPress={() => attempt.mutate(provider)}
-            style={layout.fill}
-          />
-        ))}
-      </View>
+      {data.providers.map((provider) => (
+        <Button
+          key={provider}
+          variant="recessed"
+          icon={`logo-${provider}`}
+          // Both providers' brand guidelines prescribe this wording.
+          label={`Continue with ${PROVIDER_LABELS[provider]}`}
+          isBusy={attempt.isPending && attempt.variables === provider}
+          disabled={attempt.isPending && attempt.variables !== provider}
+          onPress={() => attempt.mutate(provider)}
+        />
+      ))}
       {attempt.data ? <Notice tone="error" message={attempt.data} /> : null}
     </View>
   );
