@@ -14,7 +14,9 @@ test('a visitor filters the archive, follows a brand’s timeline to its designe
   await contributeEntry(contributor, { ...makers, name: 'Mercury cape', yearOrSeason: 'AW97', tags: ['bias cut'] });
   await contributeEntry(contributor, { brand: 'aalto aebel', name: 'Opera cape', yearOrSeason: 'c. 1912' });
   await device.openApp(visitor, '/archive');
-  await expect(getEntryCard(page, 'Mercury cape')).toContainText(`@${contributor.user.handle} · bias cut`);
+  await expect(getEntryCard(page, 'Mercury cape')).toHaveText(
+    new RegExp(`Aalto & Æbel.*Ruth Quennell.*bias cut.*@${contributor.user.handle}.*AW97`),
+  );
   await expectNoAxeViolations(page);
 
   await getButton(page, 'Decade').click();

@@ -18,8 +18,8 @@ export interface PieceCardProps {
   id: string;
   title: string;
   subtitle?: string | null;
-  /** A third caption line. */
-  footnote?: string;
+  /** Rendered in place of `title` and `subtitle`, which remain the accessible name. */
+  caption?: ReactNode;
   photoUrl: string | null | undefined;
   thumbhash?: string | null;
   onPress: (id: string) => void;
@@ -39,14 +39,7 @@ export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
   const { id, title, subtitle, onPress, onLongPress, badgeLabel, isPrivate, isInRotation, isSelected, action } = props;
   const styles = useStyles();
   const isSelectable = isSelected !== undefined;
-  const nameParts = [
-    title,
-    subtitle,
-    props.footnote,
-    badgeLabel,
-    isPrivate && 'private',
-    isInRotation && 'in rotation',
-  ];
+  const nameParts = [title, subtitle, badgeLabel, isPrivate && 'private', isInRotation && 'in rotation'];
 
   return (
     <View>
@@ -60,17 +53,16 @@ export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
         <View style={[styles.card, isSelected && styles.selected]}>
           <Photo url={props.photoUrl} thumbhash={props.thumbhash} recyclingKey={id} style={styles.photo} />
           <View style={styles.caption}>
-            <Typography variant="secondaryStrong" numberOfLines={1}>
-              {title}
-            </Typography>
-            <Typography variant="caption" colour="textSubtle" numberOfLines={1}>
-              {subtitle || NO_BREAK_SPACE}
-            </Typography>
-            {props.footnote ? (
-              <Typography variant="caption" colour="accent" numberOfLines={1}>
-                {props.footnote}
-              </Typography>
-            ) : null}
+            {props.caption ?? (
+              <>
+                <Typography variant="secondaryStrong" numberOfLines={1}>
+                  {title}
+                </Typography>
+                <Typography variant="caption" colour="textSubtle" numberOfLines={1}>
+                  {subtitle || NO_BREAK_SPACE}
+                </Typography>
+              </>
+            )}
           </View>
           <View style={[styles.badges, action ? styles.badgesBesideAction : null]}>
             {badgeLabel ? (

@@ -4,6 +4,7 @@ import { ChipRow } from '../../../components/ui/ChipRow';
 import { FilterChip } from '../../../components/ui/FilterChip';
 import type { SelectOption } from '../../../components/ui/OptionsSheet';
 import type { StatusViewProps } from '../../../components/ui/StatusView';
+import { getErrorMessage } from '../../api/errorMessages';
 import { CATEGORY_LABELS, COLOUR_LABELS } from '../../format/labels';
 import { useArchiveFacets } from './archiveQueries';
 
@@ -37,7 +38,8 @@ export function ArchiveFilterChips({
   onFiltersChange,
   hasCounts,
 }: ArchiveFilterProps & { hasCounts?: boolean }) {
-  const { data: facets } = useArchiveFacets();
+  const { data: facets, error } = useArchiveFacets();
+  const unavailableMessage = error ? getErrorMessage(error) : 'Loading…';
   const listValues = (group: FilterGroup) => facets?.[group].map(({ value }) => value) ?? [];
   const decadeOptions = listValues('decade')
     .sort()
@@ -65,8 +67,16 @@ export function ArchiveFilterChips({
       )}
       <FilterChip label="Category" {...getChipProps('category', CATEGORY_OPTIONS)} />
       <FilterChip label="Colour" {...getChipProps('colour', COLOUR_OPTIONS)} />
-      <FilterChip label="Decade" emptyMessage="No dated pieces yet." {...getChipProps('decade', decadeOptions)} />
-      <FilterChip label="Tag" emptyMessage="No tagged pieces yet." {...getChipProps('tag', tagOptions)} />
+      <FilterChip
+        label="Decade"
+        emptyMessage={facets ? 'No dated pieces yet.' : unavailableMessage}
+        {...getChipProps('decade', decadeOptions)}
+      />
+      <FilterChip
+        label="Tag"
+        emptyMessage={facets ? 'No tagged pieces yet.' : unavailableMessage}
+        {...getChipProps('tag', tagOptions)}
+      />
     </ChipRow>
   );
 }

@@ -2,6 +2,7 @@ import type { ArchiveEntry } from '@hemlore/contract';
 import { memo } from 'react';
 import { PieceCard } from '../../../components/PieceCard';
 import { joinDetails } from '../../format/labels';
+import { EntryCaption } from './EntryCaption';
 import { formatContributor, formatTags } from './entryLabels';
 import { useOpenEntry } from './useOpenEntry';
 import { WishlistButton } from './WishlistButton';
@@ -17,12 +18,13 @@ interface EntryCardProps {
 }
 
 export const EntryCard = memo(function EntryCard({ entry, badgeLabel, footnote }: EntryCardProps) {
+  const makerNames = joinDetails(...new Set([entry.brand, entry.designer]));
   return (
     <PieceCard
       id={entry.id}
       title={entry.name}
-      subtitle={joinDetails(...new Set([entry.brand, entry.designer]))}
-      footnote={footnote ?? joinDetails(formatContributor(entry), formatTags(entry))}
+      subtitle={`${makerNames}, ${footnote ?? joinDetails(formatContributor(entry), formatTags(entry))}`}
+      caption={<EntryCaption entry={entry} footnote={footnote} />}
       photoUrl={entry.thumbnailUrl}
       thumbhash={entry.thumbhash}
       badgeLabel={badgeLabel ?? entry.yearOrSeason}

@@ -46,7 +46,7 @@ export function TimelineRow({ item: entry, heading, kind }: GroupedItem<ArchiveE
           <Photo url={entry.thumbnailUrl} thumbhash={entry.thumbhash} style={styles.photo} />
           <View style={[layout.fill, styles.caption]}>
             {isHidden && <Badge label="Hidden" icon="eye-off-outline" colour="warning" variant="tonal" />}
-            {entry.yearOrSeason !== null && (
+            {entry.yearOrSeason !== null && entry.yearOrSeason !== entry.year?.toString() && (
               <Typography variant="label" colour="accent">
                 {entry.yearOrSeason}
               </Typography>

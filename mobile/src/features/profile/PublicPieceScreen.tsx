@@ -1,10 +1,9 @@
 import { endpoints } from '@hemlore/contract';
 import { View } from 'react-native';
-import { Chip } from '../../../components/ui/Chip';
+import { AttributeRow, ColoursAttributeRow } from '../../../components/AttributeRow';
 import { Notice } from '../../../components/ui/Notice';
 import { useApi } from '../../api/useApi';
-import { COLOUR_LABELS, SEASON_LABELS } from '../../format/labels';
-import { layout } from '../../styles/layout';
+import { SEASON_LABELS } from '../../format/labels';
 import { PhotoHeaderScreen } from '../pieceDetail/PhotoHeaderScreen';
 import { PieceTitle } from '../pieceDetail/PieceTitle';
 import { MemberMenuButton } from '../social/MemberMenuButton';
@@ -24,12 +23,6 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
   );
   if (!piece) return <MissingItemScreen itemName="piece" error={error} onRetry={retry} />;
 
-  const attributeLabels = [
-    ...piece.colours.map((colour) => COLOUR_LABELS[colour]),
-    ...piece.season.map((season) => SEASON_LABELS[season]),
-    ...piece.tags,
-  ];
-
   return (
     <PhotoHeaderScreen
       title={piece.name}
@@ -44,13 +37,13 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
         />
       )}
       <PieceTitle piece={piece} />
-      {attributeLabels.length > 0 && (
-        <View style={layout.wrap}>
-          {attributeLabels.map((label) => (
-            <Chip key={label} label={label} />
-          ))}
-        </View>
-      )}
+      <View>
+        <ColoursAttributeRow colours={piece.colours} />
+        {piece.season.length > 0 && (
+          <AttributeRow label="Season" value={piece.season.map((season) => SEASON_LABELS[season]).join(', ')} />
+        )}
+        {piece.tags.length > 0 && <AttributeRow label="Tags" value={piece.tags.join(', ')} />}
+      </View>
       {owner && <OwnerCard owner={owner} excludedPieceIds={[piece.id]} />}
     </PhotoHeaderScreen>
   );
