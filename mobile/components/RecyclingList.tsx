@@ -9,7 +9,7 @@ import { useRefreshControl } from './ui/useRefreshControl';
 /** By default FlashList follows the first visible item, which moves the scroll offset after a sort or an insertion. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
 /** FlashList's default on phones. Its default in browsers is twice as far. */
-const DRAW_DISTANCE = 250;
+export const DRAW_DISTANCE = 250;
 
 export interface RecyclingListProps<Item> {
   items: readonly Item[];

@@ -3,6 +3,9 @@ import type { PropsWithChildren } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { layout } from '../styles/layout';
 
+/** Unlike `visibility`, this is not inherited, so a browser does not restyle the whole screen. */
+const BROWSER_HIDDEN_STYLE: object = { contentVisibility: 'hidden' };
+
 function FocusBoundary({ children }: PropsWithChildren) {
   const isFocused = useIsFocused();
   return (
@@ -19,5 +22,5 @@ export function renderScreenLayout({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   // A native screen stays visible during a transition, when a second tap would push its destination twice.
-  unfocused: Platform.OS === 'web' ? { contentVisibility: 'hidden' } : { pointerEvents: 'none' },
+  unfocused: Platform.OS === 'web' ? BROWSER_HIDDEN_STYLE : { pointerEvents: 'none' },
 });

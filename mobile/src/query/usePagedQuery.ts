@@ -1,6 +1,6 @@
 import type { Page } from '@hemlore/contract';
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { keepPreviousData, useInfiniteQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useRefresh } from './useRefresh';
 
 interface PagedQueryOptions<PageData> {
@@ -39,14 +39,18 @@ export function usePagedQuery<PageData extends Page<unknown>>({
     getNextPageParam: (page: PageData) => page.nextCursor,
     placeholderData: keepPreviousItems ? keepPreviousData : undefined,
   });
-  const { data, hasNextPage, isRefetching, fetchNextPage } = query;
+  const queryClient = useQueryClient();
+  const { data, hasNextPage, fetchNextPage } = query;
 
-  const requestNextPage = useCallback(async () => {
+  async function requestNextPage() {
     if (!hasNextPage) return;
+    // Reading `query.isRefetching` would re-render the list twice for every background refetch.
+    const state = queryClient.getQueryState(queryOptions.queryKey);
+    const isRefetching = state?.fetchStatus === 'fetching' && !state.fetchMeta?.fetchMore;
     // During a refetch the first call only joins that refetch, and a list does not report its end a second time.
     if (isRefetching) await fetchNextPage({ cancelRefetch: false });
     await fetchNextPage({ cancelRefetch: false });
-  }, [hasNextPage, isRefetching, fetchNextPage]);
+  }
 
   return {
     items: useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]),

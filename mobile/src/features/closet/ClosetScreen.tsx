@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardGrid } from '../../../components/CardGrid';
 import { GridSkeleton } from '../../../components/GridSkeleton';
@@ -28,7 +28,10 @@ import { useToday } from './useToday';
 export function ClosetScreen({ queryParameter }: { queryParameter?: string }) {
   const router = useRouter();
   const today = useToday();
-  const { pieces, refresh } = usePieces();
+  const { pieces: latestPieces, refresh } = usePieces();
+  // An edit updates the grid in the background. The first pieces are not deferred, or the empty state would flash.
+  const deferredPieces = useDeferredValue(latestPieces);
+  const pieces = deferredPieces.length > 0 ? deferredPieces : latestPieces;
   const { filters, sort, requestId, setFilters, setSort } = useClosetQuery(queryParameter);
   const isFiltered = listActiveGroups(filters).length > 0;
 

@@ -2,6 +2,7 @@ import { CATEGORIES, searchGarments, type Category } from '@hemlore/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DRAW_DISTANCE } from '../../../components/RecyclingList';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { SearchField } from '../../../components/ui/SearchField';
@@ -57,6 +58,7 @@ export function PiecePickerGrid(props: PiecePickerGridProps) {
       <FlashList
         key={selectedCategory}
         data={matches}
+        drawDistance={DRAW_DISTANCE}
         numColumns={COLUMN_COUNT}
         keyExtractor={(piece) => piece.id}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import type { Profile } from '@hemlore/contract';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -8,7 +9,8 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useAccount } from '../../auth/useAccount';
 import { layout } from '../../styles/layout';
-import { usePieces } from '../../sync/useCloset';
+import type { ClosetPiece } from '../../sync/closetTypes';
+import { useClosetSelector } from '../../sync/useCloset';
 import { isPiecePublic } from '../closet/visibilityRestrictions';
 import { SearchButton } from '../search/SearchButton';
 import { openProfile } from '../social/memberNavigation';
@@ -43,12 +45,13 @@ function renderOwnerActions(profile: Profile) {
   );
 }
 
+const countPublicPieces = weakMapMemoize((pieces: ClosetPiece[]) => pieces.filter(isPiecePublic).length);
+
 /** Derives the profile from the account and closet that are stored on the device, so that the tab opens offline. */
 function useStoredProfile(): Profile | undefined {
   const account = useAccount();
-  const { pieces } = usePieces();
+  const publicPieceCount = useClosetSelector(({ pieces }) => countPublicPieces(pieces.items));
   if (account.handle === null) return undefined;
-  const publicPieceCount = pieces.filter(isPiecePublic).length;
   return { ...account, handle: account.handle, publicPieceCount, isFollowing: false, isFollower: false };
 }
 

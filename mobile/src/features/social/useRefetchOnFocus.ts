@@ -15,7 +15,14 @@ export function useRefetchOnFocus(queryKey: QueryKey): void {
   const queryClient = useQueryClient();
   useFocusEffect(
     useCallback(() => {
-      void queryClient.refetchQueries({ queryKey, type: 'active', predicate: shouldRefetch }, { cancelRefetch: false });
+      // The timer lets the screen paint before the requests start.
+      const timer = setTimeout(() => {
+        void queryClient.refetchQueries(
+          { queryKey, type: 'active', predicate: shouldRefetch },
+          { cancelRefetch: false },
+        );
+      }, 0);
+      return () => clearTimeout(timer);
     }, [queryClient, queryKey]),
   );
 }
