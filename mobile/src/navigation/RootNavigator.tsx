@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSession } from '../auth/useSession';
-import { NavigatorThemeProvider } from '../theme/ActiveThemeProvider';
+import { NavigatorThemeProvider } from '../theme/NavigatorThemeProvider';
 import { useBundledFonts } from '../theme/useBundledFonts';
 import { renderScreenLayout } from './renderScreenLayout';
 

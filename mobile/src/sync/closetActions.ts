@@ -1,8 +1,8 @@
 import { ApiError } from '../api/apiError';
 import { failuresDiscarded, failuresRetried, mutationsEnqueued, mutationsRemoved } from '../store/queueSlice';
+import { getLocalDate } from '../time/localDate';
 import type { ClosetPiece, NewOutfit, NewPiece, OutfitChanges, PieceChanges } from './closetTypes';
 import type { Closet, RecordList } from './closetView';
-import { getLocalDate } from './localDate';
 import {
   assertRotationCapacity,
   buildOutfitCreation,

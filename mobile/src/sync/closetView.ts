@@ -1,6 +1,7 @@
 import type { Outfit, Piece } from '@hemlore/contract';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import { compareNewestFirst } from '../collections/comparators';
 import { queryKeys } from '../query/queryKeys';
 import type { AppStore } from '../store/store';
 import { applyMutations } from './applyMutations';
@@ -26,12 +27,6 @@ export interface Closet {
   rotation: ClosetPiece[];
   hasLoadedPieces: boolean;
   hasLoadedOutfits: boolean;
-}
-
-/** Ties break by id, so that the order is the same after every edit and on every device. */
-function compareNewestFirst(first: ClosetRecord, second: ClosetRecord): number {
-  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? 1 : -1;
-  return first.id < second.id ? 1 : -1;
 }
 
 function listRotation(pieces: ReadonlyMap<string, ClosetPiece>): ClosetPiece[] {

@@ -1,11 +1,10 @@
-import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { Appearance, Platform } from 'react-native';
 import { useThemeName } from '../store/useThemeName';
 import { THEMES } from '../styles/themes';
-import { ThemeContext, useTheme } from './useTheme';
+import { ThemeContext } from './useTheme';
 
 /** Provides the user's theme, and applies it to the status bar, the root view and system dialogs. */
 export function ActiveThemeProvider({ children }: PropsWithChildren) {
@@ -24,14 +23,4 @@ export function ActiveThemeProvider({ children }: PropsWithChildren) {
       {children}
     </ThemeContext>
   );
-}
-
-/** Gives navigators the theme's background, which is visible during screen transitions. Mount it inside the router. */
-export function NavigatorThemeProvider({ children }: PropsWithChildren) {
-  const { colours, isDark } = useTheme();
-  const navigationTheme = useMemo(
-    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colours.background } }),
-    [colours, isDark],
-  );
-  return <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>;
 }

@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
 import fc from 'fast-check';
+import { sumValues } from '../../src/collections/aggregates';
 import { filterPieces, type PieceFilters } from '../../src/features/closet/pieceFilters';
-import { computeInsights, formatShare, sumValues } from '../../src/features/insights/closetInsights';
+import { computeInsights, formatShare } from '../../src/features/insights/closetInsights';
 import { buildPiece, closetArbitrary, TODAY } from './pieceArbitraries';
 
 test('every count equals the size of the grid that its chart opens', () => {

@@ -8,10 +8,11 @@ import type { z } from 'zod';
 import { useToast } from '../../../components/ui/ToastProvider';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useApi } from '../../api/useApi';
+import { pickChangedFields } from '../../collections/pickChangedFields';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 import { queryKeys } from '../../query/queryKeys';
-import { createGarmentFormValues, garmentFormSchema, pickChangedFields } from '../pieceForm/garmentForm';
+import { createGarmentFormValues, garmentFormSchema } from '../pieceForm/garmentForm';
 
 const entryFormSchema = garmentFormSchema.extend({ brand: archiveEntryFieldsSchema.shape.brand });
 

@@ -10,10 +10,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAccount } from '../../auth/useAccount';
+import { pickChangedFields } from '../../collections/pickChangedFields';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
 import { useAppSelector, useDurableDispatch } from '../../store/hooks';
 import { useRotation } from '../../sync/useCloset';
-import { pickChangedFields } from '../closet/pickChangedFields';
 import { draftsCategorized, draftsEdited } from './bulkAddSlice';
 import { editDraft, getCommonFields, type DraftEdit, type PieceDraft } from './draftRules';
 

@@ -1,8 +1,8 @@
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { useRunAction } from '../../../components/ui/useRunAction';
 import { formatCount } from '../../format/numbers';
 import { useDurableDispatch } from '../../store/hooks';
 import { usePhotoStore } from '../../sync/usePhotoStore';
-import { useRunAction } from '../closet/useRunAction';
 import { draftsRemoved } from './bulkAddSlice';
 import type { PieceDraft } from './draftRules';
 

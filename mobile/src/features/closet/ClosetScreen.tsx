@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardGrid } from '../../../components/CardGrid';
+import { ClosetLoadState } from '../../../components/ClosetLoadState';
 import { GridSkeleton } from '../../../components/GridSkeleton';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { Screen } from '../../../components/ui/Screen';
@@ -10,10 +11,10 @@ import { layout } from '../../styles/layout';
 import { GUTTER, spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { usePieces } from '../../sync/useCloset';
+import { useToday } from '../../time/useToday';
 import { ClosetEmptyState } from './ClosetEmptyState';
 import { ClosetFilterChips } from './ClosetFilterChips';
 import { ClosetHeader } from './ClosetHeader';
-import { ClosetLoadState } from './ClosetLoadState';
 import { ClosetPieceCard } from './ClosetPieceCard';
 import { ClosetShortcuts } from './ClosetShortcuts';
 import { filterPieces, listActiveGroups } from './pieceFilters';
@@ -23,7 +24,6 @@ import { SelectionBar } from './selection/SelectionBar';
 import { SelectionHeader } from './selection/SelectionHeader';
 import { usePieceSelection } from './selection/usePieceSelection';
 import { useClosetQuery } from './useClosetQuery';
-import { useToday } from './useToday';
 
 export function ClosetScreen({ queryParameter }: { queryParameter?: string }) {
   const router = useRouter();

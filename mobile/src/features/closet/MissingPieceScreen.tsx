@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
+import { ClosetLoadState } from '../../../components/ClosetLoadState';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { StatusView } from '../../../components/ui/StatusView';
-import { ClosetLoadState } from './ClosetLoadState';
 
 /** Replaces a screen whose piece is not, or not yet, in the cached closet. */
 export function MissingPieceScreen() {

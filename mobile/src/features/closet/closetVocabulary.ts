@@ -1,7 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { countValues } from '../../collections/aggregates';
+import { compareText } from '../../collections/comparators';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { countValues, getMakerKey } from './pieceFilters';
-import { compareText } from './pieceSorts';
+import { getMakerKey } from './pieceFilters';
 
 /** Returns the distinct values that `readValues` finds in `pieces`, most frequent first. */
 function rankValues(pieces: readonly ClosetPiece[], readValues: (piece: ClosetPiece) => readonly string[]): string[] {

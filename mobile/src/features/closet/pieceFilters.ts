@@ -1,7 +1,8 @@
 import { createMakerKey, LIFECYCLE_STATUSES } from '@hemlore/contract';
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { countValues } from '../../collections/aggregates';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { subtractDays } from './wears';
+import { subtractDays } from '../../time/localDate';
 
 export const FILTER_GROUPS = [
   'category',
@@ -65,22 +66,6 @@ export function filterPieces(pieces: readonly ClosetPiece[], filters: PieceFilte
     return (piece: ClosetPiece) => readers[group](piece).some((value) => selectedValues.has(value));
   });
   return pieces.filter((piece) => conditions.every((condition) => condition(piece)));
-}
-
-/** Counts the values that `readValues` returns for each item. */
-export function countValues<Item, Value>(
-  items: readonly Item[],
-  readValues: (item: Item) => readonly Value[],
-): Map<Value, number> {
-  const counts = new Map<Value, number>();
-  for (const item of items) {
-    for (const value of readValues(item)) counts.set(value, (counts.get(value) ?? 0) + 1);
-  }
-  return counts;
-}
-
-export function countOccurrences<Value>(values: readonly Value[]): Map<Value, number> {
-  return countValues(values, (value) => [value]);
 }
 
 /** All groups without a selection count the same pieces. */

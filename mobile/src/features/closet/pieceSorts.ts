@@ -1,17 +1,10 @@
+import { compareNewestFirst, compareText } from '../../collections/comparators';
 import type { ClosetPiece } from '../../sync/closetTypes';
 
 export const PIECE_SORTS = ['newest', 'mostWorn', 'leastWorn', 'lastWorn'] as const;
 export type PieceSort = (typeof PIECE_SORTS)[number];
 
 type PieceComparator = (left: ClosetPiece, right: ClosetPiece) => number;
-
-/** Compares by code unit, which orders ISO dates and ids without the cost of `localeCompare`. */
-export function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
-const compareNewestFirst: PieceComparator = (left, right) =>
-  compareText(right.createdAt, left.createdAt) || compareText(right.id, left.id);
 
 const COMPARATORS: Record<PieceSort, PieceComparator> = {
   newest: compareNewestFirst,

@@ -1,10 +1,10 @@
 import { applyLifecycleRule, type PieceFields } from '@hemlore/contract';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
+import { useRunAction } from '../../../components/ui/useRunAction';
+import { pickChangedFields } from '../../collections/pickChangedFields';
 import { formatCount } from '../../format/numbers';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions, useRotation } from '../../sync/useCloset';
-import { pickChangedFields } from './pickChangedFields';
-import { useRunAction } from './useRunAction';
 
 type EditableFields = Pick<PieceFields, 'tags' | 'season' | 'visibility' | 'inRotation' | 'lifecycleStatus'>;
 export type PieceEdit = (piece: ClosetPiece) => Partial<EditableFields>;

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { PieceThumbnail } from '../../../components/PieceThumbnail';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { Surface } from '../../../components/ui/Surface';
 import { Typography } from '../../../components/ui/Typography';
@@ -6,7 +7,6 @@ import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { PieceThumbnail } from '../closet/PieceThumbnail';
 
 interface Bar {
   id: string;

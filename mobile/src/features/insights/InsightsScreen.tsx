@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { ClosetLoadState } from '../../../components/ClosetLoadState';
 import { Deferred } from '../../../components/ui/Deferred';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { Skeleton } from '../../../components/ui/Skeleton';
@@ -10,8 +11,7 @@ import { useAccount } from '../../auth/useAccount';
 import { formatPrice } from '../../format/numbers';
 import { layout } from '../../styles/layout';
 import { usePieces } from '../../sync/useCloset';
-import { ClosetLoadState } from '../closet/ClosetLoadState';
-import { useToday } from '../closet/useToday';
+import { useToday } from '../../time/useToday';
 import { CategoryChart } from './CategoryChart';
 import { computeInsights, type ClosetInsights } from './closetInsights';
 import { PaletteChart } from './PaletteChart';

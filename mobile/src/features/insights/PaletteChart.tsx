@@ -2,6 +2,7 @@ import type { Colour } from '@hemlore/contract';
 import { View } from 'react-native';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { Typography } from '../../../components/ui/Typography';
+import { sumValues } from '../../collections/aggregates';
 import { COLOUR_LABELS } from '../../format/labels';
 import { formatCount, formatNumber } from '../../format/numbers';
 import { OVERLAY_COLOURS, SWATCH_COLOURS } from '../../styles/palettes';
@@ -9,7 +10,7 @@ import { BORDER_WIDTH, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { useOpenCloset } from '../closet/useOpenCloset';
-import { formatShare, sumValues, type ClosetInsights } from './closetInsights';
+import { formatShare, type ClosetInsights } from './closetInsights';
 import { InsightSection } from './InsightSection';
 
 /** The rank of the first colour in each row of the treemap. */

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { PieceTile } from '../../../components/PieceTile';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { useAccount } from '../../auth/useAccount';
 import { formatDate } from '../../format/dates';
 import { formatCount, formatPrice } from '../../format/numbers';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { PieceTile } from '../closet/PieceTile';
 import { useOpenCloset } from '../closet/useOpenCloset';
 import { BarChart } from './BarChart';
 import type { ClosetInsights } from './closetInsights';

@@ -1,4 +1,5 @@
 import { CATEGORIES, COLOURS } from '@hemlore/contract';
+import { sumValues } from '../../collections/aggregates';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { countFilterValues, filterPieces, type FilterGroup } from '../closet/pieceFilters';
 import { sortPieces } from '../closet/pieceSorts';
@@ -7,10 +8,6 @@ import { getCostPerWear } from '../closet/wears';
 const RANKING_LENGTH = 5;
 /** One object, so that `countFilterValues` filters once for all groups. */
 const NO_FILTERS = {};
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 /** Rounds to a whole percentage, but shows 0% only for none and 100% only for all. */
 export function formatShare(count: number, totalCount: number): string {

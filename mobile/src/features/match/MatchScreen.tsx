@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { PiecePickerSheet } from '../../../components/PiecePickerSheet';
 import { ActionMenu } from '../../../components/ui/ActionMenu';
 import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
@@ -9,7 +10,6 @@ import { StatusView } from '../../../components/ui/StatusView';
 import type { LocalPhoto } from '../../platform/platformServices';
 import { layout } from '../../styles/layout';
 import { usePieces } from '../../sync/useCloset';
-import { PiecePickerSheet } from '../closet/PiecePickerSheet';
 import { PhotoErrorNotice } from '../photoPicker/PhotoErrorNotice';
 import { PHOTO_SOURCES } from '../photoPicker/photoSources';
 import { usePhotoPicker } from '../photoPicker/usePhotoPicker';

@@ -2,8 +2,8 @@ import { endpoints, type ModerationAction } from '@hemlore/contract';
 import { Button } from '../../../components/ui/Button';
 import { useToast } from '../../../components/ui/ToastProvider';
 import { useApi } from '../../api/useApi';
+import { useRefreshCommunity } from '../../query/useRefreshCommunity';
 import { layout } from '../../styles/layout';
-import { useRefreshCommunity } from '../social/useRefreshCommunity';
 
 const ACTION_DEFINITIONS = {
   hide: {

@@ -6,10 +6,10 @@ import { Icon } from '../../../components/ui/Icon';
 import { Photo } from '../../../components/ui/Photo';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { Typography } from '../../../components/ui/Typography';
+import { openProfile, openPublicPiece } from '../../navigation/memberNavigation';
 import { layout } from '../../styles/layout';
 import { PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { openProfile, openPublicPiece } from '../social/memberNavigation';
 import { REPORT_TARGET_LABELS } from './reportLabels';
 
 const THUMBNAIL_WIDTH = 76;

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
+import { useRunAction } from '../../../components/ui/useRunAction';
 import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions, usePieces } from '../../sync/useCloset';
-import { useRunAction } from '../closet/useRunAction';
 import { OutfitPieceRow } from './OutfitPieceRow';
 import { clearStaleRationale, isOutfitComplete, listReplacementPieces, replacePieceId } from './outfitRules';
-import { PieceSwapSheets, usePieceSwap } from './PieceSwapSheets';
+import { PieceSwapSheets } from './PieceSwapSheets';
+import { usePieceSwap } from './usePieceSwap';
 
 export function OutfitPieceList({ outfit, pieces }: { outfit: ClosetOutfit; pieces: ClosetPiece[] }) {
   const { id, pieceIds, rationale } = outfit;

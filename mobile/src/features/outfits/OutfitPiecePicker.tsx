@@ -2,7 +2,9 @@ import { MAX_OUTFIT_PIECE_COUNT, MIN_OUTFIT_PIECE_COUNT } from '@hemlore/contrac
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ClosetLoadState } from '../../../components/ClosetLoadState';
 import { GridSkeleton } from '../../../components/GridSkeleton';
+import { PiecePickerGrid } from '../../../components/PiecePickerGrid';
 import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenFooter } from '../../../components/ui/ScreenFooter';
@@ -10,14 +12,12 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { StatusView } from '../../../components/ui/StatusView';
 import { useToast } from '../../../components/ui/ToastProvider';
+import { toggleItem } from '../../collections/toggleItem';
 import { layout } from '../../styles/layout';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { usePieces } from '../../sync/useCloset';
-import { ClosetLoadState } from '../closet/ClosetLoadState';
+import { useToday } from '../../time/useToday';
 import { filterPieces } from '../closet/pieceFilters';
-import { PiecePickerGrid } from '../closet/PiecePickerGrid';
-import { toggleItem } from '../closet/toggleItem';
-import { useToday } from '../closet/useToday';
 import { isOutfitComplete } from './outfitRules';
 import { OutfitSlots } from './OutfitSlots';
 

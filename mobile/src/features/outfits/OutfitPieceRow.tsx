@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { PieceThumbnail } from '../../../components/PieceThumbnail';
 import { ListRow } from '../../../components/ui/ListRow';
 import { CATEGORY_LABELS, joinDetails, LIFECYCLE_STATUS_LABELS } from '../../format/labels';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { PieceThumbnail } from '../closet/PieceThumbnail';
 
 interface OutfitPieceRowProps {
   piece: ClosetPiece;

@@ -4,10 +4,10 @@ import { Button } from '../../../components/ui/Button';
 import type { InputHandle } from '../../../components/ui/InputBox';
 import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
 import { TextField } from '../../../components/ui/TextField';
+import { useRunAction } from '../../../components/ui/useRunAction';
+import { pickChangedFields } from '../../collections/pickChangedFields';
 import type { ClosetOutfit } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
-import { pickChangedFields } from '../closet/pickChangedFields';
-import { useRunAction } from '../closet/useRunAction';
 
 interface RenameOutfitSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   outfit: ClosetOutfit;

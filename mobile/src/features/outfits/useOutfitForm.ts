@@ -3,12 +3,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { useRunAction } from '../../../components/ui/useRunAction';
+import { pickChangedFields } from '../../collections/pickChangedFields';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 import type { ClosetOutfit } from '../../sync/closetTypes';
 import { useClosetActions, useOutfits } from '../../sync/useCloset';
-import { pickChangedFields } from '../closet/pickChangedFields';
-import { useRunAction } from '../closet/useRunAction';
 import { clearStaleRationale, createDefaultOutfitName } from './outfitRules';
 import { useOutfitPieces } from './useOutfitPieces';
 

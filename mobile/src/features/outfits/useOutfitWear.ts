@@ -1,8 +1,8 @@
+import { useRunAction } from '../../../components/ui/useRunAction';
 import { formatCount } from '../../format/numbers';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
-import { useRunAction } from '../closet/useRunAction';
-import { useToday } from '../closet/useToday';
+import { useToday } from '../../time/useToday';
 
 /** Adds or removes today's wear for all of `pieces`. Undo keeps the wears that existed before. */
 export function useOutfitWear(pieces: readonly ClosetPiece[]) {

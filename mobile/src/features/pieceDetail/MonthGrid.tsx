@@ -12,9 +12,9 @@ import { PressableScale } from '../../../components/ui/PressableScale';
 import { Typography } from '../../../components/ui/Typography';
 import { layout } from '../../styles/layout';
 import { BORDER_WIDTH, DISABLED_OPACITY, MIN_TOUCH_TARGET } from '../../styles/tokens';
-import { getLocalDate } from '../../sync/localDate';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { useToday } from '../closet/useToday';
+import { getLocalDate } from '../../time/localDate';
+import { useToday } from '../../time/useToday';
 
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 /** Six weeks hold any month, and a constant height keeps the month buttons in one position. */

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
+import { PhotoHeaderScreen } from '../../../components/PhotoHeaderScreen';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useGoBack } from '../../navigation/useGoBack';
 import { usePiece } from '../../sync/useCloset';
 import { MissingPieceScreen } from '../closet/MissingPieceScreen';
 import { usePieceEdits } from '../closet/usePieceEdits';
-import { PhotoHeaderScreen } from './PhotoHeaderScreen';
 import { PieceDetails } from './PieceDetails';
 
 export function PieceDetailScreen({ pieceId }: { pieceId: string }) {

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import { PieceTitle } from '../../../components/PieceTitle';
 import { SyncFailureNotice } from '../../../components/sync/SyncFailureNotice';
 import { Badge } from '../../../components/ui/Badge';
 import { Deferred } from '../../../components/ui/Deferred';
 import { Notice } from '../../../components/ui/Notice';
+import { useRunAction } from '../../../components/ui/useRunAction';
 import { spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
 import { PieceVisibilityToggle, RotationToggle } from '../closet/FieldToggles';
-import { useRunAction } from '../closet/useRunAction';
 import { PieceOutfits } from '../outfits/PieceOutfits';
 import { PieceActions } from './PieceActions';
 import { PieceAttributes } from './PieceAttributes';
-import { PieceTitle } from './PieceTitle';
 import { WearHistory } from './WearHistory';
 import { WearStats } from './WearStats';
 

@@ -1,8 +1,8 @@
+import { useRunAction } from '../../../components/ui/useRunAction';
 import { formatDate } from '../../format/dates';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { getLocalDate } from '../../sync/localDate';
 import { useClosetActions } from '../../sync/useCloset';
-import { useRunAction } from '../closet/useRunAction';
+import { getLocalDate } from '../../time/localDate';
 
 /** Returns a function that adds the wear of `piece` on a local date, or removes an existing one, with Undo. */
 export function useWearToggle(piece: ClosetPiece) {

@@ -1,9 +1,9 @@
 import { CATEGORIES, LIFECYCLE_STATUSES } from '@hemlore/contract';
 import { View } from 'react-native';
+import { ChoiceChips } from '../../../components/ui/ChoiceChips';
 import { Field } from '../../../components/ui/Field';
 import { CATEGORY_LABELS, COLOUR_LABELS, joinDetails, LIFECYCLE_STATUS_LABELS } from '../../format/labels';
 import { STATUS_DETAILS } from '../closet/fieldDescriptions';
-import { ChoiceChips } from './ChoiceChips';
 import { ColourChoices } from './ColourChoices';
 import { useScrollOnFocus } from './GarmentFormScreen';
 import { SeasonChoices } from './SeasonChoices';

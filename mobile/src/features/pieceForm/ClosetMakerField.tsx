@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useClosetVocabulary } from '../closet/useClosetVocabulary';
 import { GarmentTextField } from './GarmentTextField';
 import type { PieceFormValues } from './pieceFormValues';
 import { matchSuggestions } from './suggestions';
-import { useClosetVocabulary } from './useClosetVocabulary';
 
 type MakerFieldName = 'brand' | 'designer';
 

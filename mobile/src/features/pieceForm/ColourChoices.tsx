@@ -2,7 +2,7 @@ import { COLOURS, garmentFieldsSchema, type Colour } from '@hemlore/contract';
 import { StyleSheet, View } from 'react-native';
 import { ColourSwatch } from '../../../components/ui/ColourSwatch';
 import { useToast } from '../../../components/ui/ToastProvider';
-import { toggleItem } from '../closet/toggleItem';
+import { toggleItem } from '../../collections/toggleItem';
 
 interface ColourChoicesProps {
   colours: readonly Colour[];

@@ -6,6 +6,7 @@ import { Deferred } from '../../../components/ui/Deferred';
 import { Notice } from '../../../components/ui/Notice';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { AutofillFields } from '../autofill/AutofillFields';
+import { useClosetVocabulary } from '../closet/useClosetVocabulary';
 import { CategoryField, ColoursField, SeasonField } from './ChoiceFields';
 import { ClosetMakerField } from './ClosetMakerField';
 import { GarmentFormScreen } from './GarmentFormScreen';
@@ -13,7 +14,6 @@ import { GarmentTextField } from './GarmentTextField';
 import { MoreDetails } from './MoreDetails';
 import { PieceToggles } from './PieceToggles';
 import { TagsField } from './TagsField';
-import { useClosetVocabulary } from './useClosetVocabulary';
 import { usePieceForm } from './usePieceForm';
 
 function ClosetTagsField() {

@@ -1,9 +1,9 @@
 import { SEASONS, type Season } from '@hemlore/contract';
 import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/ui/Chip';
+import { toggleItem } from '../../collections/toggleItem';
 import { SEASON_LABELS } from '../../format/labels';
 import { layout } from '../../styles/layout';
-import { toggleItem } from '../closet/toggleItem';
 
 /** Fits the longest label with its tick, and four chips in a window that is 360 wide. */
 const MIN_CHIP_WIDTH = 76;

@@ -2,8 +2,6 @@ import { garmentFieldsSchema, type GarmentFields, type PhotoReference } from '@h
 import { z } from 'zod';
 import type { LocalPhoto } from '../../platform/platformServices';
 
-export { pickChangedFields } from '../closet/pickChangedFields';
-
 /** A photo selected in this form, or the one that the edited record already has. */
 export type FormPhoto = { localPhoto: LocalPhoto } | { storedPhoto: PhotoReference };
 

@@ -7,11 +7,11 @@ import { useToast } from '../../../components/ui/ToastProvider';
 import { hasErrorCode } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useAccount } from '../../auth/useAccount';
+import { pickChangedFields } from '../../collections/pickChangedFields';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
-import { pickChangedFields } from '../closet/pickChangedFields';
 import {
   contributedPieceFormSchema,
   createPieceFormValues,

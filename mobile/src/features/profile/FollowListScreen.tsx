@@ -3,9 +3,9 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useApi } from '../../api/useApi';
+import type { FollowDirection } from '../../navigation/memberNavigation';
 import { queryKeys } from '../../query/queryKeys';
 import { usePagedQuery } from '../../query/usePagedQuery';
-import type { FollowDirection } from '../social/memberNavigation';
 import { MemberRow } from '../social/MemberRow';
 
 const LIST_DEFINITIONS = {

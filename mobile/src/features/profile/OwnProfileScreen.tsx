@@ -8,12 +8,12 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useAccount } from '../../auth/useAccount';
+import { openProfile } from '../../navigation/memberNavigation';
 import { layout } from '../../styles/layout';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetSelector } from '../../sync/useCloset';
 import { isPiecePublic } from '../closet/visibilityRestrictions';
 import { SearchButton } from '../search/SearchButton';
-import { openProfile } from '../social/memberNavigation';
 import { ProfileView } from './ProfileView';
 
 function renderOwnerActions(profile: Profile) {

@@ -4,9 +4,9 @@ import { Avatar } from '../../../components/ui/Avatar';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { StatRow } from '../../../components/ui/StatRow';
 import { Typography } from '../../../components/ui/Typography';
+import { openFollowList } from '../../navigation/memberNavigation';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
-import { openFollowList } from '../social/memberNavigation';
 
 const AVATAR_SIZE = 92;
 const MAX_LARGE_NAME_LENGTH = 22;

@@ -1,11 +1,11 @@
 import { endpoints } from '@hemlore/contract';
 import { View } from 'react-native';
 import { AttributeRow, ColoursAttributeRow } from '../../../components/AttributeRow';
+import { PhotoHeaderScreen } from '../../../components/PhotoHeaderScreen';
+import { PieceTitle } from '../../../components/PieceTitle';
 import { Notice } from '../../../components/ui/Notice';
 import { useApi } from '../../api/useApi';
 import { SEASON_LABELS } from '../../format/labels';
-import { PhotoHeaderScreen } from '../pieceDetail/PhotoHeaderScreen';
-import { PieceTitle } from '../pieceDetail/PieceTitle';
 import { MemberMenuButton } from '../social/MemberMenuButton';
 import { MissingItemScreen } from './MissingItemScreen';
 import { OwnerCard } from './OwnerCard';

@@ -2,7 +2,7 @@ import type { Page } from '@hemlore/contract';
 import { useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { hasErrorCode } from '../../api/apiError';
 import { queryKeys } from '../../query/queryKeys';
-import { useRefreshOnNotFound } from '../social/useRefreshOnNotFound';
+import { useRefreshOnNotFound } from '../../query/useRefreshOnNotFound';
 import { useProfile } from './useProfile';
 
 /** Reads a member's piece or outfit together with its owner, starting from the profile's cached list. */

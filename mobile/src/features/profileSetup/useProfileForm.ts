@@ -6,8 +6,8 @@ import { hasErrorCode } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useApi } from '../../api/useApi';
 import { useAccount, useUpdateAccount } from '../../auth/useAccount';
+import { pickChangedFields } from '../../collections/pickChangedFields';
 import type { LocalPhoto } from '../../platform/platformServices';
-import { pickChangedFields } from '../closet/pickChangedFields';
 import { usePhotoPicker } from '../photoPicker/usePhotoPicker';
 
 const profileFieldsSchema = accountChangesSchema.pick({ handle: true, displayName: true, bio: true }).required();

@@ -1,7 +1,7 @@
 import { ActionMenu, type MenuAction } from '../../../components/ui/ActionMenu';
+import { useRunAction } from '../../../components/ui/useRunAction';
 import { useClosetActions, useRotation } from '../../sync/useCloset';
 import { usePieceEdits } from '../closet/usePieceEdits';
-import { useRunAction } from '../closet/useRunAction';
 import { movePieceId } from './rotationRules';
 
 interface RotationRowMenuProps {

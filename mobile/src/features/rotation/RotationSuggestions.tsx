@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PieceTile } from '../../../components/PieceTile';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { formatRelativeDay } from '../../format/dates';
 import { spacing } from '../../styles/tokens';
 import { usePieces } from '../../sync/useCloset';
-import { PieceTile } from '../closet/PieceTile';
+import { useToday } from '../../time/useToday';
 import { usePieceEdits } from '../closet/usePieceEdits';
-import { useToday } from '../closet/useToday';
 import { suggestRotationPieces } from './rotationRules';
 
 export function RotationSuggestions() {

@@ -1,8 +1,8 @@
 import { CATEGORIES, type Category, type Season } from '@hemlore/contract';
+import { countValues } from '../../collections/aggregates';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { countOccurrences, countValues } from '../closet/pieceFilters';
+import { subtractDays } from '../../time/localDate';
 import { sortPieces } from '../closet/pieceSorts';
-import { subtractDays } from '../closet/wears';
 
 const RECENT_WEAR_DAY_COUNT = 30;
 const MAX_SUGGESTION_COUNT = 10;
@@ -32,7 +32,7 @@ export function suggestRotationPieces(pieces: readonly ClosetPiece[], today: str
 }
 
 export function countCategories(pieces: readonly ClosetPiece[]): { category: Category; count: number }[] {
-  const counts = countOccurrences(pieces.map((piece) => piece.category));
+  const counts = countValues(pieces, (piece) => [piece.category]);
   return CATEGORIES.map((category) => ({ category, count: counts.get(category) ?? 0 })).filter(
     ({ count }) => count > 0,
   );

@@ -7,11 +7,11 @@ import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useApi } from '../../api/useApi';
 import { formatCount } from '../../format/numbers';
-import { getLocalDate } from '../../sync/localDate';
 import { selectUnsentRecordCount } from '../../sync/syncStatus';
 import { useRefreshCloset } from '../../sync/useCloset';
 import { useDataClient } from '../../sync/useDataClient';
 import { useIsOnline } from '../../sync/useIsOnline';
+import { getLocalDate } from '../../time/localDate';
 
 const BUSY_MESSAGE = 'Preparing your export…';
 

@@ -4,10 +4,10 @@ import { Badge } from '../../../components/ui/Badge';
 import { Photo } from '../../../components/ui/Photo';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { formatCount, formatNumber } from '../../format/numbers';
+import { openProfile, openPublicPiece } from '../../navigation/memberNavigation';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { openProfile, openPublicPiece } from './memberNavigation';
 
 interface PiecePreviewRowProps {
   ownerHandle: string;

@@ -5,9 +5,9 @@ import { PressableScale } from '../../../components/ui/PressableScale';
 import { Surface } from '../../../components/ui/Surface';
 import { Typography } from '../../../components/ui/Typography';
 import { CATEGORY_LABELS } from '../../format/labels';
+import { openPublicPiece } from '../../navigation/memberNavigation';
 import { PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { openPublicPiece } from './memberNavigation';
 
 export function SinglePieceCard({ ownerHandle, piece }: { ownerHandle: string; piece: PiecePreview }) {
   const styles = useStyles();

@@ -4,11 +4,11 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { TabStrip } from '../../../components/ui/TabStrip';
 import { queryKeys } from '../../query/queryKeys';
+import { useRefetchOnFocus } from '../../query/useRefetchOnFocus';
 import { layout } from '../../styles/layout';
 import { SearchButton } from '../search/SearchButton';
 import { DiscoverList } from './DiscoverList';
 import { FeedList } from './FeedList';
-import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 type SocialTab = 'feed' | 'discover';
 

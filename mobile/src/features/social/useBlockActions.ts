@@ -2,7 +2,7 @@ import { endpoints, type MemberSummary } from '@hemlore/contract';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { useToast } from '../../../components/ui/ToastProvider';
 import { useApi } from '../../api/useApi';
-import { useRefreshCommunity } from './useRefreshCommunity';
+import { useRefreshCommunity } from '../../query/useRefreshCommunity';
 
 /** Both actions ask first. They resolve to `false` when the user cancels, and reject when the request fails. */
 export function useBlockActions() {

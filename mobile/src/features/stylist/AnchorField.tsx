@@ -1,6 +1,7 @@
 import { selectStylistSource } from '@hemlore/contract';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { PiecePickerSheet } from '../../../components/PiecePickerSheet';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Photo } from '../../../components/ui/Photo';
@@ -9,7 +10,6 @@ import { BORDER_WIDTH, PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { usePieces } from '../../sync/useCloset';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { PiecePickerSheet } from '../closet/PiecePickerSheet';
 
 const PREVIEW_COUNT = 3;
 

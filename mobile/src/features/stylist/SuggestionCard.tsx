@@ -12,8 +12,9 @@ import { layout } from '../../styles/layout';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions, useOutfit, usePieces } from '../../sync/useCloset';
 import { replacePieceId } from '../outfits/outfitRules';
-import { PieceSwapSheets, usePieceSwap } from '../outfits/PieceSwapSheets';
+import { PieceSwapSheets } from '../outfits/PieceSwapSheets';
 import { useOutfitPieces } from '../outfits/useOutfitPieces';
+import { usePieceSwap } from '../outfits/usePieceSwap';
 
 /** `id` becomes the outfit's id when it is saved, so that a repeated save creates one outfit. */
 export type OutfitSuggestion = SuggestedOutfit & { id: string };

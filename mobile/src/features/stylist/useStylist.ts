@@ -4,10 +4,10 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useApi } from '../../api/useApi';
 import { useAccount, useUpdateAccount } from '../../auth/useAccount';
-import { getDeviceTimeZone } from '../../format/timeZone';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 import { queryKeys } from '../../query/queryKeys';
 import { useRefreshCloset } from '../../sync/useCloset';
+import { getDeviceTimeZone } from '../../time/timeZone';
 import type { OutfitSuggestion } from './SuggestionCard';
 
 /** Exceeds the server's timeout, so that the server's answer arrives first. */

@@ -2,15 +2,15 @@ import { garmentFieldsSchema } from '@hemlore/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../../components/ui/Button';
+import { ChoiceChips } from '../../../../components/ui/ChoiceChips';
 import { Field } from '../../../../components/ui/Field';
 import { Sheet } from '../../../../components/ui/Sheet';
+import { toggleItem } from '../../../collections/toggleItem';
 import { layout } from '../../../styles/layout';
 import type { ClosetPiece } from '../../../sync/closetTypes';
-import { ChoiceChips } from '../../pieceForm/ChoiceChips';
 import { TagInput } from '../../pieceForm/TagInput';
-import { useClosetVocabulary } from '../../pieceForm/useClosetVocabulary';
 import { getClosetVocabulary } from '../closetVocabulary';
-import { toggleItem } from '../toggleItem';
+import { useClosetVocabulary } from '../useClosetVocabulary';
 import { describePieces, usePieceEdits } from '../usePieceEdits';
 
 export interface SelectionSheetProps {

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { toggleItem } from '../../../collections/toggleItem';
 import type { ClosetPiece } from '../../../sync/closetTypes';
-import { toggleItem } from '../toggleItem';
 
 /** Multi-select state. Only `visiblePieces` count as selected, so an action never reaches a piece that a filter hides. */
 export function usePieceSelection(visiblePieces: readonly ClosetPiece[]) {

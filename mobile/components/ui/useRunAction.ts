@@ -1,4 +1,4 @@
-import { useErrorToast, useToast } from '../../../components/ui/ToastProvider';
+import { useErrorToast, useToast } from './ToastProvider';
 
 interface SuccessFeedback {
   message: string;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Chip } from '../../../components/ui/Chip';
-import { layout } from '../../styles/layout';
+import { layout } from '../../src/styles/layout';
+import { Chip } from './Chip';
 
 interface ChoiceChipsProps<Value extends string> {
   options: readonly Value[];

@@ -1,8 +1,8 @@
 import type { GarmentFields } from '@hemlore/contract';
 import { StyleSheet, View } from 'react-native';
-import { Typography } from '../../../components/ui/Typography';
-import { CATEGORY_LABELS, joinDetails } from '../../format/labels';
-import { spacing } from '../../styles/tokens';
+import { CATEGORY_LABELS, joinDetails } from '../src/format/labels';
+import { spacing } from '../src/styles/tokens';
+import { Typography } from './ui/Typography';
 
 export function PieceTitle({ piece }: { piece: GarmentFields }) {
   const provenance = joinDetails(piece.designer, piece.yearOrSeason);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { QueryStatus } from '../../../components/ui/QueryStatus';
-import { usePieces } from '../../sync/useCloset';
+import { usePieces } from '../src/sync/useCloset';
+import { QueryStatus } from './ui/QueryStatus';
 
 /** Renders `children` once the closet is cached, and its loading, offline or error state before that. */
 export function ClosetLoadState({ skeleton, children }: { skeleton: ReactNode; children: ReactNode }) {

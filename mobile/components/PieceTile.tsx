@@ -1,13 +1,13 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Badge } from '../../../components/ui/Badge';
-import type { IconName } from '../../../components/ui/Icon';
-import { Photo } from '../../../components/ui/Photo';
-import { PressableScale } from '../../../components/ui/PressableScale';
-import { SelectionMark } from '../../../components/ui/SelectionMark';
-import { Typography } from '../../../components/ui/Typography';
-import { BORDER_WIDTH, PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
-import type { ClosetPiece } from '../../sync/closetTypes';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { BORDER_WIDTH, PHOTO_ASPECT_RATIO, spacing } from '../src/styles/tokens';
+import type { ClosetPiece } from '../src/sync/closetTypes';
+import { createThemedStyles } from '../src/theme/createThemedStyles';
+import { Badge } from './ui/Badge';
+import type { IconName } from './ui/Icon';
+import { Photo } from './ui/Photo';
+import { PressableScale } from './ui/PressableScale';
+import { SelectionMark } from './ui/SelectionMark';
+import { Typography } from './ui/Typography';
 
 interface PieceTileProps {
   piece: ClosetPiece;

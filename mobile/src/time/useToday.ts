@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { getLocalDate } from '../../sync/localDate';
+import { getLocalDate } from './localDate';
 
 const POLL_INTERVAL_MS = 30_000;
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { Sheet } from '../../../components/ui/Sheet';
-import { formatCount } from '../../format/numbers';
-import { layout } from '../../styles/layout';
-import type { ClosetPiece } from '../../sync/closetTypes';
+import { toggleItem } from '../src/collections/toggleItem';
+import { formatCount } from '../src/format/numbers';
+import { layout } from '../src/styles/layout';
+import type { ClosetPiece } from '../src/sync/closetTypes';
 import { PiecePickerGrid } from './PiecePickerGrid';
-import { toggleItem } from './toggleItem';
+import { Button } from './ui/Button';
+import { Notice } from './ui/Notice';
+import { Sheet } from './ui/Sheet';
 
 interface PiecePickerSheetProps {
   isVisible: boolean;

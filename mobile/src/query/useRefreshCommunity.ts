@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { queryKeys } from '../../query/queryKeys';
+import { queryKeys } from './queryKeys';
 
 /** Returns a function to call after a block or a moderation action changes what the user may see. */
 export function useRefreshCommunity(): () => Promise<void> {

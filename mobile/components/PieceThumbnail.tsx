@@ -1,7 +1,7 @@
-import { Photo } from '../../../components/ui/Photo';
-import { PHOTO_ASPECT_RATIO } from '../../styles/tokens';
-import type { ClosetPiece } from '../../sync/closetTypes';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { PHOTO_ASPECT_RATIO } from '../src/styles/tokens';
+import type { ClosetPiece } from '../src/sync/closetTypes';
+import { createThemedStyles } from '../src/theme/createThemedStyles';
+import { Photo } from './ui/Photo';
 
 /** The decorative photo at the start of a row. */
 export function PieceThumbnail({ piece }: { piece: ClosetPiece }) {

@@ -2,16 +2,16 @@ import { CATEGORIES, searchGarments, type Category } from '@hemlore/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DRAW_DISTANCE } from '../../../components/RecyclingList';
-import { Chip } from '../../../components/ui/Chip';
-import { ChipRow } from '../../../components/ui/ChipRow';
-import { SearchField } from '../../../components/ui/SearchField';
-import { StatusView } from '../../../components/ui/StatusView';
-import { CATEGORY_PLURAL_LABELS } from '../../format/labels';
-import { layout } from '../../styles/layout';
-import { GUTTER, spacing } from '../../styles/tokens';
-import type { ClosetPiece } from '../../sync/closetTypes';
+import { CATEGORY_PLURAL_LABELS } from '../src/format/labels';
+import { layout } from '../src/styles/layout';
+import { GUTTER, spacing } from '../src/styles/tokens';
+import type { ClosetPiece } from '../src/sync/closetTypes';
 import { PieceTile } from './PieceTile';
+import { DRAW_DISTANCE } from './RecyclingList';
+import { Chip } from './ui/Chip';
+import { ChipRow } from './ui/ChipRow';
+import { SearchField } from './ui/SearchField';
+import { StatusView } from './ui/StatusView';
 
 const COLUMN_COUNT = 3;
 

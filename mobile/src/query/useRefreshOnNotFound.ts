@@ -1,7 +1,7 @@
 import { useQueryClient, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { hasErrorCode } from '../../api/apiError';
-import { queryKeys } from '../../query/queryKeys';
+import { hasErrorCode } from '../api/apiError';
+import { queryKeys } from './queryKeys';
 
 /** Excludes the query that returned 404, whose refetch would repeat the effect indefinitely. */
 const hasSucceeded = ({ state }: Query) => state.status === 'success';
