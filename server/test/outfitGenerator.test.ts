@@ -158,6 +158,12 @@ describe('built-in generator', () => {
     ]);
   });
 
+  test('heels complete an everyday outfit when they are the only shoes, but not a workout', async () => {
+    const pieces = [tee, buildPiece('Leggings', 'bottom'), buildPiece('Heels', 'shoes')];
+    expect(await generateOutfitNames(pieces)).toEqual([['White tee', 'Leggings', 'Heels']]);
+    expect(await generateOutfitNames(pieces, { occasion: 'Workout' })).toEqual([['White tee', 'Leggings']]);
+  });
+
   test('short sleeves are not shorts, and a tie needs a shirt', async () => {
     const pieces = [
       buildPiece('Short-sleeve blouse', 'top'),

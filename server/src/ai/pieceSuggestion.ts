@@ -1,5 +1,6 @@
 import type { PieceSuggestion, Season } from '@hemlore/contract';
 import type { PhotoDescription } from './aiProvider.ts';
+import { capitalizeText } from './capitalizeText.ts';
 import { GARMENT_TRAITS, type GarmentType } from './garmentTypes.ts';
 
 function selectSeasons(warmth: number): Season[] {
@@ -24,7 +25,7 @@ function buildName(garmentType: GarmentType, { colours, pattern, material }: Pho
   const name = [colours[0], pattern === 'plain' ? materialWord : pattern, garmentType.replace(/^t-/, 'T-')]
     .filter(Boolean)
     .join(' ');
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(name);
 }
 
 /** Suggests nothing for a photo without a garment. The brand needs evidence that a description does not contain. */

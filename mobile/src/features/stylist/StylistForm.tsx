@@ -9,21 +9,24 @@ import {
 } from '@hemlore/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
 import { Field } from '../../../components/ui/Field';
+import { ScreenFooter } from '../../../components/ui/ScreenFooter';
 import { TextField } from '../../../components/ui/TextField';
 import { useScrollContentStyle } from '../../../components/ui/useScrollContentStyle';
 import { joinDetails } from '../../format/labels';
 import { formatNumber } from '../../format/numbers';
 import { layout } from '../../styles/layout';
+import { spacing, tabBarMetrics } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { usePieces } from '../../sync/useCloset';
 import { AnchorField } from './AnchorField';
 import { ChatModelConsentToggle } from './ChatModelConsentToggle';
 import { SOURCE_LABELS } from './sourceLabels';
-import { StylistAction, StylistActionSpacer } from './StylistAction';
+import { StylistNotice } from './StylistNotice';
 import type { Stylist } from './useStylist';
 
 const ADD_PIECES_ACTIONS = {
@@ -43,7 +46,7 @@ interface StylistFormProps {
 
 export function StylistForm({ stylist, options, onOptionsChange, anchor, onAnchorChange }: StylistFormProps) {
   const { pieces } = usePieces();
-  const contentStyle = useScrollContentStyle(false);
+  const contentStyle = useScrollContentStyle(true);
   const [occasionError, setOccasionError] = useState<string>();
   const [isOccasionTyped, setIsOccasionTyped] = useState(
     () => !OCCASION_PRESETS.some((preset) => preset === options.occasion),
@@ -126,17 +129,25 @@ export function StylistForm({ stylist, options, onOptionsChange, anchor, onAncho
           </View>
         </Field>
         <ChatModelConsentToggle />
-        <StylistActionSpacer />
       </KeyboardAwareScrollView>
-      <StylistAction
-        stylist={stylist}
-        label="Style me"
-        icon="sparkles"
-        variant="primary"
-        onPress={submitForm}
-        addPiecesAction={ADD_PIECES_ACTIONS[options.source]}
-        emptyMessage="These pieces don’t make an outfit for this occasion. Add a top and a bottom, or a dress and shoes."
-      />
+      <ScreenFooter>
+        <StylistNotice
+          stylist={stylist}
+          addPiecesAction={ADD_PIECES_ACTIONS[options.source]}
+          emptyMessage="These pieces don’t make an outfit for this occasion. Add a top and a bottom, or a dress and shoes."
+        />
+        <Button
+          label="Style me"
+          icon="sparkles"
+          variant="primary"
+          size="large"
+          isBusy={stylist.isGenerating}
+          onPress={submitForm}
+          style={styles.submitButton}
+        />
+      </ScreenFooter>
     </>
   );
 }
+
+const styles = StyleSheet.create({ submitButton: { marginBottom: tabBarMetrics.reservedHeight - spacing.xl } });

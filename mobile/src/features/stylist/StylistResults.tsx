@@ -1,10 +1,15 @@
 import type { StylistBody } from '@hemlore/contract';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { useScrollContentStyle } from '../../../components/ui/useScrollContentStyle';
+import { useBottomInset } from '../../navigation/useBottomInset';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SOURCE_LABELS } from './sourceLabels';
-import { StylistAction, StylistActionSpacer } from './StylistAction';
+import { StylistNotice } from './StylistNotice';
 import { type OutfitSuggestion, SuggestionCard } from './SuggestionCard';
 import type { Stylist } from './useStylist';
 
@@ -15,6 +20,8 @@ interface StylistResultsProps {
 }
 
 export function StylistResults({ stylist, request, suggestions }: StylistResultsProps) {
+  const styles = useStyles();
+  const bottom = useBottomInset() - spacing.sm;
   const contentStyle = useScrollContentStyle(false);
   const labelsByOption = {
     occasion: request.occasion,
@@ -27,29 +34,43 @@ export function StylistResults({ stylist, request, suggestions }: StylistResults
       <ScrollView key={suggestions[0]?.id} keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
         <ChipRow>
           {Object.entries(labelsByOption).map(([option, label]) => (
-            <Chip
-              key={option}
-              label={label}
-              aria-label={`Change ${option}: ${label}`}
-              trailingIcon="chevron-down"
-              disabled={stylist.isGenerating}
-              onPress={stylist.clearResult}
-            />
+            <View key={option} style={styles.option}>
+              <Chip
+                label={label}
+                aria-label={`Change ${option}: ${label}`}
+                trailingIcon="chevron-down"
+                disabled={stylist.isGenerating}
+                onPress={stylist.clearResult}
+              />
+            </View>
           ))}
         </ChipRow>
         {suggestions.map((suggestion) => (
           <SuggestionCard key={suggestion.id} suggestion={suggestion} request={request} />
         ))}
-        <StylistActionSpacer />
+        <View style={styles.buttonSpacer} />
       </ScrollView>
-      <StylistAction
-        stylist={stylist}
-        label="Regenerate"
-        icon="refresh"
-        variant="tonal"
-        onPress={stylist.regenerateOutfits}
-        emptyMessage="That’s every outfit for this occasion. Try another, or add more pieces."
-      />
+      <View style={[layout.column, styles.overlay, { bottom }]}>
+        <StylistNotice
+          stylist={stylist}
+          emptyMessage="That’s every outfit for this occasion. Try another, or add more pieces."
+        />
+        <Button
+          label="Regenerate"
+          icon="refresh"
+          variant="tonal"
+          isBusy={stylist.isGenerating}
+          onPress={stylist.regenerateOutfits}
+          style={styles.button}
+        />
+      </View>
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ surfaces }) => ({
+  option: { maxWidth: 180 },
+  buttonSpacer: { height: spacing.huge },
+  overlay: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  button: { ...surfaces.floating, alignSelf: 'flex-end' },
+}));

@@ -1,4 +1,5 @@
 import type { SuggestedOutfit } from '@hemlore/contract';
+import { capitalizeText } from '../capitalizeText.ts';
 import { getAccentColour } from './harmony.ts';
 import { hasKeyword } from './keywords.ts';
 import { MIN_COLD_WARMTH } from './outfitSearch.ts';
@@ -10,10 +11,6 @@ const MIN_NOTABLE_FORMALITY_GAP = 0.4;
 const MIN_SMART_FORMALITY = 0.6;
 const MIN_WARM_LAYER_WARMTH = 0.7;
 const listFormat = new Intl.ListFormat('en-GB');
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function formatClause(noun: string, verb: string): string {
   const isPlural = /[^s]s$/.test(noun);

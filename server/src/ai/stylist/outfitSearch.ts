@@ -24,7 +24,9 @@ export const MIN_COLD_WARMTH = 0.55;
 const MIN_FINISHING_SCORE = -0.15;
 const REPEATED_BASE_PENALTY = 0.25;
 const SPECIAL_PURPOSE_SHOE_TYPES: GarmentType[] = ['slides', 'slippers', 'outdoor boots'];
-const FALLBACK_SHOE_TOLERANCE = { excessFormality: 0.25, warmth: 0.65, score: 0.2 };
+/** An occasion up to this formality, such as a workout or a walk, rules out smarter shoes. */
+const MAX_ACTIVEWEAR_FORMALITY = 0.3;
+const FALLBACK_SHOE_TOLERANCE = { warmth: 0.65, score: 0.2 };
 
 type Combination = ScoredPiece[];
 
@@ -114,7 +116,7 @@ function selectShoes(pieces: ScoredPiece[], target: StyleTarget): ScoredPiece[] 
     .filter(
       ({ garmentType, formality, warmth }) =>
         !SPECIAL_PURPOSE_SHOE_TYPES.some((type) => type === garmentType) &&
-        formality - target.formality <= FALLBACK_SHOE_TOLERANCE.excessFormality &&
+        (target.occasion.formality > MAX_ACTIVEWEAR_FORMALITY || formality < MAX_ACTIVEWEAR_FORMALITY) &&
         Math.abs(warmth - target.warmth) <= FALLBACK_SHOE_TOLERANCE.warmth,
     )
     .filter(({ score }, _index, [best]) => best && best.score - score <= FALLBACK_SHOE_TOLERANCE.score);

@@ -1,6 +1,6 @@
 import type { SourcePiece } from '../../ai/stylist/outfitRequest.ts';
 import type { Database } from '../../database/pool.ts';
-import { queryRow, queryRows } from '../../database/queries.ts';
+import { queryRows } from '../../database/queries.ts';
 
 export function listActivePieces(database: Database, userId: string): Promise<SourcePiece[]> {
   return queryRows<SourcePiece>(
@@ -11,14 +11,6 @@ export function listActivePieces(database: Database, userId: string): Promise<So
      FROM pieces p LEFT JOIN photo_analyses a USING (photo_key)
      WHERE p.owner_id = $1 AND p.lifecycle_status = 'active'
      ORDER BY p.created_at DESC, p.id`,
-    [userId],
-  );
-}
-
-export function getStylistPreferences(database: Database, userId: string) {
-  return queryRow<{ timeZone: string; hasAiConsent: boolean }>(
-    database,
-    'SELECT time_zone AS "timeZone", has_ai_consent AS "hasAiConsent" FROM users WHERE id = $1',
     [userId],
   );
 }

@@ -9,10 +9,11 @@ import type { OutfitProvider, OutfitRequest } from '../../ai/stylist/outfitReque
 import { enforceOutfitRules } from '../../ai/stylist/outfitRules.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { getAccountRow } from '../account/repository.ts';
 import { runAiOperation } from '../vision/deadline.ts';
 import { formatLocalDate } from './localDay.ts';
 import { completeRequest, reserveRequest } from './quota.ts';
-import { getStylistPreferences, listActivePieces } from './repository.ts';
+import { listActivePieces } from './repository.ts';
 import { getSeason } from './seasons.ts';
 
 async function generateValidOutfits(
@@ -49,7 +50,7 @@ export async function suggestOutfits(
     );
   }
 
-  const { timeZone, hasAiConsent } = await getStylistPreferences(pool, userId);
+  const { timeZone, hasAiConsent } = await getAccountRow(pool, userId);
   const requestId = await reserveRequest(pool, { userId, timeZone, occasion, mood, sourceCount: pieces.length });
   let outfits: SuggestedOutfit[] = [];
   try {

@@ -3,7 +3,7 @@ import type { PhotoAnalysis } from '../../ai/aiProvider.ts';
 import type { Database } from '../../database/pool.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireFound } from '../../http/apiError.ts';
-import { getAccount } from '../account/repository.ts';
+import { getAccountRow } from '../account/repository.ts';
 import { findEntry } from '../archive/repository.ts';
 import { requireOwnPhoto } from '../media/service.ts';
 import { runAiOperation } from './deadline.ts';
@@ -26,9 +26,9 @@ export async function suggestPieceDetails(
   userId: string,
   photoKey: string,
 ): Promise<PieceSuggestion> {
-  const { pool, config, mediaStore, aiProvider } = dependencies;
+  const { pool, mediaStore, aiProvider } = dependencies;
   await requireOwnPhoto(pool, userId, photoKey);
-  const { hasAiConsent } = await getAccount(pool, config.publicUrl, userId);
+  const { hasAiConsent } = await getAccountRow(pool, userId);
   const photo = requireFound(await mediaStore.read(photoKey, 'master'), 'photo');
 
   return runAiOperation(AUTOFILL_TIMEOUT_MS, async (signal) => {
