@@ -164,6 +164,14 @@ describe('built-in generator', () => {
     expect(await generateOutfitNames(pieces, { occasion: 'Workout' })).toEqual([['White tee', 'Leggings']]);
   });
 
+  test('a skirt that is slightly too smart and slightly too light is still offered', async () => {
+    const pieces = [buildPiece('Jumper', 'top'), jeans, buildPiece('Silk pleated skirt', 'bottom')];
+    expect(await generateOutfitNames(pieces, { season: 'winter' })).toEqual([
+      ['Jumper', 'Jeans'],
+      ['Jumper', 'Silk pleated skirt'],
+    ]);
+  });
+
   test('short sleeves are not shorts, and a tie needs a shirt', async () => {
     const pieces = [
       buildPiece('Short-sleeve blouse', 'top'),

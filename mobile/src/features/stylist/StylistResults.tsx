@@ -1,4 +1,5 @@
 import type { StylistBody } from '@hemlore/contract';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
@@ -23,6 +24,7 @@ export function StylistResults({ stylist, request, suggestions }: StylistResults
   const styles = useStyles();
   const bottom = useBottomInset() - spacing.sm;
   const contentStyle = useScrollContentStyle(false);
+  const [overlayHeight, setOverlayHeight] = useState(0);
   const labelsByOption = {
     occasion: request.occasion,
     mood: request.mood ?? 'Any mood',
@@ -48,9 +50,12 @@ export function StylistResults({ stylist, request, suggestions }: StylistResults
         {suggestions.map((suggestion) => (
           <SuggestionCard key={suggestion.id} suggestion={suggestion} request={request} />
         ))}
-        <View style={styles.buttonSpacer} />
+        <View style={{ height: overlayHeight }} />
       </ScrollView>
-      <View style={[layout.column, styles.overlay, { bottom }]}>
+      <View
+        style={[layout.column, styles.overlay, { bottom }]}
+        onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
+      >
         <StylistNotice
           stylist={stylist}
           emptyMessage="That’s every outfit for this occasion. Try another, or add more pieces."
@@ -70,7 +75,6 @@ export function StylistResults({ stylist, request, suggestions }: StylistResults
 
 const useStyles = createThemedStyles(({ surfaces }) => ({
   option: { maxWidth: 180 },
-  buttonSpacer: { height: spacing.huge },
   overlay: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
   button: { ...surfaces.floating, alignSelf: 'flex-end' },
 }));

@@ -4,11 +4,10 @@ import { computeMean } from './garmentProfile.ts';
 import { measureClash } from './harmony.ts';
 import type { OutfitRequest } from './outfitRequest.ts';
 import { getOutfitKey } from './outfitRules.ts';
-import { type ScoredPiece, scorePieces, type StyleTarget } from './pieceScoring.ts';
+import { BASE_CATEGORIES, type ScoredPiece, scorePieces, type StyleTarget } from './pieceScoring.ts';
 
 /** Outfits that differ only outside these categories count as the same outfit. */
 const CLOTHING_CATEGORIES: Category[] = ['top', 'bottom', 'dress', 'outerwear', 'shoes'];
-const BASE_CATEGORIES: Category[] = ['top', 'bottom', 'dress'];
 const SHORTLIST_SIZES: Record<Category, number> = {
   top: 12,
   bottom: 12,

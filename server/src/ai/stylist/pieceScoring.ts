@@ -1,3 +1,4 @@
+import type { Category } from '@hemlore/contract';
 import { buildGarmentProfile, type GarmentProfile, SEASON_WARMTH } from './garmentProfile.ts';
 import { hasKeyword, normalizeWords, parseKeywords } from './keywords.ts';
 import { findMoodStyle, type MoodStyle } from './moods.ts';
@@ -32,6 +33,7 @@ const DRESS_CODE_KEYWORDS = [
   { keywords: parseKeywords('casual,informal,relaxed,low key'), maxFormality: 0.5 },
 ];
 
+export const BASE_CATEGORIES: Category[] = ['top', 'bottom', 'dress'];
 const INDOOR_WARMTH = 0.45;
 const MAX_EXCESS_ACCESSORY_WARMTH = 0.35;
 const MAX_SUITABLE_MISMATCH = 0.75;
@@ -52,7 +54,7 @@ export function buildStyleTarget(request: OutfitRequest, occasion: OccasionStyle
   };
 }
 
-function measureMismatch(piece: GarmentProfile, target: StyleTarget): number {
+function assessPiece(piece: GarmentProfile, target: StyleTarget): { mismatch: number; isSuitable: boolean } {
   const { occasion, formality } = target;
   const isWornIndoors = occasion.isDressy && piece.category !== 'outerwear';
   const warmth = isWornIndoors ? Math.min(target.warmth, INDOOR_WARMTH) : target.warmth;
@@ -66,7 +68,15 @@ function measureMismatch(piece: GarmentProfile, target: StyleTarget): number {
     hasKeyword(piece.words, occasion.avoidedKeywords) ||
     (piece.category === 'accessory' && piece.warmth - target.warmth > MAX_EXCESS_ACCESSORY_WARMTH) ||
     (piece.category === 'dress' && piece.colours.length > 0 && piece.colours[0] === occasion.avoidedDressColour);
-  return Math.hypot(formalityMismatch, warmthMismatch) + Number(isAvoided);
+  const mismatch = Math.hypot(formalityMismatch, warmthMismatch);
+  // The two mismatches of a top, bottom or dress do not add up, which would leave a small closet with one outfit.
+  const limitingMismatch = BASE_CATEGORIES.includes(piece.category)
+    ? Math.max(formalityMismatch, warmthMismatch)
+    : mismatch;
+  return {
+    mismatch: mismatch + Number(isAvoided),
+    isSuitable: !isAvoided && limitingMismatch <= MAX_SUITABLE_MISMATCH,
+  };
 }
 
 function scorePreferences(
@@ -90,12 +100,12 @@ export function scorePieces(request: OutfitRequest, target: StyleTarget): Scored
     .map((piece) => {
       const { id, daysSinceWorn } = piece;
       const profile = buildGarmentProfile(piece);
-      const mismatch = measureMismatch(profile, target);
+      const { mismatch, isSuitable } = assessPiece(profile, target);
       const recencyScore = 0.15 * Math.min(1, (daysSinceWorn ?? Infinity) / FULL_RECENCY_SCORE_DAYS);
       const repeatCount = request.excludedOutfits.filter((pieceIds) => pieceIds.includes(id)).length;
       const score =
         scorePreferences(profile, target) + recencyScore - mismatch - REPEAT_PENALTY * Math.sqrt(repeatCount);
-      return { ...profile, id, daysSinceWorn, score, isSuitable: mismatch <= MAX_SUITABLE_MISMATCH };
+      return { ...profile, id, daysSinceWorn, score, isSuitable };
     })
     .sort((first, second) => second.score - first.score);
 }
