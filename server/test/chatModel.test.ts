@@ -62,6 +62,7 @@ test('with consent, the chat model chooses from the shortlist and writes the rat
 
 test('the built-in wording replaces a name or rationale that describes other pieces', async () => {
   const { member, requestOutfits } = await createStylistMember(server);
+  await server.waitUntilJobsFinish();
   const expectedOutfits = (await requestOutfits().expect(200)).body.outfits;
   await member.patch('/account', { hasAiConsent: true }).expect(200);
   replyContent = formatChoice('c1', 'Purple reign', 'The blazer sharpens the jumper.');
