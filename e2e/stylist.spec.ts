@@ -1,6 +1,10 @@
 import { endpoints } from '@hemlore/contract';
 import { expect, expectNoAxeViolations, test } from './support/index.ts';
 
+/** At least three hours from local midnight, when the daily limit resets. */
+const DEVICE_TIME_ZONE = Math.abs(new Date().getUTCHours() - 12) <= 6 ? 'Europe/London' : 'Asia/Tokyo';
+test.use({ timezoneId: DEVICE_TIME_ZONE });
+
 const CLOSET = [
   { name: 'Green silk dress', category: 'dress', colours: ['green'] },
   { name: 'White blouse', category: 'top', colours: ['white'] },
@@ -13,7 +17,7 @@ const CLOSET = [
 ];
 
 async function createClosetOwner(createMember) {
-  const member = await createMember({ timeZone: 'Asia/Tokyo' });
+  const member = await createMember({ timeZone: 'America/Lima' });
   return { member, pieces: await member.createPieces(CLOSET.length, (index) => CLOSET[index]) };
 }
 
@@ -50,7 +54,7 @@ test('acceptance check 7: stylist output', async ({ page, device, createMember }
   await page.getByRole('button', { name: 'Style me' }).click();
   await expect(page.getByRole('article')).toHaveCount(3);
   await expectNoAxeViolations(page);
-  expect(await member.request(endpoints.getAccount, {})).toMatchObject({ timeZone: 'Europe/London' });
+  expect(await member.request(endpoints.getAccount, {})).toMatchObject({ timeZone: DEVICE_TIME_ZONE });
   const firstOutfits = await readOutfits(page);
 
   await page.getByRole('button', { name: 'Regenerate' }).click();
