@@ -6,17 +6,15 @@ import { startApiServer } from './apiServer.ts';
 import { setUpDevice, type Device } from './device.ts';
 import { serveWebApp } from './webApp.ts';
 
-const WORKER_FIXTURE_OPTIONS = { scope: 'worker', timeout: 300_000 } as const;
-
 interface WorkerFixtures {
-  /** The tests of one worker share this server and its database. */
-  server: TemporaryServer;
   webAppUrl: string;
-  /** Loads the demo data, which takes several seconds. */
-  demoMembers: DemoMembers;
 }
 
 interface TestFixtures {
+  /** Each test has its own server and empty database. */
+  server: TemporaryServer;
+  /** Loads the demo data, which takes several seconds. */
+  demoMembers: DemoMembers;
   device: Device;
   createDevice(): Promise<Device>;
   createMember(options?: MemberOptions): Promise<Member>;
@@ -30,28 +28,23 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       await use(webApp.url);
       webApp.stop();
     },
-    WORKER_FIXTURE_OPTIONS,
+    { scope: 'worker' },
   ],
-  server: [
-    async ({ webAppUrl }, use) => {
-      const server = await startApiServer(webAppUrl);
-      await use(server);
-      await server.stop();
-    },
-    WORKER_FIXTURE_OPTIONS,
-  ],
-  demoMembers: [
-    async ({ server }, use) => {
-      const { loadDemoData } = await import('../../dev/demoData/index.ts');
-      const { readIllustratedPieces } = await import('../../dev/demoData/pieceSources.ts');
-      await use(await loadDemoData(server, await readIllustratedPieces()));
-    },
-    WORKER_FIXTURE_OPTIONS,
-  ],
+  server: async ({ webAppUrl }, use) => {
+    const server = await startApiServer(webAppUrl);
+    await use(server);
+    await server.stop();
+  },
+  demoMembers: async ({ server }, use) => {
+    const { loadDemoData } = await import('../../dev/demoData/index.ts');
+    const { readIllustratedPieces } = await import('../../dev/demoData/pieceSources.ts');
+    await use(await loadDemoData(server, await readIllustratedPieces()));
+  },
 
   baseURL: ({ webAppUrl }, use) => use(webAppUrl),
   device: [
-    async ({ page, server }, use) => {
+    // `server` comes first so that it stops after the page closes.
+    async ({ server, page }, use) => {
       const device = await setUpDevice(page, server.url);
       await use(device);
       device.expectNoConsoleErrors();
