@@ -24,7 +24,7 @@ export function AttributeRow({ label, value, path, children }: AttributeRowProps
   const styles = useStyles();
   const content = (
     <View style={[layout.row, styles.row]}>
-      <Typography variant="overline" colour="textSubtle" style={styles.label}>
+      <Typography variant="overline" colour="textSubtle" maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Typography>
       <Typography variant={path ? 'strong' : 'body'} colour={path ? 'accent' : 'textPrimary'} style={styles.value}>
@@ -59,6 +59,6 @@ const useStyles = createThemedStyles(({ colours }) => ({
     borderBottomWidth: BORDER_WIDTH,
     borderColor: colours.outline,
   },
-  label: { width: '26%' },
+  label: { minWidth: '26%' },
   value: { flex: 1, minWidth: 0 },
 }));

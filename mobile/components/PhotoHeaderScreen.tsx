@@ -8,6 +8,7 @@ import { layout } from '../src/styles/layout';
 import { useDurationMs } from '../src/styles/motion';
 import { BORDER_WIDTH, HEADER_HEIGHT, MAX_CONTENT_WIDTH, PHOTO_ASPECT_RATIO, spacing } from '../src/styles/tokens';
 import { createThemedStyles } from '../src/theme/createThemedStyles';
+import { TopFade } from './ui/EdgeFade';
 import { IconButton } from './ui/IconButton';
 import { Photo } from './ui/Photo';
 import { PhotoViewer } from './ui/PhotoViewer';
@@ -32,18 +33,22 @@ export function PhotoHeaderScreen({ title, photo, actions, children }: PhotoHead
   const contentStyle = useScrollContentStyle(false);
   const transitionDuration = useDurationMs('selection');
   const { width } = useWindowDimensions();
-  const topInset = Math.max(useSafeAreaInsets().top, spacing.sm);
+  const statusBarHeight = useSafeAreaInsets().top;
+  const topInset = Math.max(statusBarHeight, spacing.sm);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const [isViewerVisible, setIsViewerVisible] = useState(false);
 
   const isFullWidth = width < MAX_CONTENT_WIDTH;
-  const photoHeight = isFullWidth ? width / FULL_WIDTH_ASPECT_RATIO : INSET_PHOTO_HEIGHT;
+  const photoHeight = isFullWidth
+    ? Math.min(width / FULL_WIDTH_ASPECT_RATIO + statusBarHeight, width / PHOTO_ASPECT_RATIO)
+    : INSET_PHOTO_HEIGHT;
   const opaqueOffset = photoHeight - HEADER_HEIGHT - topInset;
   const photoProps = { url: photo.photoUrl, previewUrl: photo.thumbnailUrl, alt: title };
 
   return (
     <Screen hasTopInset={false}>
       <View style={[styles.header, { paddingTop: topInset }]}>
+        <TopFade height={statusBarHeight} />
         <Animated.View
           style={[
             styles.headerFill,

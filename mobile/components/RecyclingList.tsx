@@ -52,11 +52,15 @@ export function RecyclingList<Item extends object>({
   ...listProps
 }: RecyclingListProps<Item>) {
   const isGrid = variant === 'grid';
+  const isEmpty = items.length === 0;
   const defaultColumnCount = useGridColumnCount();
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const cellStyle = useMemo(() => (isGrid ? gridStyles.cell : [layout.column, { paddingBottom: gap }]), [isGrid, gap]);
-  const contentStyle = useMemo(() => [isGrid && gridStyles.container, { paddingBottom }], [isGrid, paddingBottom]);
+  const contentStyle = useMemo(
+    () => [isGrid && gridStyles.container, isEmpty && layout.grow, { paddingBottom }],
+    [isGrid, isEmpty, paddingBottom],
+  );
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item }) => <View style={cellStyle}>{renderItem(item)}</View>,
     [cellStyle, renderItem],
@@ -71,7 +75,7 @@ export function RecyclingList<Item extends object>({
       keyExtractor={keyExtractor}
       numColumns={isGrid ? (columnCount ?? defaultColumnCount) : 1}
       ListHeaderComponent={renderSection(header)}
-      ListEmptyComponent={renderSection(empty)}
+      ListEmptyComponent={<View style={[cellStyle, layout.grow]}>{empty}</View>}
       ListFooterComponent={renderSection(footer)}
       contentContainerStyle={contentStyle}
       refreshControl={refreshControl}

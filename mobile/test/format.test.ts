@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { formatRelativeDay, formatRelativeTime } from '../src/format/dates';
-import { formatCount, formatPrice } from '../src/format/numbers';
+import { formatCount, formatPrice, formatShortPrice } from '../src/format/numbers';
 
 const NOW = new Date(2027, 2, 1, 0, 30);
 
@@ -39,4 +39,12 @@ test('formatCount groups digits and selects the plural', () => {
 test('formatPrice rounds to the minor unit of the currency', () => {
   expect(formatPrice(180 / 14, 'GBP')).toBe('£12.86');
   expect(formatPrice(1200.4, 'JPY')).toMatch(/¥1,200$/);
+});
+
+test('formatShortPrice rounds amounts from 1,000 upwards to the major unit', () => {
+  expect([999.99, 1000, 5596.5].map((amount) => formatShortPrice(amount, 'GBP'))).toEqual([
+    '£999.99',
+    '£1,000',
+    '£5,597',
+  ]);
 });

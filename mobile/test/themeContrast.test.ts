@@ -40,6 +40,7 @@ test.each(THEME_NAMES)('every text colour reaches 4.5:1 on every surface in the 
   ];
   const colourPairs = [
     ...textColours.flatMap((textColour) => surfaceColours.map((surfaceColour) => [textColour, surfaceColour])),
+    [palette.textPlaceholder, palette.surfaceRecessed],
     // Primary buttons, danger buttons and toasts.
     ...[palette.accent, palette.error, palette.textPrimary].map((fillColour) => [palette.onAccent, fillColour]),
   ];

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../src/styles/layout';
-import { BORDER_WIDTH, DISABLED_OPACITY, MIN_TOUCH_TARGET, spacing } from '../../src/styles/tokens';
+import { DISABLED_OPACITY, MIN_TOUCH_TARGET, spacing } from '../../src/styles/tokens';
 import { createThemedStyles } from '../../src/theme/createThemedStyles';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -66,9 +66,10 @@ export const Chip = memo(function Chip({
   );
 });
 
-const useStyles = createThemedStyles(({ colours, radii }) => ({
+const useStyles = createThemedStyles(({ colours, radii, surfaces }) => ({
   target: { maxWidth: '100%', paddingVertical: (MIN_TOUCH_TARGET - CHIP_HEIGHT) / 2 },
   chip: {
+    ...surfaces.card,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -77,8 +78,6 @@ const useStyles = createThemedStyles(({ colours, radii }) => ({
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colours.outline,
   },
   fixedWidth: { paddingHorizontal: 0 },
   selected: { backgroundColor: colours.accent, borderColor: colours.accent },

@@ -23,7 +23,7 @@ export function InputBox({ leading, trailing, isInvalid, onFocus, onBlur, style,
       {leading}
       <TextInput
         aria-invalid={isInvalid}
-        placeholderTextColor={colours.textSubtle}
+        placeholderTextColor={colours.textPlaceholder}
         cursorColor={colours.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

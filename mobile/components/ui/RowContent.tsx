@@ -11,23 +11,25 @@ export interface RowContentProps {
   icon?: IconName;
   leading?: ReactNode;
   isDestructive?: boolean;
+  /** Limits the title and the subtitle to one line each. */
+  isTruncated?: boolean;
   /** Rendered at the trailing edge. */
   children?: ReactNode;
 }
 
 /** The non-interactive layout that list rows, toggles and sheet options share. */
-export function RowContent({ title, subtitle, icon, leading, isDestructive, children }: RowContentProps) {
+export function RowContent({ title, subtitle, icon, leading, isDestructive, isTruncated, children }: RowContentProps) {
   const colour = isDestructive ? 'error' : 'textPrimary';
   return (
     <View style={styles.row}>
       {leading}
       {icon && <Icon name={icon} size={24} colour={colour} />}
       <View style={layout.fill}>
-        <Typography variant="strong" colour={colour} numberOfLines={3}>
+        <Typography variant="strong" colour={colour} numberOfLines={isTruncated ? 1 : 3}>
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant="caption" colour="textSubtle">
+          <Typography variant="caption" colour="textSubtle" numberOfLines={isTruncated ? 1 : undefined}>
             {subtitle}
           </Typography>
         ) : null}

@@ -41,7 +41,7 @@ export function ScreenHeader({
           </Typography>
         ) : null}
         {subtitle ? (
-          <Typography variant="caption" colour="textSubtle" numberOfLines={2}>
+          <Typography variant="caption" colour="textSubtle" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Typography>
         ) : null}

@@ -7,6 +7,9 @@ import { PressableScale } from './PressableScale';
 import { Surface } from './Surface';
 import { Typography } from './Typography';
 
+/** A longer value widens its cell, so that a number does not wrap. */
+const MAX_EQUAL_WIDTH_VALUE_LENGTH = 9;
+
 export interface Stat {
   label: string;
   value: string | number;
@@ -16,6 +19,7 @@ export interface Stat {
 function StatCell({ label, value, onPress }: Stat) {
   const styles = useStyles();
   const formattedValue = typeof value === 'number' ? formatNumber(value) : value;
+  const flexGrow = Math.max(1, formattedValue.length / MAX_EQUAL_WIDTH_VALUE_LENGTH);
   const content = (
     <>
       <Typography variant="strong" align="center" maxFontSizeMultiplier={1.5}>
@@ -26,7 +30,7 @@ function StatCell({ label, value, onPress }: Stat) {
       </Typography>
     </>
   );
-  const cellProps = { 'aria-label': `${formattedValue} ${label}`, style: styles.cell };
+  const cellProps = { 'aria-label': `${formattedValue} ${label}`, style: [styles.cell, { flexGrow }] };
   return onPress ? (
     <PressableScale {...cellProps} onPress={() => onPress()}>
       {content}
@@ -54,6 +58,6 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
 
 const useStyles = createThemedStyles(({ colours }) => ({
   row: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 6 },
-  cell: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.xs },
+  cell: { flexBasis: 0, justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.xs },
   divider: { width: BORDER_WIDTH, marginVertical: spacing.xs, backgroundColor: colours.outline },
 }));

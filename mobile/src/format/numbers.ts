@@ -13,3 +13,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatPrice(amount: number, currency: string): string {
   return amount.toLocaleString(LOCALE, { style: 'currency', currency });
 }
+
+/** Like `formatPrice`, but without the minor unit from 1,000 upwards. */
+export function formatShortPrice(amount: number, currency: string): string {
+  return amount < 1000 ? formatPrice(amount, currency) : formatPrice(Math.round(amount), currency).replace(/\.0+$/, '');
+}

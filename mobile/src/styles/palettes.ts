@@ -10,6 +10,8 @@ export interface Palette {
   bevelHighlight: string;
   textPrimary: string;
   textSubtle: string;
+  /** For use on `surfaceRecessed` only. */
+  textPlaceholder: string;
   accent: string;
   onAccent: string;
   accentContainer: string;
@@ -28,6 +30,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     bevelHighlight: '#F8FAFD',
     textPrimary: '#0A0C16',
     textSubtle: '#4B5568',
+    textPlaceholder: '#646C7D',
     accent: '#7A22CE',
     onAccent: '#FFFFFF',
     accentContainer: '#EEE1FD',
@@ -44,6 +47,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     bevelHighlight: '#283043',
     textPrimary: '#FFFFFF',
     textSubtle: '#AEB9CB',
+    textPlaceholder: '#838EA2',
     accent: '#C79BFF',
     onAccent: '#1B0735',
     accentContainer: '#33204F',
@@ -60,6 +64,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     bevelHighlight: '#FFFCF6',
     textPrimary: '#1A140D',
     textSubtle: '#5C5142',
+    textPlaceholder: '#6F6453',
     accent: '#8A1C2B',
     onAccent: '#FFFCF6',
     accentContainer: '#F1DAD5',
@@ -76,6 +81,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     bevelHighlight: '#FFFFFF',
     textPrimary: '#2C1F3D',
     textSubtle: '#5F5175',
+    textPlaceholder: '#736588',
     accent: '#A52C6B',
     onAccent: '#FFFFFF',
     accentContainer: '#FDDCEC',

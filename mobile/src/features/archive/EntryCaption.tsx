@@ -52,7 +52,7 @@ export function EntryCaption({ entry, footnote }: { entry: ArchiveEntry; footnot
             </Typography>
           </>
         ) : (
-          <Typography variant="captionStrong" colour="accent" numberOfLines={1}>
+          <Typography variant="captionStrong" colour="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {footnote}
           </Typography>
         )}

@@ -12,7 +12,7 @@ export function BulkAddEmptyState({ onSelectSource }: { onSelectSource: (source:
       title="Add a whole rail at once"
       message={`Choose up to ${MAX_BULK_PHOTO_COUNT} photos, or shoot one piece after another. Each stays a draft on this phone until you save.`}
     >
-      <View style={layout.stack}>
+      <View style={layout.actionStack}>
         <Button
           label="Choose from library"
           icon="images-outline"

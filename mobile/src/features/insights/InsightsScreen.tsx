@@ -8,7 +8,7 @@ import { Skeleton } from '../../../components/ui/Skeleton';
 import { StatRow } from '../../../components/ui/StatRow';
 import { StatusView } from '../../../components/ui/StatusView';
 import { useAccount } from '../../auth/useAccount';
-import { formatPrice } from '../../format/numbers';
+import { formatShortPrice } from '../../format/numbers';
 import { layout } from '../../styles/layout';
 import { usePieces } from '../../sync/useCloset';
 import { useToday } from '../../time/useToday';
@@ -27,7 +27,7 @@ function InsightCharts({ insights }: { insights: ClosetInsights }) {
         stats={[
           { label: pieceCount === 1 ? 'Piece' : 'Pieces', value: pieceCount },
           { label: wearCount === 1 ? 'Wear' : 'Wears', value: wearCount },
-          ...(totalPrice === null ? [] : [{ label: 'Spent', value: formatPrice(totalPrice, currency) }]),
+          ...(totalPrice === null ? [] : [{ label: 'Spent', value: formatShortPrice(totalPrice, currency) }]),
         ]}
       />
       <PaletteChart insights={insights} />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PiecePickerSheet } from '../../../components/PiecePickerSheet';
 import { ActionMenu } from '../../../components/ui/ActionMenu';
 import { Button } from '../../../components/ui/Button';
@@ -48,20 +48,18 @@ export function MatchScreen({ initialPieceId }: { initialPieceId?: string }) {
       return <MatchResults source={source} header={header} />;
     }
     return (
-      <ScrollView contentContainerStyle={styles.introduction}>
-        <StatusView
-          icon="scan-outline"
-          title="Find its look-alikes"
-          message="Start from a photo or a piece you own, and see similar archive pieces that go with your closet."
-        >
-          <View style={[layout.stack, styles.actions]}>
-            <PhotoErrorNotice error={picker.error} />
-            {sourceActions.map((action, index) => (
-              <Button key={action.label} {...action} size="large" variant={index === 0 ? 'primary' : 'recessed'} />
-            ))}
-          </View>
-        </StatusView>
-      </ScrollView>
+      <StatusView
+        icon="scan-outline"
+        title="Find its look-alikes"
+        message="Start from a photo or a piece you own, and see similar archive pieces that go with your closet."
+      >
+        <View style={layout.actionStack}>
+          <PhotoErrorNotice error={picker.error} />
+          {sourceActions.map((action, index) => (
+            <Button key={action.label} {...action} size="large" variant={index === 0 ? 'primary' : 'recessed'} />
+          ))}
+        </View>
+      </StatusView>
     );
   }
 
@@ -86,8 +84,3 @@ export function MatchScreen({ initialPieceId }: { initialPieceId?: string }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { flexGrow: 1 },
-  actions: { width: '100%', maxWidth: 340 },
-});

@@ -2,7 +2,7 @@ import { StatRow } from '../../../components/ui/StatRow';
 import { useAccount } from '../../auth/useAccount';
 import { formatRelativeDay } from '../../format/dates';
 import { capitalizeText } from '../../format/labels';
-import { formatPrice } from '../../format/numbers';
+import { formatShortPrice } from '../../format/numbers';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { getCostPerWear } from '../closet/wears';
 
@@ -15,7 +15,7 @@ export function WearStats({ piece }: { piece: ClosetPiece }) {
       stats={[
         { label: piece.wearCount === 1 ? 'Wear' : 'Wears', value: piece.wearCount },
         { label: 'Last worn', value: capitalizeText(lastWorn) },
-        { label: 'Per wear', value: costPerWear === null ? '–' : formatPrice(costPerWear, currency) },
+        { label: 'Per wear', value: costPerWear === null ? '–' : formatShortPrice(costPerWear, currency) },
       ]}
     />
   );

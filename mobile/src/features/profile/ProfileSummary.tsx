@@ -7,15 +7,18 @@ import { Typography } from '../../../components/ui/Typography';
 import { openFollowList } from '../../navigation/memberNavigation';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
+import { useIsTextLarge } from '../../styles/useIsTextLarge';
 
 const AVATAR_SIZE = 92;
 const MAX_LARGE_NAME_LENGTH = 22;
+const MAX_LARGE_HANDLE_LENGTH = 16;
 /** A longer bio does not fit beside the avatar and moves below it. */
 const MAX_INLINE_BIO_LENGTH = 64;
 
 export function ProfileSummary({ profile }: { profile: Profile }) {
   const { handle, publicPieceCount, followerCount, followingCount } = profile;
-  const isBioInline = profile.bio.length <= MAX_INLINE_BIO_LENGTH && !profile.bio.includes('\n');
+  const isTextLarge = useIsTextLarge();
+  const isBioInline = !isTextLarge && profile.bio.length <= MAX_INLINE_BIO_LENGTH && !profile.bio.includes('\n');
   const bio = profile.bio !== '' && (
     <Typography variant="secondary" colour="textSubtle" numberOfLines={12}>
       {profile.bio}
@@ -27,11 +30,19 @@ export function ProfileSummary({ profile }: { profile: Profile }) {
       <View style={styles.identity}>
         <Avatar name={profile.displayName} url={profile.avatarUrl} size={AVATAR_SIZE} />
         <View style={styles.names}>
-          <Typography variant={profile.displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'} role="heading">
+          <Typography
+            variant={profile.displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={1.5}
+          >
             {profile.displayName}
           </Typography>
           <View style={styles.handleRow}>
-            <Typography variant="strong" colour="accent" style={styles.handle}>
+            <Typography
+              variant={handle.length > MAX_LARGE_HANDLE_LENGTH ? 'secondaryStrong' : 'strong'}
+              colour="accent"
+              style={styles.handle}
+            >
               @{handle}
             </Typography>
             {profile.isFollower && (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '../../../components/ui/Avatar';
 import { ListRow } from '../../../components/ui/ListRow';
 import { openProfile } from '../../navigation/memberNavigation';
+import { useIsTextLarge } from '../../styles/useIsTextLarge';
 
 interface MemberLinkProps {
   member: MemberSummary;
@@ -13,12 +14,14 @@ interface MemberLinkProps {
 
 /** A row that opens the member's profile. */
 export function MemberLink({ member, subtitle = `@${member.handle}`, trailing }: MemberLinkProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow
       leading={<Avatar name={member.displayName} url={member.avatarUrl} />}
       title={member.displayName}
       subtitle={subtitle}
       trailing={trailing}
+      isTruncated={!isTextLarge}
       onPress={() => openProfile(member.handle)}
     />
   );
