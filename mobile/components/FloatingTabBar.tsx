@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { layout } from '../src/styles/layout';
 import { useDurationMs } from '../src/styles/motion';
-import { BORDER_WIDTH, GUTTER, tabBarMetrics } from '../src/styles/tokens';
+import { BORDER_WIDTH, GUTTER, spacing, tabBarMetrics } from '../src/styles/tokens';
 import { createThemedStyles } from '../src/theme/createThemedStyles';
+import { BottomFade } from './ui/EdgeFade';
 import { Icon } from './ui/Icon';
 import { PressableScale } from './ui/PressableScale';
 import { Typography } from './ui/Typography';
@@ -29,13 +30,16 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
   const tabBarStyle = StyleSheet.flatten(descriptors[focusedKey]?.options.tabBarStyle);
   if (tabBarStyle && 'display' in tabBarStyle && tabBarStyle.display === 'none') return null;
 
+  const paddingBottom = insets.bottom + tabBarMetrics.bottomOffset;
+
   function selectRoute({ key, name, params }: (typeof state.routes)[number]) {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     if (key !== focusedKey && !event.defaultPrevented) navigation.navigate(name, params);
   }
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + tabBarMetrics.bottomOffset }]}>
+    <View style={[styles.container, { paddingBottom }]}>
+      <BottomFade height={paddingBottom + spacing.lg} />
       <View style={styles.bar}>
         <View role="tablist" style={styles.tabList}>
           <Animated.View
@@ -76,7 +80,15 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
 }
 
 const useStyles = createThemedStyles(({ colours, radii, surfaces }) => ({
-  container: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   bar: {
     ...surfaces.card,
     ...surfaces.floating,
