@@ -24,6 +24,8 @@ export const archiveEntrySchema = archiveEntryFieldsSchema.extend({
   /** The year parsed from `yearOrSeason`. */
   year: z.int().nullable(),
   status: z.enum(['live', 'hidden']),
+  /** The server stores embeddings by photo, so this equals the entry's photo key. */
+  embeddingId: z.uuid(),
   saveCount: z.int(),
   /** True when the entry is on the caller's wishlist. */
   isSaved: z.boolean(),

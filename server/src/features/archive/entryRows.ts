@@ -1,7 +1,7 @@
 import type { ArchiveEntry, MakerKind, PhotoReference } from '@hemlore/contract';
 import { buildAvatarUrl, buildPhotoReference } from '../media/photoUrls.ts';
 
-export interface EntryRow extends Omit<ArchiveEntry, keyof PhotoReference | 'contributor'> {
+export interface EntryRow extends Omit<ArchiveEntry, keyof PhotoReference | 'contributor' | 'embeddingId'> {
   photoKey: string;
   thumbhash: string;
   contributor: [id: string, handle: string, displayName: string, avatarKey: string | null] | null;
@@ -53,6 +53,7 @@ export function toArchiveEntry(row: EntryRow, publicUrl: string): ArchiveEntry {
       avatarUrl: buildAvatarUrl(publicUrl, contributor[3]),
     },
     sourcePieceId: row.sourcePieceId,
+    embeddingId: row.photoKey,
     status: row.status,
     saveCount: row.saveCount,
     isSaved: row.isSaved,
