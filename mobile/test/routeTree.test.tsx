@@ -15,7 +15,12 @@ const MEMBER_URLS = routeContext
   .map((url) => url.replaceAll('[id]', RECORD_ID).replace(/\[\w+]/g, 'example'));
 
 const findHeading = (name) => screen.findByRole('heading', { name });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  // `press` returns the promise of the handler, which can depend on a render that `act` defers.
+  await act(async () => void fireEvent.press(button));
+}
 
 test('every member route renders without an error', async () => {
   const memory = await renderApp();
