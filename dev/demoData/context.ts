@@ -1,5 +1,5 @@
 import type { Piece, UploadedPhoto } from '@hemlore/contract';
-import type { Pool } from 'pg';
+import type pg from 'pg';
 import type { Member } from '../api/member.ts';
 import type { GarmentIllustration } from '../illustrations/index.ts';
 import type { DemoHandle, DemoMembers } from './members.ts';
@@ -7,7 +7,7 @@ import type { DemoHandle, DemoMembers } from './members.ts';
 /** The argument of each feature's demo data loader. */
 export interface DemoContext {
   /** Only for values that the API does not accept, such as past publication times. */
-  pool: Pool;
+  pool: pg.Pool;
   members: DemoMembers;
   /** Newest first. Names and counts differ under `--photos`. */
   pieces: Record<DemoHandle, Piece[]>;

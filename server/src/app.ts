@@ -5,7 +5,7 @@ import { registerAccountRoutes } from './features/account/routes.ts';
 import { registerAccountDeletionRoutes } from './features/accountDeletion/routes.ts';
 import { registerArchiveRoutes } from './features/archive/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
-import { findViewers } from './features/auth/sessions.ts';
+import { findViewers } from './features/auth/sessionRepository.ts';
 import { registerExportRoutes } from './features/export/routes.ts';
 import { registerFeedRoutes } from './features/feed/routes.ts';
 import { registerHealthRoutes } from './features/health/routes.ts';

@@ -1,5 +1,5 @@
 import { ConfigError, loadConfig } from './config.ts';
-import { isTransientDatabaseError } from './database/pool.ts';
+import { isTransientDatabaseError } from './database/errors.ts';
 import { startServer } from './startServer.ts';
 
 function describeStartupError(error: unknown): unknown {

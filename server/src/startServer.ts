@@ -9,7 +9,7 @@ import { createRequestPool } from './database/pool.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createDirectoryMediaStore } from './features/media/mediaStore.ts';
 import { createPhotoProcessor } from './features/media/photoProcessor.ts';
-import { createSignInProviders } from './features/socialSignIn/settings.ts';
+import { createSignInProviders } from './features/socialSignIn/providers.ts';
 import { scheduleBackfills } from './features/vision/jobs.ts';
 import { startListener } from './http/listener.ts';
 import { createRateLimiter } from './http/rateLimiter.ts';

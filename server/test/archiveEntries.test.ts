@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { archiveEntrySchema } from '@hemlore/contract';
 import { describe, expect, test } from 'vitest';
 import { withTransaction } from '../src/database/pool.ts';
-import { detachUserFromArchive } from '../src/features/archive/accountDeletion.ts';
+import { detachUserFromArchive } from '../src/features/archive/service.ts';
 import { contributeEntry } from './support/archive.ts';
 import { listAllItems } from './support/paging.ts';
 import { setUpTestServer } from './support/testServer.ts';

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { withTransaction } from '../src/database/pool.ts';
+import { lockUsers } from '../src/features/account/repository.ts';
 import { removeUserFollows } from '../src/features/social/service.ts';
-import { insertFollow, lockUsers } from '../src/features/social/repository.ts';
+import { insertFollow } from '../src/features/social/repository.ts';
 import { listItemIds } from './support/paging.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
 

@@ -4,7 +4,7 @@ import axios from 'axios';
 import { createDataClient } from '../../../mobile/src/sync/dataClient';
 import { createDeviceMemory, createMemoryPlatformServices } from '../../../mobile/test/support/memoryPlatformServices';
 import { getAccount } from '../../../server/src/features/account/repository.ts';
-import { createSession } from '../../../server/src/features/auth/sessions.ts';
+import { createSession } from '../../../server/src/features/auth/sessionRepository.ts';
 import { generatePhoto } from '../../../server/test/support/photos.ts';
 import type { TestServer } from '../../../server/test/support/testServer.ts';
 import { startFaultProxy } from './faultProxy.ts';

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Database } from './pool.ts';
 
 export interface PreparedStatement {
@@ -38,12 +38,4 @@ export async function queryRow<Row extends pg.QueryResultRow>(
   const row = await queryOptionalRow<Row>(database, statement, values);
   if (!row) throw new Error('statement returned 0 rows, expected 1');
   return row;
-}
-
-export function isUniqueViolation(error: unknown, constraintName?: string): boolean {
-  return (
-    error instanceof pg.DatabaseError &&
-    error.code === '23505' &&
-    (constraintName === undefined || error.constraint === constraintName)
-  );
 }

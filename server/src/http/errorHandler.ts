@@ -1,6 +1,6 @@
 import { ERROR_STATUS_BY_CODE, type ErrorResponse } from '@hemlore/contract';
 import type { ErrorRequestHandler } from 'express';
-import { isTransientDatabaseError } from '../database/pool.ts';
+import { isTransientDatabaseError } from '../database/errors.ts';
 import { ApiError } from './apiError.ts';
 
 function toApiError(error: unknown): ApiError {

@@ -5,10 +5,7 @@ const JOB_LOCK_TIMEOUT = '2 minutes';
 interface JobOptions {
   /** Replaces a waiting job that has the same key. */
   jobKey?: string;
-  /** Jobs that share a queue name run one at a time. */
-  queueName?: string;
   delaySeconds?: number;
-  maxAttempts?: number;
   /** Lower values run first. Defaults to 0. */
   priority?: number;
 }
@@ -18,12 +15,12 @@ export async function enqueueJob(
   database: Database,
   taskName: string,
   payload: object,
-  { jobKey, queueName, delaySeconds = 0, maxAttempts, priority }: JobOptions = {},
+  { jobKey, delaySeconds = 0, priority }: JobOptions = {},
 ): Promise<void> {
   await database.query(
-    `SELECT FROM graphile_worker.add_job($1, $2::json, job_key => $3, queue_name => $4,
-       run_at => now() + make_interval(secs => $5), max_attempts => $6, priority => $7)`,
-    [taskName, JSON.stringify(payload), jobKey, queueName, delaySeconds, maxAttempts, priority],
+    `SELECT FROM graphile_worker.add_job($1, $2::json, job_key => $3,
+       run_at => now() + make_interval(secs => $4), priority => $5)`,
+    [taskName, JSON.stringify(payload), jobKey, delaySeconds, priority],
   );
 }
 

@@ -1,9 +1,10 @@
 import type { TaskList } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
-import { deleteExpiredCredentials } from '../features/auth/cleanup.ts';
-import { deletePhotoFiles, deleteUnattachedPhotos } from '../features/media/cleanup.ts';
+import { deleteExpiredSessions } from '../features/auth/sessionRepository.ts';
+import { deleteExpiredSignInCodes } from '../features/auth/signInCodeRepository.ts';
+import { deletePhotoFiles, deleteUnattachedPhotos } from '../features/media/jobs.ts';
 import { deleteExpiredAuthorizations } from '../features/socialSignIn/repository.ts';
-import { revokeProviderToken } from '../features/socialSignIn/revocation.ts';
+import { revokeProviderToken } from '../features/socialSignIn/jobs.ts';
 import { deleteExpiredMutationIds } from '../features/sync/changeLog.ts';
 import { analysePhoto, backfillPhotoAnalyses } from '../features/vision/jobs.ts';
 import { deleteExpiredRateLimits } from '../http/rateLimiter.ts';
@@ -24,7 +25,8 @@ export function createTaskList(dependencies: Dependencies): TaskList {
     deleteUnattachedPhotos: () => deleteUnattachedPhotos(pool),
     revokeProviderToken: (payload) => revokeProviderToken(dependencies, payload),
     deleteExpiredRows: async () => {
-      await deleteExpiredCredentials(pool);
+      await deleteExpiredSignInCodes(pool);
+      await deleteExpiredSessions(pool);
       await deleteExpiredAuthorizations(pool);
       await deleteExpiredMutationIds(pool);
       await deleteExpiredRateLimits(pool);

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { Account, AccountChanges } from '@hemlore/contract';
 import type pg from 'pg';
 import { findOrCreateUserId } from '../../src/features/account/repository.ts';
-import { createSession } from '../../src/features/auth/sessions.ts';
+import { createSession } from '../../src/features/auth/sessionRepository.ts';
 import { createApiClient } from './apiClient.ts';
 
 export type MemberOptions = AccountChanges & { email?: string; isModerator?: boolean };

@@ -1,6 +1,7 @@
 import type { Account, AccountChanges } from '@hemlore/contract';
+import { isConstraintViolation } from '../../database/errors.ts';
 import type { Database } from '../../database/pool.ts';
-import { isUniqueViolation, prepareStatement, queryOptionalRow, queryRow } from '../../database/queries.ts';
+import { prepareStatement, queryOptionalRow, queryRow } from '../../database/queries.ts';
 import { updateRow } from '../../database/rowWrites.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { buildAvatarUrl } from '../media/photoUrls.ts';
@@ -53,9 +54,14 @@ export async function updateUser(database: Database, userId: string, changes: Ac
       has_ai_consent: changes.hasAiConsent,
     });
   } catch (error) {
-    if (!isUniqueViolation(error, 'users_handle_key')) throw error;
+    if (!isConstraintViolation(error, 'users_handle_key')) throw error;
     throw new ApiError('handle_taken', 'handle belongs to another account', {
       fields: { handle: 'That handle is taken.' },
     });
   }
+}
+
+/** Every writer of follow counts locks in id order, which prevents deadlocks between mutual follows. */
+export async function lockUsers(client: Database, userIds: string[]): Promise<void> {
+  await client.query('SELECT FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);
 }

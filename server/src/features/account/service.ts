@@ -1,7 +1,7 @@
 import type { Account, AccountChanges } from '@hemlore/contract';
 import type { Dependencies } from '../../dependencies.ts';
 import { releasePhotos, requireOwnPhoto } from '../media/service.ts';
-import { updateMemberSearchIndex } from '../search/peopleSearch.ts';
+import { updateMemberSearchIndex } from '../search/peopleRepository.ts';
 import { withOwnerLock } from '../sync/changeLog.ts';
 import { applyVisibilityToCloset } from '../sync/closetVisibility.ts';
 import { getAccount, updateUser } from './repository.ts';

@@ -1,10 +1,10 @@
 import type pg from 'pg';
 import { withTransaction } from '../../database/pool.ts';
-import { detachUserFromArchive } from '../archive/accountDeletion.ts';
+import { detachUserFromArchive } from '../archive/service.ts';
 import { releasePhotos } from '../media/service.ts';
 import { insertHiddenEntryReports } from '../moderation/repository.ts';
 import { removeUserFollows } from '../social/service.ts';
-import { enqueueProviderRevocations } from '../socialSignIn/revocation.ts';
+import { enqueueProviderRevocations } from '../socialSignIn/jobs.ts';
 import { deleteOneTimeCodes, deleteUser, detachUploadedPhotos, lockUserForDeletion } from './repository.ts';
 
 export function deleteAccount(pool: pg.Pool, userId: string, options: { shouldDeleteEntries: boolean }): Promise<void> {

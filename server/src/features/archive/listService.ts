@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { createPage, decodeCursor } from '../../http/cursor.ts';
 import { requireProfileRow } from '../profiles/repository.ts';
 import { fetchCorrectedPage } from '../search/correctedPage.ts';
-import { listQueryCorrections } from '../search/lexicon.ts';
+import { listQueryCorrections } from '../search/lexiconRepository.ts';
 import { toArchiveEntry, type EntryRow } from './entryRows.ts';
 import {
   listNewestEntries,

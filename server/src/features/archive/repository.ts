@@ -42,8 +42,8 @@ const LIST_ENTRIES_BY_IDS_STATEMENT = prepareStatement(`
   WHERE entry.id = ANY($2) AND ${buildEntryAccessCondition('entry', '$1')}`);
 
 /** Returns the entries that the viewer may see, in any order. */
-export function listEntriesByIds(database: Database, viewer: { id: string }, ids: string[]): Promise<EntryRow[]> {
-  return queryRows(database, LIST_ENTRIES_BY_IDS_STATEMENT, [viewer.id, ids]);
+export function listEntriesByIds(database: Database, viewerId: string, ids: string[]): Promise<EntryRow[]> {
+  return queryRows(database, LIST_ENTRIES_BY_IDS_STATEMENT, [viewerId, ids]);
 }
 
 const FIND_ENTRY_STATEMENT = prepareStatement(`
@@ -122,6 +122,16 @@ export function deleteContributedEntries(
      )
      SELECT photo_key AS "photoKey", source_piece_id AS "sourcePieceId" FROM deleted`,
     [contributorId, id],
+  );
+}
+
+/** Leaves the entries without a contributor. Those of a hidden member stay hidden. */
+export async function detachContributedEntries(client: Database, contributorId: string): Promise<void> {
+  await client.query(
+    `UPDATE archive_entries
+     SET contributor_id = NULL, source_piece_id = NULL, is_hidden = NOT is_listed, is_contributor_hidden = false
+     WHERE contributor_id = $1`,
+    [contributorId],
   );
 }
 

@@ -28,9 +28,7 @@ export function registerArchiveRoutes(router: EndpointRouter, dependencies: Depe
   router.handle(endpoints.updateArchiveEntry, async ({ params, body, viewer }) =>
     toArchiveEntry(await updateEntry(dependencies, viewer.id, params.id, body), config.publicUrl),
   );
-  router.handle(endpoints.deleteArchiveEntry, async ({ params, viewer }) => {
-    await deleteEntry(dependencies, viewer.id, params.id);
-  });
+  router.handle(endpoints.deleteArchiveEntry, ({ params, viewer }) => deleteEntry(dependencies, viewer.id, params.id));
   router.handle(endpoints.listProfileEntries, ({ params, query, viewer }) =>
     getProfileEntryPage(dependencies, viewer.id, params.handle, query),
   );

@@ -7,10 +7,12 @@ import { copyPhoto, releasePhotos } from '../media/service.ts';
 import { pieceStore } from '../pieces/repository.ts';
 import { markRecordsChanged, withOwnerLock } from '../sync/changeLog.ts';
 import { enqueuePhotoAnalysis } from '../vision/jobs.ts';
+import { deleteAllWishlistItems } from '../wishlist/repository.ts';
 import type { EntryRow } from './entryRows.ts';
 import { upsertMakers } from './makerRepository.ts';
 import {
   deleteContributedEntries,
+  detachContributedEntries,
   findContributedEntry,
   findEntry,
   findEntryContent,
@@ -20,7 +22,7 @@ import {
   updateEntryContent,
 } from './repository.ts';
 
-const CONTRIBUTION_RATE_LIMIT: RateLimit = { name: 'contribution', maxCount: 2000, windowSeconds: 3600 };
+const CONTRIBUTION_RATE_LIMIT: RateLimit = { name: 'contribution', maxCount: 2000, windowSeconds: 60 * 60 };
 const ENTRY_FIELD_DEFAULTS = { designer: null, yearOrSeason: null, colours: [], tags: [] };
 
 /** Returns the entry that an earlier request created for this id or piece. Throws if that entry was deleted. */
@@ -97,4 +99,22 @@ export function deleteEntry({ pool }: Dependencies, contributorId: string, id: s
     if (sourcePieceId) await markRecordsChanged(client, 'piece', contributorId, [sourcePieceId]);
     await releasePhotos(client, [photoKey]);
   });
+}
+
+/**
+ * Removes a user's wishlist, and deletes their entries or leaves them without a contributor.
+ * Call it in the account-deletion transaction, after locking the user's row.
+ */
+export async function detachUserFromArchive(
+  client: Database,
+  userId: string,
+  { shouldDeleteEntries }: { shouldDeleteEntries: boolean },
+): Promise<void> {
+  if (shouldDeleteEntries) {
+    const photoKeys = (await deleteContributedEntries(client, userId, null)).map((entry) => entry.photoKey);
+    await releasePhotos(client, photoKeys);
+  }
+  // This also takes the archive lock, which serializes the save_count updates of concurrent account deletions.
+  await detachContributedEntries(client, userId);
+  await deleteAllWishlistItems(client, userId);
 }

@@ -7,7 +7,7 @@ import type { RateLimit } from '../../http/rateLimiter.ts';
 import { getBearerToken } from '../../http/viewer.ts';
 import type { SignInRequester } from './emailRateLimits.ts';
 import { refreshSession, sendSignInCode, signInWithCode } from './service.ts';
-import { deleteSession } from './sessions.ts';
+import { deleteSession } from './sessionRepository.ts';
 
 // Sized for 100 people who sign in together behind one IP address.
 const CODE_RATE_LIMIT: RateLimit = { name: 'codePerNetwork', maxCount: 400, windowSeconds: 15 * 60 };

@@ -1,5 +1,5 @@
 import type { Session } from '@hemlore/contract';
-import { withTransaction } from '../../database/pool.ts';
+import { withTransaction, type Database } from '../../database/pool.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { findOrCreateUserId, getAccount } from '../account/repository.ts';
@@ -10,8 +10,8 @@ import {
   UNUSED_CODE_LIMITS,
   type SignInRequester,
 } from './emailRateLimits.ts';
-import { createSession, rotateTokens } from './sessions.ts';
-import { generateSignInCode, redeemSignInCode, storeSignInCode } from './signInCodes.ts';
+import { createSession, rotateTokens } from './sessionRepository.ts';
+import { generateSignInCode, redeemSignInCode, storeSignInCode } from './signInCodeRepository.ts';
 import { createSignInMail } from './signInMail.ts';
 
 export async function sendSignInCode(dependencies: Dependencies, requester: SignInRequester): Promise<void> {
@@ -29,6 +29,10 @@ export async function sendSignInCode(dependencies: Dependencies, requester: Sign
   await storeSignInCode(pool, email, code);
 }
 
+export async function signInUser(client: Database, publicUrl: string, userId: string): Promise<Session> {
+  return { ...(await createSession(client, userId)), user: await getAccount(client, publicUrl, userId) };
+}
+
 export async function signInWithCode(
   dependencies: Dependencies,
   requester: SignInRequester,
@@ -40,7 +44,7 @@ export async function signInWithCode(
   const session = await withTransaction(pool, async (client) => {
     if (!(await redeemSignInCode(client, email, code))) return undefined;
     const userId = await findOrCreateUserId(client, email);
-    return { ...(await createSession(client, userId)), user: await getAccount(client, config.publicUrl, userId) };
+    return signInUser(client, config.publicUrl, userId);
   });
   if (!session) throw new ApiError('code_invalid', 'code is wrong, used or expired');
   await refundEmailLimits(dependencies, [...UNUSED_CODE_LIMITS, ...FAILED_ATTEMPT_LIMITS], requester);

@@ -1,7 +1,7 @@
 import type { CreateReportBody, ModerationAction, Report, ReportStatus, ReportTarget } from '@hemlore/contract';
 import type { Database } from '../../database/pool.ts';
-import { queryOptionalRow } from '../../database/queries.ts';
-import { TARGET_DEFINITIONS } from './targets.ts';
+import { queryOptionalRow, queryRows } from '../../database/queries.ts';
+import { TARGET_DEFINITIONS } from './targetRepository.ts';
 
 export const REPORT_COLUMNS = `r.id, r.reporter_id AS "reporterId", r.target_type AS "targetType",
   r.target_id AS "targetId", r.reason, r.note, r.status, r.created_at AS "createdAt"`;
@@ -69,4 +69,16 @@ export async function insertModerationAction(
     'INSERT INTO moderation_actions (moderator_id, action, target_type, target_id) VALUES ($1, $2, $3, $4)',
     [moderatorId, action, targetType, targetId],
   );
+}
+
+export function setModeratorFlag(database: Database, handle: string, isModerator: boolean) {
+  return queryOptionalRow<{ handle: string }>(
+    database,
+    'UPDATE users SET is_moderator = $2 WHERE lower(handle) = $1 RETURNING handle',
+    [handle.toLowerCase(), isModerator],
+  );
+}
+
+export function listModerators(database: Database) {
+  return queryRows<{ handle: string }>(database, 'SELECT handle FROM users WHERE is_moderator ORDER BY lower(handle)');
 }

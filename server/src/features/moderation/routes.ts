@@ -3,10 +3,10 @@ import type { Dependencies } from '../../dependencies.ts';
 import { createPage, decodeCursor, timeAndIdCursorSchema } from '../../http/cursor.ts';
 import type { EndpointRouter } from '../../http/endpointRouter.ts';
 import type { RateLimit } from '../../http/rateLimiter.ts';
-import { listReportGroupRows, toReportGroup } from './reportGroups.ts';
+import { listReportGroupRows, toReportGroup } from './reportGroupRepository.ts';
 import { applyModerationAction, createReport } from './service.ts';
 
-const REPORT_RATE_LIMIT: RateLimit = { name: 'report', maxCount: 60, windowSeconds: 3600 };
+const REPORT_RATE_LIMIT: RateLimit = { name: 'report', maxCount: 60, windowSeconds: 60 * 60 };
 
 export function registerModerationRoutes(router: EndpointRouter, { config, pool, rateLimiter }: Dependencies): void {
   router.handle(endpoints.createReport, async ({ body, viewer }) => {

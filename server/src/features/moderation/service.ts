@@ -1,8 +1,8 @@
 import type { CreateReportBody, ModerationAction, Report, ReportStatus } from '@hemlore/contract';
-import type { Pool } from 'pg';
+import type pg from 'pg';
 import { withTransaction, type Database } from '../../database/pool.ts';
 import { ApiError, createFieldError, requireFound } from '../../http/apiError.ts';
-import { lockUsers } from '../social/repository.ts';
+import { lockUsers } from '../account/repository.ts';
 import { markRecordsChanged } from '../sync/changeLog.ts';
 import {
   findLastHideAction,
@@ -12,7 +12,7 @@ import {
   updateReportGroupStatus,
   upsertReport,
 } from './repository.ts';
-import { findTarget, setTargetHidden } from './targets.ts';
+import { findTarget, setTargetHidden } from './targetRepository.ts';
 
 /** `isHidden` is the target's new state; a transition without it leaves the target unchanged. */
 const TRANSITIONS: Record<ModerationAction, { from: ReportStatus; to: ReportStatus; isHidden?: boolean }> = {
@@ -28,7 +28,7 @@ export async function createReport(database: Database, reporterId: string, body:
 }
 
 /** Repeating an action changes nothing. An action that contradicts an earlier decision throws `report_resolved`. */
-export function applyModerationAction(pool: Pool, moderatorId: string, reportId: string, action: ModerationAction) {
+export function applyModerationAction(pool: pg.Pool, moderatorId: string, reportId: string, action: ModerationAction) {
   const { from, to, isHidden } = TRANSITIONS[action];
   return withTransaction(pool, async (client) => {
     const target = requireFound(await findReport(client, reportId), 'report');

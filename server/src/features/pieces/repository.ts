@@ -4,7 +4,7 @@ import type { ColumnValues } from '../../database/rowWrites.ts';
 import { requireOwnPhoto } from '../media/service.ts';
 import { createRecordStore } from '../sync/recordStore.ts';
 import { buildSharedPieceColumns, toPublicPiece } from './publicPiece.ts';
-import { reserveRotationOrder } from './rotation.ts';
+import { reserveRotationOrder } from './rotationRepository.ts';
 
 export type PieceRow = Omit<Piece, 'photoUrl' | 'thumbnailUrl' | 'wearCount' | 'lastWornAt'>;
 
@@ -63,4 +63,16 @@ export function toPiece(publicUrl: string, row: PieceRow): Piece {
     archiveEntryId: row.archiveEntryId,
     updatedAt: row.updatedAt,
   });
+}
+
+/** Returns `false` when the wear already exists. */
+export async function insertWear(client: Database, pieceId: string, date: string): Promise<boolean> {
+  const statement = 'INSERT INTO wears (piece_id, worn_on) VALUES ($1, $2) ON CONFLICT DO NOTHING';
+  return (await client.query(statement, [pieceId, date])).rowCount === 1;
+}
+
+/** Returns `false` when the wear does not exist. */
+export async function deleteWear(client: Database, pieceId: string, date: string): Promise<boolean> {
+  const statement = 'DELETE FROM wears WHERE piece_id = $1 AND worn_on = $2';
+  return (await client.query(statement, [pieceId, date])).rowCount === 1;
 }

@@ -4,9 +4,8 @@ import { requireFound } from '../../http/apiError.ts';
 import type { EndpointRouter } from '../../http/endpointRouter.ts';
 import { findVisiblePieceRow, toPublicPiece } from './publicPiece.ts';
 import { pieceStore, toPiece, type PieceRow } from './repository.ts';
-import { reorderRotation } from './rotation.ts';
-import { createPiece, deletePiece, updatePiece } from './service.ts';
-import { addWear, removeWear } from './wears.ts';
+import { createPiece, deletePiece, reorderRotation, updatePiece } from './service.ts';
+import { addWear, removeWear } from './wearService.ts';
 
 export function registerPieceRoutes(router: EndpointRouter, { pool, config }: Dependencies): void {
   const toResponse = (row: PieceRow) => toPiece(config.publicUrl, row);

@@ -1,16 +1,20 @@
 import {
   applyFieldChanges,
+  clampTimestamp,
+  orderRotation,
   PIECE_FIELD_DEFAULTS,
   type CreatePieceBody,
   type PieceFields,
+  type ReorderRotationBody,
   type UpdatePieceBody,
 } from '@hemlore/contract';
 import type pg from 'pg';
 import { releasePhotos } from '../media/service.ts';
 import { removePieceFromOutfits } from '../outfits/repository.ts';
-import { withOwnerLock } from '../sync/changeLog.ts';
+import { claimMutation, markRecordsChanged, withOwnerLock } from '../sync/changeLog.ts';
 import { enqueuePhotoAnalysis } from '../vision/jobs.ts';
 import { pieceStore, type PieceRow } from './repository.ts';
+import { listRotation, updateRotationOrder } from './rotationRepository.ts';
 
 export function createPiece(pool: pg.Pool, ownerId: string, body: CreatePieceBody): Promise<PieceRow> {
   const { id, updatedAt, name, category, photoKey, ...optionalFields } = body;
@@ -44,5 +48,17 @@ export function deletePiece(pool: pg.Pool, ownerId: string, pieceId: string): Pr
     if (!deletedRow) return;
     await removePieceFromOutfits(client, ownerId, pieceId);
     await releasePhotos(client, [deletedRow.photoKey]);
+  });
+}
+
+export function reorderRotation(pool: pg.Pool, ownerId: string, body: ReorderRotationBody): Promise<void> {
+  return withOwnerLock(pool, ownerId, async (client, { rotationOrderedAt }) => {
+    const writtenAt = clampTimestamp(body.updatedAt, Date.now());
+    if (rotationOrderedAt !== null && writtenAt < rotationOrderedAt) return;
+    if (!(await claimMutation(client, ownerId, body.mutationId))) return;
+
+    const currentIds = (await listRotation(client, ownerId)).map((piece) => piece.id);
+    const movedIds = await updateRotationOrder(client, ownerId, orderRotation(currentIds, body.pieceIds), writtenAt);
+    await markRecordsChanged(client, 'piece', ownerId, movedIds);
   });
 }

@@ -7,11 +7,6 @@ import { buildMemberSummaryColumns, type MemberSummaryRow } from './memberRows.t
 
 const BLOCK_CONDITION = 'EXISTS (SELECT FROM blocks WHERE (blocker_id, blocked_id) IN (($1, $2), ($2, $1)))';
 
-/** Every writer of follow counts locks in id order, which prevents deadlocks between mutual follows. */
-export async function lockUsers(client: Database, userIds: string[]): Promise<void> {
-  await client.query('SELECT FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);
-}
-
 /** The block check also applies to moderators, who can read the profile of a member who blocked them. */
 export function findFollowableMember(database: Database, viewerId: string, userId: string) {
   return queryOptionalRow<{ id: string }>(

@@ -1,7 +1,8 @@
 import type { Follow } from '@hemlore/contract';
-import type { Pool } from 'pg';
+import type pg from 'pg';
 import { withTransaction, type Database } from '../../database/pool.ts';
 import { createFieldError, requireFound } from '../../http/apiError.ts';
+import { lockUsers } from '../account/repository.ts';
 import {
   deleteAllFollows,
   deleteFollow,
@@ -9,17 +10,16 @@ import {
   insertBlock,
   insertFollow,
   listConnectedUserIds,
-  lockUsers,
 } from './repository.ts';
 
-function withLockedUsers<Result>(pool: Pool, userIds: string[], operation: (client: Database) => Promise<Result>) {
+function withLockedUsers<Result>(pool: pg.Pool, userIds: string[], operation: (client: Database) => Promise<Result>) {
   return withTransaction(pool, async (client) => {
     await lockUsers(client, userIds);
     return operation(client);
   });
 }
 
-export async function followMember(pool: Pool, followerId: string, followeeId: string): Promise<Follow> {
+export async function followMember(pool: pg.Pool, followerId: string, followeeId: string): Promise<Follow> {
   if (followerId === followeeId) throw createFieldError('followeeId', 'You can’t follow yourself.');
   return withLockedUsers(pool, [followerId, followeeId], async (client) => {
     requireFound(await findFollowableMember(client, followerId, followeeId), 'member');
@@ -27,11 +27,11 @@ export async function followMember(pool: Pool, followerId: string, followeeId: s
   });
 }
 
-export async function unfollowMember(pool: Pool, followerId: string, followeeId: string): Promise<void> {
+export async function unfollowMember(pool: pg.Pool, followerId: string, followeeId: string): Promise<void> {
   await withLockedUsers(pool, [followerId, followeeId], (client) => deleteFollow(client, followerId, followeeId));
 }
 
-export async function blockMember(pool: Pool, blockerId: string, blockedId: string): Promise<void> {
+export async function blockMember(pool: pg.Pool, blockerId: string, blockedId: string): Promise<void> {
   if (blockerId === blockedId) throw createFieldError('userId', 'You can’t block yourself.');
   await withLockedUsers(pool, [blockerId, blockedId], async (client) => {
     requireFound(await insertBlock(client, blockerId, blockedId), 'member');

@@ -9,9 +9,9 @@ import { calculatePKCECodeChallenge } from 'openid-client';
 import { withTransaction, type Database } from '../../database/pool.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, createFieldError, requireFound } from '../../http/apiError.ts';
-import { findOrCreateUserId, getAccount } from '../account/repository.ts';
+import { findOrCreateUserId } from '../account/repository.ts';
 import { generateToken } from '../auth/secrets.ts';
-import { createSession } from '../auth/sessions.ts';
+import { signInUser } from '../auth/service.ts';
 import {
   consumeAuthorizationRequest,
   consumeExchangeCode,
@@ -117,6 +117,6 @@ export async function redeemExchangeCode(
   return withTransaction(pool, async (client) => {
     const userId = await consumeExchangeCode(client, code, codeChallenge);
     if (!userId) throw new ApiError('code_invalid', 'code is unknown, used, expired or bound to another codeVerifier');
-    return { ...(await createSession(client, userId)), user: await getAccount(client, config.publicUrl, userId) };
+    return signInUser(client, config.publicUrl, userId);
   });
 }

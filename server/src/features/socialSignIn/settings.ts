@@ -1,8 +1,5 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { z } from 'zod';
-import { createAppleProvider } from './appleProvider.ts';
-import { createGoogleProvider } from './googleProvider.ts';
-import type { SignInProviders } from './signInProvider.ts';
 
 /** Parses a P-256 key in PEM format, whose line breaks may be written as `\n`. */
 function parseSigningKey(pem: string): KeyObject | undefined {
@@ -31,7 +28,7 @@ export const socialSignInSettingsSchema = z.object({
     .refine(Boolean, { error: 'must be the text of a .p8 file', abort: true })
     .optional(),
 });
-type SocialSignInSettings = z.output<typeof socialSignInSettingsSchema>;
+export type SocialSignInSettings = z.output<typeof socialSignInSettingsSchema>;
 
 const PROVIDER_SETTING_GROUPS = [
   ['googleClientId', 'googleClientSecret'],
@@ -45,21 +42,4 @@ export function checkProviderSettings(settings: SocialSignInSettings, context: z
     if (missingNames.length === settingNames.length) continue;
     for (const name of missingNames) context.addIssue({ code: 'custom', path: [name], message: 'is required' });
   }
-}
-
-export function createSignInProviders(settings: SocialSignInSettings): SignInProviders {
-  const { googleClientId, googleClientSecret, appleClientId, appleTeamId, appleKeyId, applePrivateKey } = settings;
-  const providers: SignInProviders = {};
-  if (googleClientId && googleClientSecret) {
-    providers.google = createGoogleProvider({ clientId: googleClientId, clientSecret: googleClientSecret });
-  }
-  if (appleClientId && appleTeamId && appleKeyId && applePrivateKey) {
-    providers.apple = createAppleProvider({
-      clientId: appleClientId,
-      teamId: appleTeamId,
-      keyId: appleKeyId,
-      privateKey: applePrivateKey,
-    });
-  }
-  return providers;
 }

@@ -43,7 +43,7 @@ export async function findImageMatches(
   if (matches.length === 0) return [];
 
   const entryIds = matches.map(({ id }) => id);
-  const entryRows = await listEntriesByIds(pool, { id: viewerId }, entryIds);
+  const entryRows = await listEntriesByIds(pool, viewerId, entryIds);
   const photoKeys = entryRows.map((row) => row.photoKey);
   const descriptions = await getDescriptionsByPhotoKey(pool, photoKeys);
   const pieceProfiles = (await listActivePieces(pool, viewerId)).map(buildGarmentProfile);

@@ -59,3 +59,7 @@ export async function deleteWishlistItem(database: Database, userId: string, ent
     [userId, entryId],
   );
 }
+
+export async function deleteAllWishlistItems(client: Database, userId: string): Promise<void> {
+  await client.query('DELETE FROM wishlist_items WHERE user_id = $1', [userId]);
+}

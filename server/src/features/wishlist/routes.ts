@@ -24,7 +24,7 @@ export function registerWishlistRoutes(router: EndpointRouter, { config, pool }:
   router.handle(endpoints.addWishlistItem, async ({ params, viewer }) => {
     requireFound(await insertWishlistItem(pool, viewer.id, params.archiveEntryId), 'archive entry');
   });
-  router.handle(endpoints.removeWishlistItem, async ({ params, viewer }) => {
-    await deleteWishlistItem(pool, viewer.id, params.archiveEntryId);
-  });
+  router.handle(endpoints.removeWishlistItem, ({ params, viewer }) =>
+    deleteWishlistItem(pool, viewer.id, params.archiveEntryId),
+  );
 }

@@ -6,7 +6,7 @@ import { formatCursorTimestamp } from '../../http/cursor.ts';
 import { buildPhotoReference } from '../media/photoUrls.ts';
 import { buildMemberSummaryColumns, toMemberSummary, type MemberSummaryRow } from '../social/memberRows.ts';
 import { REPORT_COLUMNS } from './repository.ts';
-import { TARGET_DEFINITIONS } from './targets.ts';
+import { TARGET_DEFINITIONS } from './targetRepository.ts';
 
 interface PreviewRow {
   title: string;

@@ -38,3 +38,7 @@ export async function redeemSignInCode(client: pg.PoolClient, email: string, cod
   await client.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
   return true;
 }
+
+export async function deleteExpiredSignInCodes(database: Database): Promise<void> {
+  await database.query('DELETE FROM sign_in_codes WHERE expires_at < now()');
+}

@@ -81,3 +81,7 @@ export async function deleteSession(
     [hashSecret(accessToken), hashSecret(refreshToken)],
   );
 }
+
+export async function deleteExpiredSessions(database: Database): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE expires_at < now()');
+}
