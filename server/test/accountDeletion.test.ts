@@ -5,6 +5,8 @@ import { withTransaction } from '../src/database/pool.ts';
 import { insertExchangeCode, upsertIdentity } from '../src/features/socialSignIn/repository.ts';
 import { getTimestamp } from './support/apiClient.ts';
 import { contributeEntry } from './support/archive.ts';
+import { waitUntilBlocked } from './support/locks.ts';
+import { generatePhoto } from './support/photos.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
 
 const server = setUpTestServer({ env: { LOG_LEVEL: 'silent' } });
@@ -187,32 +189,29 @@ test('concurrent deletions, follows and saves neither deadlock nor miscount', as
   expect(rows).toEqual(Array(7).fill({ save_count: stayingMembers.length }));
 });
 
-test('a deletion does not deadlock with a save and a sign-in from the member’s other devices', async () => {
-  const member = await server.createMember();
+test('requests from the member’s other devices during a deletion are refused, without a deadlock', async () => {
+  const [member, other] = await createMembers(2);
   const entry = await contributeEntry(member);
   await server.anonymous.post('/auth/code', { email: member.email }).expect(204);
   await server.waitUntilJobsFinish();
-  const countLockWaits = async () =>
-    (
-      await server.pool.query(
-        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-      )
-    ).rowCount;
-  const waitUntilBlocked = (requestCount: number) =>
-    expect.poll(countLockWaits, { timeout: 20_000 }).toBe(requestCount);
   const getStatus = ({ status }) => status;
 
   // Holding the archive lock suspends the deletion after it has locked the member's row.
   const statuses = await withTransaction(server.pool, async (client) => {
     await client.query(`SELECT pg_advisory_xact_lock(hashtext('archive_counts'))`);
     const deletion = member.delete('/account').then(getStatus);
-    await waitUntilBlocked(1);
-    const save = member.put(`/wishlist/${entry.id}`).then(getStatus);
-    const code = server.smtp.getLatestCode(member.email);
-    const signIn = server.anonymous.post('/auth/verify', { email: member.email, code }).then(getStatus);
-    await waitUntilBlocked(3);
-    return [deletion, save, signIn];
+    await waitUntilBlocked(client, 1);
+    const requests = [
+      member.put(`/wishlist/${entry.id}`),
+      server.anonymous.post('/auth/verify', { email: member.email, code: server.smtp.getLatestCode(member.email) }),
+      member.sendPhoto(await generatePhoto()),
+      followMember(member, other),
+      member.put(`/blocks/${other.id}`),
+      member.post('/reports', { targetType: 'profile', targetId: other.id, reason: 'spam' }),
+    ].map((request) => request.then(getStatus));
+    await waitUntilBlocked(client, 1 + requests.length);
+    return [deletion, ...requests];
   });
 
-  expect(await Promise.all(statuses)).toEqual([204, 404, 401]);
+  expect(await Promise.all(statuses)).toEqual([204, 404, 401, 401, 401, 401, 401]);
 });

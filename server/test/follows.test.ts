@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { withTransaction } from '../src/database/pool.ts';
 import { lockUsers } from '../src/features/account/repository.ts';
 import { removeUserFollows } from '../src/features/social/service.ts';
 import { insertFollow } from '../src/features/social/repository.ts';
+import { waitUntilBlocked } from './support/locks.ts';
 import { listItemIds } from './support/paging.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
 
@@ -121,8 +122,7 @@ describe('follows', () => {
       await lockUsers(client, [lateFollower.id, member.id]);
       await insertFollow(client, lateFollower.id, member.id);
       const removal = withTransaction(server.pool, (otherClient) => removeUserFollows(otherClient, member.id));
-      const lockWaitQuery = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-      await vi.waitUntil(async () => (await server.pool.query(lockWaitQuery)).rowCount, { timeout: 25_000 });
+      await waitUntilBlocked(server.pool, 1);
       return { removal };
     });
     await removal;

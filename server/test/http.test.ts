@@ -4,6 +4,7 @@ import pg from 'pg';
 import { expect, test, vi } from 'vitest';
 import { createPage, decodeCursor, encodeCursor, timeAndIdCursorSchema } from '../src/http/cursor.ts';
 import { expectApiError } from './support/assertions.ts';
+import { waitUntilBlocked } from './support/locks.ts';
 import { setUpTestServer } from './support/testServer.ts';
 
 const server = setUpTestServer({ env: { LOG_LEVEL: 'silent' } });
@@ -70,9 +71,7 @@ test('cut database connections fail the active write with 503, then requests and
     await client.query('BEGIN');
     await client.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [member.id]);
     const blockedWrite = Promise.resolve(member.patch('/account', { bio: 'Never stored' }));
-    const waitingStatement =
-      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
-    await vi.waitUntil(async () => (await client.query(waitingStatement)).rowCount, { timeout: 20_000 });
+    await waitUntilBlocked(client, 1);
     await client.query(
       `SELECT pg_terminate_backend(pid, 20000) FROM pg_stat_activity
        WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,

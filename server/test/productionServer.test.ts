@@ -10,6 +10,7 @@ import { beforeAll, expect, inject, test, vi } from 'vitest';
 import { enqueueJob } from '../src/jobs/queue.ts';
 import { buildPieceBody, createApiClient, type ApiClient } from './support/apiClient.ts';
 import { runDelayedJobs, waitUntilJobsFinish } from './support/jobs.ts';
+import { waitUntilBlocked } from './support/locks.ts';
 import { listMediaFileNames, startPartialUpload } from './support/mediaFiles.ts';
 import { registerMember } from './support/members.ts';
 import { generatePhoto } from './support/photos.ts';
@@ -107,8 +108,7 @@ test('SIGKILL during uploads, writes and a job loses no acknowledged write, file
     const { id, photoKey } = acknowledgedPieces[0]!;
     const blockedRequests = Promise.allSettled([getClient().uploadPhoto(), getClient().delete(`/pieces/${id}`)]);
     await enqueueJob(pool, 'deletePhotoFiles', { photoKeys: [photoKey] });
-    const waitingStatement = `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`;
-    await vi.waitUntil(async () => (await lockClient.query(waitingStatement)).rows.length >= 3, { timeout: 50_000 });
+    await waitUntilBlocked(lockClient, 3);
     await server.kill();
     expect(await blockedRequests).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
   } finally {

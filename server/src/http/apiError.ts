@@ -29,6 +29,10 @@ export function createFieldError(fieldName: string, userMessage: string): ApiErr
   return createValidationError({ [fieldName]: userMessage });
 }
 
+export function createDeletedAccountError(): ApiError {
+  return new ApiError('unauthenticated', 'account no longer exists');
+}
+
 /** Throws the same `not_found` for a resource that is missing and for one that the caller may not see. */
 export function requireFound<Value>(value: Value | null | undefined, resourceName: string): Value {
   if (value === undefined || value === null) throw new ApiError('not_found', `${resourceName} not found`);

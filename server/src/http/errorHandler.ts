@@ -1,7 +1,16 @@
 import { ERROR_STATUS_BY_CODE, type ErrorResponse } from '@hemlore/contract';
 import type { ErrorRequestHandler } from 'express';
-import { isTransientDatabaseError } from '../database/errors.ts';
-import { ApiError } from './apiError.ts';
+import { isConstraintViolation, isTransientDatabaseError } from '../database/errors.ts';
+import { ApiError, createDeletedAccountError } from './apiError.ts';
+
+/** These columns always receive the caller's id, so a violation means that the account was deleted mid-request. */
+const CALLER_FOREIGN_KEYS = [
+  'blocks_blocker_id_fkey',
+  'follows_follower_id_fkey',
+  'moderation_actions_moderator_id_fkey',
+  'photos_uploader_id_fkey',
+  'reports_reporter_id_fkey',
+];
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
@@ -9,6 +18,7 @@ function toApiError(error: unknown): ApiError {
   const status = error instanceof Error && 'status' in error ? error.status : undefined;
   if (status === 413) return new ApiError('body_too_large', 'request body exceeds the size limit');
   if (status === 400 || status === 415) return new ApiError('validation_failed', 'request URL or body is malformed');
+  if (isConstraintViolation(error, ...CALLER_FOREIGN_KEYS)) return createDeletedAccountError();
   if (isTransientDatabaseError(error)) return new ApiError('service_unavailable', 'database is unavailable');
   return new ApiError('internal_error', 'unexpected server error');
 }

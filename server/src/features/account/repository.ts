@@ -3,7 +3,7 @@ import { isConstraintViolation } from '../../database/errors.ts';
 import type { Database } from '../../database/pool.ts';
 import { prepareStatement, queryOptionalRow, queryRow } from '../../database/queries.ts';
 import { updateRow } from '../../database/rowWrites.ts';
-import { ApiError } from '../../http/apiError.ts';
+import { ApiError, createDeletedAccountError } from '../../http/apiError.ts';
 import { buildAvatarUrl } from '../media/photoUrls.ts';
 
 type AccountRow = Omit<Account, 'avatarUrl'> & { avatarKey: string | null };
@@ -17,7 +17,7 @@ const GET_ACCOUNT_STATEMENT = prepareStatement(`
 
 export async function getAccountRow(database: Database, userId: string): Promise<AccountRow> {
   const row = await queryOptionalRow<AccountRow>(database, GET_ACCOUNT_STATEMENT, [userId]);
-  if (!row) throw new ApiError('unauthenticated', 'account no longer exists');
+  if (!row) throw createDeletedAccountError();
   return row;
 }
 

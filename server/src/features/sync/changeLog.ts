@@ -2,7 +2,7 @@ import type { Visibility } from '@hemlore/contract';
 import type pg from 'pg';
 import { withTransaction, type Database } from '../../database/pool.ts';
 import { prepareStatement, queryOptionalRow, queryRow, queryRows } from '../../database/queries.ts';
-import { ApiError } from '../../http/apiError.ts';
+import { createDeletedAccountError } from '../../http/apiError.ts';
 
 export const TABLE_NAME_BY_RECORD_TYPE = { piece: 'pieces', outfit: 'outfits' } as const;
 export type RecordType = keyof typeof TABLE_NAME_BY_RECORD_TYPE;
@@ -28,7 +28,7 @@ const LOCK_OWNER_STATEMENT = prepareStatement(`
  */
 export async function lockOwner(client: Database, ownerId: string): Promise<LockedOwner> {
   const owner = await queryOptionalRow<LockedOwner>(client, LOCK_OWNER_STATEMENT, [ownerId]);
-  if (!owner) throw new ApiError('unauthenticated', 'account no longer exists');
+  if (!owner) throw createDeletedAccountError();
   return owner;
 }
 
