@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { TEST_TIME_ZONE } from '../server/test/support/timeZone.ts';
 import { getChromiumLaunchOptions } from './support/chromium.ts';
 
 export default defineConfig({
@@ -13,7 +14,7 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'Europe/London',
+    timezoneId: TEST_TIME_ZONE,
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     navigationTimeout: 60_000,

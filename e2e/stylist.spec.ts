@@ -1,9 +1,6 @@
 import { endpoints } from '@hemlore/contract';
+import { TEST_TIME_ZONE } from '../server/test/support/timeZone.ts';
 import { expect, expectNoAxeViolations, test } from './support/index.ts';
-
-/** At least three hours from local midnight, when the daily limit resets. */
-const DEVICE_TIME_ZONE = Math.abs(new Date().getUTCHours() - 12) <= 6 ? 'Europe/London' : 'Asia/Tokyo';
-test.use({ timezoneId: DEVICE_TIME_ZONE });
 
 const CLOSET = [
   { name: 'Green silk dress', category: 'dress', colours: ['green'] },
@@ -54,7 +51,7 @@ test('acceptance check 7: stylist output', async ({ page, device, createMember }
   await page.getByRole('button', { name: 'Style me' }).click();
   await expect(page.getByRole('article')).toHaveCount(3);
   await expectNoAxeViolations(page);
-  expect(await member.request(endpoints.getAccount, {})).toMatchObject({ timeZone: DEVICE_TIME_ZONE });
+  expect(await member.request(endpoints.getAccount, {})).toMatchObject({ timeZone: TEST_TIME_ZONE });
   const firstOutfits = await readOutfits(page);
 
   await page.getByRole('button', { name: 'Regenerate' }).click();

@@ -15,6 +15,7 @@ import { listMediaFileNames, startPartialUpload } from './support/mediaFiles.ts'
 import { registerMember } from './support/members.ts';
 import { generatePhoto } from './support/photos.ts';
 import { createProcessResources, SERVER_DIRECTORY, startServerProcess } from './support/serverProcess.ts';
+import { TEST_TIME_ZONE } from './support/timeZone.ts';
 
 const runNode = (args: string[], env = process.env) =>
   promisify(execFile)(process.execPath, args, { cwd: SERVER_DIRECTORY, env });
@@ -60,6 +61,7 @@ test('two built servers start together, share sign-ins, limits and jobs, and dra
     expect(responses.flatMap(({ body }) => body.error?.code ?? [])).toEqual([expectedCode, expectedCode]);
   }
   await expectSharedLimit(5, 'rate_limited', (client) => client.post('/auth/code', { email }));
+  await firstClient.patch('/account', { timeZone: TEST_TIME_ZONE }).expect(200);
   await firstClient.createPiece({ category: 'top', photoKey });
   const bottom = await secondClient.createPiece({ category: 'bottom' });
   await expectSharedLimit(MAX_DAILY_STYLIST_REQUEST_COUNT, 'stylist_limit_reached', (client) =>
