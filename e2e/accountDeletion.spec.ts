@@ -1,12 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hemlore/contract';
-import { expect, expectNoAxeViolations, test, type Member } from './support/index.ts';
-
-async function contributeEntry(member: Member) {
-  const { photoKey } = await member.createPiece({ name: 'Heirloom coat' });
-  const body = { id: randomUUID(), name: 'Opera cape', category: 'outerwear', brand: 'Farewell', photoKey } as const;
-  return member.request(endpoints.createArchiveEntry, { body });
-}
+import { expect, expectNoAxeViolations, test } from './support/index.ts';
 
 test('deleting an account asks first, wipes the device and leaves its entries to a former member', async ({
   page,
@@ -14,7 +7,8 @@ test('deleting an account asks first, wipes the device and leaves its entries to
   createMember,
 }) => {
   const member = await createMember();
-  const entry = await contributeEntry(member);
+  const { photoKey } = await member.createPiece({ name: 'Heirloom coat' });
+  const entry = await member.contributeEntry({ name: 'Legacy stole', photoKey });
   const readDeviceStorage = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
   const deleteButton = page.getByRole('button', { name: 'Delete my account' });
   const dialog = page.getByRole('dialog', { name: `Delete @${member.user.handle}?` });
@@ -48,7 +42,7 @@ test('deleting an account asks first, wipes the device and leaves its entries to
 
 test('an account can be deleted together with its archive entries', async ({ page, device, createMember }) => {
   const [member, visitor] = await Promise.all([createMember(), createMember()]);
-  const { id } = await contributeEntry(member);
+  const { id } = await member.contributeEntry({ name: 'Legacy stole' });
 
   await device.openApp(member, '/settings/delete-account');
   await page.getByRole('switch', { name: 'Also delete my archive entries' }).click();

@@ -1,7 +1,7 @@
 import { endpoints } from '@hemlore/contract';
-import { contributeEntry, getEntryCard } from './support/archive.ts';
-import { choosePhoto, fillRequiredFields, getButton, pressSheetButton } from './support/closet.ts';
-import { expect, expectNoAxeViolations, test } from './support/index.ts';
+import { getEntryCard } from './support/archive.ts';
+import { choosePhoto, fillRequiredFields, pressSheetButton } from './support/closet.ts';
+import { expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 test('a visitor filters the archive, follows a brand’s timeline to its designer and keeps a wishlist', async ({
   page,
@@ -10,9 +10,9 @@ test('a visitor filters the archive, follows a brand’s timeline to its designe
 }) => {
   const [contributor, visitor] = await Promise.all([createMember(), createMember()]);
   const makers = { brand: 'Aalto & Æbel', designer: 'Ruth Quennell' };
-  await contributeEntry(contributor, { ...makers, name: 'Sample cape', yearOrSeason: 'Sample' });
-  await contributeEntry(contributor, { ...makers, name: 'Mercury cape', yearOrSeason: 'AW97', tags: ['bias cut'] });
-  await contributeEntry(contributor, { brand: 'aalto aebel', name: 'Opera cape', yearOrSeason: 'c. 1912' });
+  await contributor.contributeEntry({ ...makers, name: 'Sample cape', yearOrSeason: 'Sample' });
+  await contributor.contributeEntry({ ...makers, name: 'Mercury cape', yearOrSeason: 'AW97', tags: ['bias cut'] });
+  await contributor.contributeEntry({ brand: 'aalto aebel', name: 'Opera cape', yearOrSeason: 'c. 1912' });
   await device.openApp(visitor, '/archive');
   await expect(getEntryCard(page, 'Mercury cape')).toHaveText(
     new RegExp(`Aalto & Æbel.*Ruth Quennell.*bias cut.*@${contributor.user.handle}.*AW97`),
@@ -66,7 +66,7 @@ test('a contributor publishes one entry despite a lost response, then edits and 
   createMember,
 }) => {
   const member = await createMember();
-  await contributeEntry(member, { name: 'First look', brand: 'Vörsted Frères' });
+  await member.contributeEntry({ name: 'First look', brand: 'Vörsted Frères' });
   const nameField = page.getByRole('textbox', { name: 'Name', exact: true });
   await device.openApp(member, '/archive');
 

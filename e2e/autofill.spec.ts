@@ -1,8 +1,8 @@
 import { AUTOFILL_TIMEOUT_MS } from '@hemlore/contract';
 import type { Page } from '@playwright/test';
 import { ModelUnavailableError } from '../server/src/ai/aiProvider.ts';
-import { choosePhoto, getButton, getPieceCards, listServerPieces } from './support/closet.ts';
-import { choosePhotos, expect, expectNoAxeViolations } from './support/index.ts';
+import { choosePhoto, getPieceCards, listServerPieces } from './support/closet.ts';
+import { choosePhotos, expect, expectNoAxeViolations, getButton } from './support/index.ts';
 import { test } from './support/vision.ts';
 
 const getNameField = (page: Page) => page.getByRole('textbox', { name: 'Name', exact: true });

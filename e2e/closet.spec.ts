@@ -1,7 +1,7 @@
 import { endpoints } from '@hemlore/contract';
 import type { Page } from '@playwright/test';
-import { getButton, getPieceCards, listCardNames, listServerPieces, pressSheetButton } from './support/closet.ts';
-import { expect, expectNoAxeViolations, test } from './support/index.ts';
+import { getPieceCards, listCardNames, listServerPieces, pressSheetButton } from './support/closet.ts';
+import { expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 async function toggleFilterOptions(page: Page, group: string, optionNames: string[]) {
   await getButton(page, new RegExp(`^${group}(:|$)`)).click();

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hemlore/contract';
-import { choosePhoto, getButton, pressSheetButton } from './support/closet.ts';
-import { expect, expectNoAxeViolations } from './support/index.ts';
+import { choosePhoto, pressSheetButton } from './support/closet.ts';
+import { expect, expectNoAxeViolations, getButton } from './support/index.ts';
 import { test } from './support/vision.ts';
 
 test('Find match lists similar archive pieces, which can be saved to the wishlist', async ({
@@ -10,16 +9,7 @@ test('Find match lists similar archive pieces, which can be saved to the wishlis
   createMember,
 }) => {
   const [member, contributor] = [await createMember(), await createMember()];
-  const { photoKey } = await contributor.uploadPhoto();
-  const body = {
-    id: randomUUID(),
-    name: 'Opera coat',
-    category: 'outerwear',
-    brand: 'Valdrin',
-    designer: 'Ilse Maro',
-    photoKey,
-  } as const;
-  await contributor.request(endpoints.createArchiveEntry, { body });
+  await contributor.contributeEntry({ name: 'Opera coat', brand: 'Valdrin', designer: 'Ilse Maro' });
   await expect.poll(() => contributor.request(endpoints.getAiStatus, {})).toMatchObject({ pendingPhotoCount: 0 });
   await member.createPiece({ name: 'Tailored trousers', category: 'bottom' });
   const piece = await member.createPiece({ name: 'Wool coat', category: 'outerwear' });

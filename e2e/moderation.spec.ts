@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { endpoints } from '@hemlore/contract';
 import type { Page } from '@playwright/test';
 import { expect, expectNoAxeViolations, getButton, getTab, test } from './support/index.ts';
 
@@ -16,11 +14,7 @@ async function submitReport(page: Page, reasonLabel: string) {
 
 test('acceptance check 10: moderation', async ({ page, device, createDevice, createMember }) => {
   const contributor = await createMember();
-  const { photoKey } = await contributor.uploadPhoto();
-  const createEntry = (name: string) =>
-    contributor.request(endpoints.createArchiveEntry, {
-      body: { id: randomUUID(), name, brand: 'Quillon', category: 'bag', photoKey },
-    });
+  const createEntry = (name: string) => contributor.contributeEntry({ name, brand: 'Quillon', category: 'bag' });
   await createEntry('Genuine satchel');
   await createEntry('Counterfeit satchel');
   const moderatorDevice = await createDevice();

@@ -3,12 +3,11 @@ import type { Page } from '@playwright/test';
 import {
   choosePhoto,
   fillRequiredFields,
-  getButton,
   getPieceCards,
   listServerPieces,
   pressSheetButton,
 } from './support/closet.ts';
-import { expect, expectNoAxeViolations, test } from './support/index.ts';
+import { expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 async function submitNewPiece(page: Page, name: string) {
   await getButton(page, 'Add piece').click();

@@ -1,10 +1,6 @@
 import { endpoints } from '@hemlore/contract';
-import { listServerPieces, pressSheetButton } from './support/closet.ts';
-import { createTapCounter, expect, expectNoAxeViolations, getButton, test, type Member } from './support/index.ts';
-
-async function listServerOutfits(member: Member) {
-  return (await member.request(endpoints.listOutfitChanges, { query: {} })).items;
-}
+import { listServerOutfits, listServerPieces, pressSheetButton } from './support/closet.ts';
+import { createTapCounter, expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 test('an outfit is built in 7 taps, swapped, worn and published offline', async ({ page, device, createMember }) => {
   const member = await createMember();

@@ -3,8 +3,9 @@ import path from 'node:path';
 import { MAX_PHOTO_DIMENSION } from '@hemlore/contract';
 import type { Page } from '@playwright/test';
 import sharp, { type Region } from 'sharp';
-import { choosePhoto, fillRequiredFields, getButton } from './support/closet.ts';
-import { expect, test, type Member } from './support/index.ts';
+import { readMeanColour } from '../server/test/support/photos.ts';
+import { choosePhoto, fillRequiredFields } from './support/closet.ts';
+import { expect, getButton, test, type Member } from './support/index.ts';
 
 /** Saves `file` through Add Piece and returns the photo that the server stored. */
 async function addPieceWithPhoto(page: Page, member: Member, file: Parameters<typeof choosePhoto>[1]) {
@@ -21,8 +22,8 @@ async function addPieceWithPhoto(page: Page, member: Member, file: Parameters<ty
 }
 
 async function expectMeanColour(photo: Buffer, region: Region, expectedColour: number[], label: string) {
-  const { channels } = await sharp(await sharp(photo).extract(region).png().toBuffer()).stats();
-  const differences = expectedColour.map((value, index) => Math.abs(channels[index]!.mean - value));
+  const colour = await readMeanColour(photo, region);
+  const differences = expectedColour.map((value, index) => Math.abs(colour[index]! - value));
   expect(Math.max(...differences), label).toBeLessThan(3);
 }
 

@@ -1,5 +1,5 @@
-import { getButton, getPieceCards, listServerPieces, pressSheetButton } from './support/closet.ts';
-import { expect, expectNoAxeViolations, test } from './support/index.ts';
+import { getPieceCards, listServerPieces, pressSheetButton } from './support/closet.ts';
+import { expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 test('Piece Detail logs wears, toggles fields, shows the photo and deletes', async ({
   page,

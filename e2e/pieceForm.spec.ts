@@ -3,12 +3,11 @@ import { generatePhoto } from '../server/test/support/photos.ts';
 import {
   choosePhoto,
   fillRequiredFields,
-  getButton,
   getPieceCards,
   listServerPieces,
   pressSheetButton,
 } from './support/closet.ts';
-import { expect, expectNoAxeViolations, test } from './support/index.ts';
+import { expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 test('acceptance check 1: empty closet', async ({ page, device, createMember }) => {
   await device.openApp(await createMember());

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { getButton, getPieceCards, listServerPieces, pressSheetButton } from './support/closet.ts';
-import { expect, expectNoAxeViolations, test, type Member } from './support/index.ts';
+import { getPieceCards, listServerPieces, pressSheetButton } from './support/closet.ts';
+import { expect, expectNoAxeViolations, getButton, test, type Member } from './support/index.ts';
 
 const DRAG_STEP_COUNT = 12;
 

@@ -1,6 +1,6 @@
-import { contributeEntry, getEntryCard } from './support/archive.ts';
-import { getButton, getPieceCards } from './support/closet.ts';
-import { expect, expectNoAxeViolations, test } from './support/index.ts';
+import { getEntryCard } from './support/archive.ts';
+import { getPieceCards } from './support/closet.ts';
+import { expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 test('acceptance check 9: contribute and search', async ({ page, device, createMember }) => {
   const member = await createMember();
@@ -27,8 +27,8 @@ test('search ignores a slow reply, corrects typos, remembers queries and finds t
 }) => {
   const [member, contributor] = await Promise.all([createMember(), createMember({ displayName: 'Ulla Wexcombe' })]);
   await member.createPiece({ name: 'Own anorak', brand: 'Wexcombe' });
-  await contributeEntry(contributor, { name: 'Storm anorak', brand: 'Wexcombe' });
-  await contributeEntry(contributor, { name: 'Stale poncho', brand: 'Yarrowby' });
+  await contributor.contributeEntry({ name: 'Storm anorak', brand: 'Wexcombe' });
+  await contributor.contributeEntry({ name: 'Stale poncho', brand: 'Yarrowby' });
   const searchField = page.getByRole('searchbox');
   const offlineMessage = page.getByText("You're offline.").filter({ visible: true });
   const selectScope = (name) => page.getByRole('tab', { name, exact: true }).click();

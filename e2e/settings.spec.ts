@@ -1,4 +1,5 @@
 import { endpoints } from '@hemlore/contract';
+import { listServerPieces } from './support/closet.ts';
 import { expect, expectNoAxeViolations, test } from './support/index.ts';
 
 const LIGHT_BACKGROUND = 'rgb(255, 255, 255)';
@@ -35,8 +36,7 @@ test('the default visibility changes existing pieces only after "apply to all" i
   const confirmation = page.getByRole('dialog', { name: 'Make 2 pieces private?' });
 
   async function countPublicPieces() {
-    const { items } = await member.request(endpoints.listPieceChanges, { query: {} });
-    return items.filter(({ visibility }) => visibility === 'public').length;
+    return (await listServerPieces(member)).filter(({ visibility }) => visibility === 'public').length;
   }
 
   async function requestApplyToAll() {

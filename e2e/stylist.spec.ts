@@ -1,5 +1,6 @@
 import { endpoints } from '@hemlore/contract';
 import { TEST_TIME_ZONE } from '../server/test/support/timeZone.ts';
+import { listServerOutfits } from './support/closet.ts';
 import { expect, expectNoAxeViolations, test } from './support/index.ts';
 
 const CLOSET = [
@@ -91,7 +92,7 @@ test('a member styles one piece, swaps another, saves the outfit and reaches the
   await card.getByRole('button', { name: 'Save outfit' }).click();
   await expect(card.getByRole('button', { name: 'Saved' })).toBeVisible();
   await expect
-    .poll(async () => (await member.request(endpoints.listOutfitChanges, { query: {} })).items)
+    .poll(() => listServerOutfits(member))
     .toMatchObject([
       {
         occasion: 'Party',

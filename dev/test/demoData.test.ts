@@ -1,9 +1,9 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { endpoints } from '@hemlore/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { generatePhoto } from '../../server/test/support/photos.ts';
+import { createTemporaryDirectory } from '../../server/test/support/temporaryDirectory.ts';
 import { startTestServer } from '../../server/test/support/testServer.ts';
 import { loadDemoData } from '../demoData/index.ts';
 import { readIllustratedPieces, readPhotographedPieces, type DemoPiece } from '../demoData/pieceSources.ts';
@@ -16,8 +16,7 @@ async function startDemoServer(demoPieces: DemoPiece[]) {
 }
 
 async function createPhotoDirectory(labelRow: string) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'hemlore-photos-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTemporaryDirectory();
   await writeFile(path.join(directory, 'tee.jpg'), await generatePhoto());
   await writeFile(path.join(directory, 'labels.csv'), `file,name,category,colours,tags,seasons\n${labelRow}\n`);
   return directory;

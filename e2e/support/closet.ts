@@ -4,8 +4,6 @@ import type { Member } from '../../dev/api/member.ts';
 import { getButton } from './locators.ts';
 import { choosePhotos } from './photos.ts';
 
-export { getButton };
-
 /** The cards of My Closet's grid, or the one card named `name`. */
 export function getPieceCards(page: Page, name = '.+') {
   return page.getByRole('button', { name: new RegExp(`^${name}, .+ · (unworn|\\d+ wears?)`) });
@@ -40,4 +38,8 @@ export async function fillRequiredFields(page: Page, name: string, category = 'T
 
 export async function listServerPieces(member: Member) {
   return (await member.request(endpoints.listPieceChanges, { query: {} })).items;
+}
+
+export async function listServerOutfits(member: Member) {
+  return (await member.request(endpoints.listOutfitChanges, { query: {} })).items;
 }

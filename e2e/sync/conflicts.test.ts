@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { selectSyncFailures, selectUnsentChangeCount } from '../../mobile/src/sync/syncStatus';
 import { generatePhoto } from '../../server/test/support/photos.ts';
-import { HOUR_MS, readServerOutfits, readServerPieces, setUpSyncServer } from './support/syncServer.ts';
+import { HOUR_MS, listServerOutfits, listServerPieces, setUpSyncServer } from './support/syncServer.ts';
 
 const { server, createDevice, insertPieces } = setUpSyncServer();
 
@@ -80,7 +80,7 @@ test('an edit to a piece deleted on another phone is reported, and the queue con
   const laterId = await second.addPiece();
   await second.goOnline();
 
-  expect(await readServerPieces(member)).toMatchObject([{ id: laterId }]);
+  expect(await listServerPieces(member)).toMatchObject([{ id: laterId }]);
   expect(second.getPiece(id)).toBeUndefined();
   expect(selectSyncFailures(second.state)).toMatchObject([{ recordName: 'Edited', isDeletedElsewhere: true }]);
   expect(selectUnsentChangeCount(second.state)).toBe(0);
@@ -96,7 +96,7 @@ test('a later offline rename leaves a piece private', async () => {
   advanceClock();
   await second.actions.updatePiece(id, { name: 'Renamed', visibility: 'public' });
   await second.goOnline();
-  expect(await readServerPieces(member)).toMatchObject([{ name: 'Renamed', visibility: 'private' }]);
+  expect(await listServerPieces(member)).toMatchObject([{ name: 'Renamed', visibility: 'private' }]);
 });
 
 test('when two offline phones each add a 60th rotation piece, one fails and nothing is lost', async () => {
@@ -109,7 +109,7 @@ test('when two offline phones each add a 60th rotation piece, one fails and noth
   await first.goOnline();
   await second.goOnline();
 
-  expect((await readServerPieces(member)).filter(({ inRotation }) => inRotation)).toHaveLength(60);
+  expect((await listServerPieces(member)).filter(({ inRotation }) => inRotation)).toHaveLength(60);
   expect((await member.get(`/pieces/${newId}`)).body).toMatchObject({ name: 'Sixtieth', inRotation: false });
   expect(second.closet.rotation).toHaveLength(60);
   expect(second.getPiece(newId)).toMatchObject({ syncState: 'failed', archiveEntryId: expect.any(String) });
@@ -138,7 +138,7 @@ test('making everything private overrides the changes queued on either phone', a
     device.network.getFault = () => undefined;
     await device.synchronize();
   }
-  const serverRecords = [...(await readServerPieces(member)), ...(await readServerOutfits(member))];
+  const serverRecords = [...(await listServerPieces(member)), ...(await listServerOutfits(member))];
   expect(serverRecords.map(({ visibility }) => visibility)).toEqual(Array(5).fill('private'));
 });
 
@@ -153,7 +153,7 @@ test('making everything public includes a piece that is still uploading', async 
   }
   first.network.getFault = () => undefined;
   await first.synchronize();
-  expect(await readServerPieces(member)).toMatchObject([{ visibility: 'public' }, { visibility: 'public' }]);
+  expect(await listServerPieces(member)).toMatchObject([{ visibility: 'public' }, { visibility: 'public' }]);
 });
 
 test('a wear keeps its local date when it syncs two days later in another time zone', async () => {
@@ -169,5 +169,5 @@ test('a wear keeps its local date when it syncs two days later in another time z
   await first.restart();
   first.network.failOnce('PUT', 'dropResponse');
   await first.goOnline().then(first.synchronize);
-  expect(await readServerPieces(member)).toMatchObject([{ wearDates: ['2025-01-07'], wearCount: 1 }]);
+  expect(await listServerPieces(member)).toMatchObject([{ wearDates: ['2025-01-07'], wearCount: 1 }]);
 });

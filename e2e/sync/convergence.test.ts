@@ -7,7 +7,7 @@ import { generatePhoto } from '../../server/test/support/photos.ts';
 import { createClosetModel } from './support/closetModel.ts';
 import { startDevice } from './support/device.ts';
 import { CLOCK_SKEWS_MS, OPERATIONS } from './support/operations.ts';
-import { readServerOutfits, readServerPieces, setUpSyncServer } from './support/syncServer.ts';
+import { listServerOutfits, listServerPieces, setUpSyncServer } from './support/syncServer.ts';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 6);
@@ -98,8 +98,8 @@ async function settleDevices(devices) {
 
 async function expectConvergence({ member, model, devices }) {
   const sortById = (records) => records.toSorted((first, second) => first.id.localeCompare(second.id));
-  const pieces = sortById(await readServerPieces(member));
-  const outfits = sortById(await readServerOutfits(member));
+  const pieces = sortById(await listServerPieces(member));
+  const outfits = sortById(await listServerOutfits(member));
   for (const { closet, state, listFiles } of devices) {
     expect(state.queue).toEqual([]);
     expect(listFiles('photos')).toEqual([]);

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { selectSyncFailures, selectSyncProgress } from '../../mobile/src/sync/syncStatus';
-import { readServerOutfits, readServerPieces, setUpSyncServer } from './support/syncServer.ts';
+import { listServerOutfits, listServerPieces, setUpSyncServer } from './support/syncServer.ts';
 
 const { server, createDevice } = setUpSyncServer();
 
@@ -23,7 +23,7 @@ test('a create whose response is lost makes one piece and one photo', async () =
   await device.synchronize();
 
   expect(device.network.countRequests('POST /pieces')).toBeGreaterThan(1);
-  expect(await readServerPieces(member)).toMatchObject([{ id }]);
+  expect(await listServerPieces(member)).toMatchObject([{ id }]);
   expect((await server.pool.query('SELECT FROM photos WHERE uploader_id = $1', [member.id])).rowCount).toBe(1);
   expect(device.closet.pieces.items).toMatchObject([{ id, syncState: 'synced' }]);
   expect(device.listFiles('photos')).toEqual([]);
@@ -38,7 +38,7 @@ test.each([500, 502, 429, 404, 200])('a proxy page with status %i leaves the cha
 
   device.network.getFault = () => undefined;
   await device.synchronize();
-  expect(await readServerPieces(member)).toMatchObject([{ id }]);
+  expect(await listServerPieces(member)).toMatchObject([{ id }]);
 });
 
 test('the queue resumes by itself when the API answers again', async () => {
@@ -58,7 +58,7 @@ test('an uploaded photo is reused, and uploaded again if the server has removed 
   await device.addPiece({ photo: { ...device.pickPhoto(), photoKey: crypto.randomUUID() } });
   await device.goOnline();
 
-  expect(await readServerPieces(member)).toMatchObject([{ photoKey }, {}]);
+  expect(await listServerPieces(member)).toMatchObject([{ photoKey }, {}]);
   expect(device.network.countRequests('POST /media')).toBe(1);
 });
 
@@ -89,7 +89,7 @@ async function createRefusedPiece() {
 
 test('a refused piece holds back only what depends on it, until an edit replaces its photo', async () => {
   const { member, device, refusedId, acceptedId, outfitId } = await createRefusedPiece();
-  expect(await readServerPieces(member)).toMatchObject([{ id: acceptedId }]);
+  expect(await listServerPieces(member)).toMatchObject([{ id: acceptedId }]);
   expect(device.getOutfit(outfitId)?.syncState).toBe('pending');
 
   await device.restart();
@@ -101,7 +101,7 @@ test('a refused piece holds back only what depends on it, until an edit replaces
   await device.actions.updatePiece(refusedId, { photo: device.pickPhoto(), name: 'Repaired' });
   await device.synchronize();
   expect(device.getPiece(refusedId)).toMatchObject({ name: 'Repaired', wearCount: 1, syncState: 'synced' });
-  expect(await readServerOutfits(member)).toMatchObject([{ pieceIds: [refusedId, acceptedId] }]);
+  expect(await listServerOutfits(member)).toMatchObject([{ pieceIds: [refusedId, acceptedId] }]);
   expect(device.listFiles('photos')).toEqual([]);
 });
 
@@ -117,7 +117,7 @@ test('discarding a refused piece fails the outfit that needed it, and an edit re
   const pieceIds = [acceptedId, await device.addPiece()];
   await device.actions.updateOutfit(outfitId, { pieceIds });
   await device.goOnline();
-  expect(await readServerOutfits(member)).toMatchObject([{ id: outfitId, pieceIds }]);
+  expect(await listServerOutfits(member)).toMatchObject([{ id: outfitId, pieceIds }]);
   expect(device.state.queue).toEqual([]);
 });
 
@@ -140,7 +140,7 @@ test('deleting a piece whose upload keeps failing cancels the upload and release
 
   await device.actions.deletePiece(unsentId);
   await device.synchronize();
-  expect(await readServerPieces(member)).toMatchObject([{ id, name: 'Renamed' }]);
+  expect(await listServerPieces(member)).toMatchObject([{ id, name: 'Renamed' }]);
   expect(device.state.queue).toEqual([]);
   expect(device.listFiles('photos')).toEqual([]);
 });

@@ -1,6 +1,5 @@
 import { execFile, spawnSync } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
@@ -9,6 +8,7 @@ import { contributeEntry } from '../../server/test/support/archive.ts';
 import { listMediaFileNames } from '../../server/test/support/mediaFiles.ts';
 import { generatePhoto } from '../../server/test/support/photos.ts';
 import { createTemporaryDatabase } from '../../server/test/support/postgres.ts';
+import { createTemporaryDirectory } from '../../server/test/support/temporaryDirectory.ts';
 import { startTestServer } from '../../server/test/support/testServer.ts';
 import { startDevice } from './support/device.ts';
 
@@ -31,8 +31,7 @@ async function readSnapshot(client: ApiClient) {
 test.runIf(HAS_PG_DUMP)(
   'the documented backup restores every piece and photo, and a phone converges on it',
   async () => {
-    const directory = await mkdtemp(path.join(tmpdir(), 'hemlore-backup-'));
-    onTestFinished(() => rm(directory, { recursive: true }));
+    const directory = await createTemporaryDirectory();
     const runCommands = (commands: string, env: object) =>
       promisify(execFile)('bash', ['-eo', 'pipefail', '-c', commands], {
         cwd: directory,

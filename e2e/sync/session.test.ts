@@ -3,14 +3,14 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { searchRecorded } from '../../mobile/src/store/recentSearchesSlice';
 import { createPhotoLoader } from '../../mobile/src/sync/photoLoader';
 import type { Device } from './support/device.ts';
-import { readServerPieces, setUpSyncServer } from './support/syncServer.ts';
+import { listServerPieces, setUpSyncServer } from './support/syncServer.ts';
 
 const { server, createDevice, expireAccessTokens } = setUpSyncServer();
 const WAIT_OPTIONS = { timeout: 30_000 };
 const getStoredTokens = (device: Device) => JSON.parse(device.memory.token!);
 
 test('edits queued when a sign-in expires wait for the same user and stay hidden from another', async () => {
-  const [member, otherMember] = [await server.createMember(), await server.createMember()];
+  const [member, otherMember] = await server.createMembers(2);
   const { id } = await member.createPiece();
   const device = await createDevice(member);
   device.goOffline();
@@ -25,12 +25,12 @@ test('edits queued when a sign-in expires wait for the same user and stay hidden
   await device.signIn(otherMember.id);
   expect(device.state.recentSearches).toEqual([]);
   expect(device.closet.pieces.items).toEqual([]);
-  expect(await readServerPieces(otherMember)).toEqual([]);
+  expect(await listServerPieces(otherMember)).toEqual([]);
   await device.client.session.signOut();
 
   await device.restart();
   await device.signIn(member.id);
-  expect(await readServerPieces(member)).toMatchObject([{ name: 'Renamed' }, { name: 'Queued' }]);
+  expect(await listServerPieces(member)).toMatchObject([{ name: 'Renamed' }, { name: 'Queued' }]);
 });
 
 test('concurrent requests share one refresh, and a lost refresh response does not sign the user out', async () => {

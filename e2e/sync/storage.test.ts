@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createPhotoLoader } from '../../mobile/src/sync/photoLoader';
 import { selectSyncFailures } from '../../mobile/src/sync/syncStatus';
-import { HOUR_MS, readServerPieces, setUpSyncServer } from './support/syncServer.ts';
+import { HOUR_MS, listServerPieces, setUpSyncServer } from './support/syncServer.ts';
 
 const { server, createDevice, insertPieces } = setUpSyncServer();
 
@@ -16,7 +16,7 @@ test('queued photos survive a cleared picker cache and a moved document director
   await device.restart();
   await device.goOnline();
 
-  const pieces = await readServerPieces(member);
+  const pieces = await listServerPieces(member);
   expect(pieces.map(({ name }) => name)).toEqual(['Coat', 'Skirt', 'Boots']);
   for (const piece of pieces) await member.get(piece.photoUrl).expect(200);
 });
@@ -32,7 +32,7 @@ test('a queued photo that has disappeared fails its piece and not the queue', as
   await device.goOnline();
 
   expect(selectSyncFailures(device.state)).toMatchObject([{ recordId: failedId }]);
-  expect(await readServerPieces(member)).toMatchObject([{ id: laterId }]);
+  expect(await listServerPieces(member)).toMatchObject([{ id: laterId }]);
 });
 
 test('600 pieces that were never displayed have thumbnails after 30 days offline', async () => {
@@ -103,7 +103,7 @@ test('after a kill at any write, a save has either failed or is visible offline 
 
     expect(listIds(device.closet.pieces.items)).toEqual(savedIds.sort());
     await device.goOnline();
-    expect(listIds(await readServerPieces(member))).toEqual(savedIds);
+    expect(listIds(await listServerPieces(member))).toEqual(savedIds);
     expect(device.listFiles('photos')).toEqual([]);
   }
   expect(savedIds.length).toBeGreaterThan(5);

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { readServerOutfits, readServerPieces, setUpSyncServer } from './support/syncServer.ts';
+import { listServerOutfits, listServerPieces, setUpSyncServer } from './support/syncServer.ts';
 
 const { server, createDevice } = setUpSyncServer();
 
@@ -20,7 +20,7 @@ test('a record made private or deleted offline is not public at any point of the
 
   device.network.getFault = failRequests(/^(PATCH|DELETE)/);
   await device.goOnline();
-  const records = [...(await readServerPieces(member)), ...(await readServerOutfits(member))];
+  const records = [...(await listServerPieces(member)), ...(await listServerOutfits(member))];
   expect(records.map(({ visibility }) => visibility)).toEqual(['private', 'private', 'private']);
   expect(device.network.countRequests('POST /archive')).toBe(0);
 });
@@ -37,7 +37,7 @@ test('a piece made private during its upload is created private', async () => {
 
   await device.addPiece({ id, visibility: 'public' });
   await device.synchronize();
-  expect(await readServerPieces(member)).toMatchObject([{ id, visibility: 'private' }]);
+  expect(await listServerPieces(member)).toMatchObject([{ id, visibility: 'private' }]);
 });
 
 test('a piece goes private although the photo saved with that change is refused and discarded', async () => {
@@ -48,7 +48,7 @@ test('a piece goes private although the photo saved with that change is refused 
   await device.actions.updatePiece(id, { visibility: 'private', photo: device.pickPhoto(Buffer.from('not a photo')) });
   await device.synchronize();
   expect(device.getPiece(id)?.syncState).toBe('failed');
-  expect(await readServerPieces(member)).toMatchObject([{ visibility: 'private' }]);
+  expect(await listServerPieces(member)).toMatchObject([{ visibility: 'private' }]);
 
   await device.actions.discardChanges(id);
   expect(device.getPiece(id)?.visibility).toBe('private');
@@ -66,5 +66,5 @@ test('a piece made private while "apply to all" is being sent stays private', as
   ]);
   device.network.getFault = () => undefined;
   await device.synchronize();
-  expect(await readServerPieces(member)).toMatchObject([{ id, visibility: 'private' }]);
+  expect(await listServerPieces(member)).toMatchObject([{ id, visibility: 'private' }]);
 });

@@ -30,7 +30,7 @@ test('every invalid setting is named', async () => {
 });
 
 test('handles are unique without case, also under parallel requests', async () => {
-  const members = [await server.createMember(), await server.createMember()];
+  const members = await server.createMembers(2);
   const responses = await Promise.all([
     members[0]!.patch('/account', { handle: 'Iris' }),
     members[1]!.patch('/account', { handle: 'IRIS' }),
@@ -46,7 +46,7 @@ test('handles are unique without case, also under parallel requests', async () =
 });
 
 test('the default visibility reaches existing pieces only with applyVisibilityToAll', async () => {
-  const [owner, visitor] = [await server.createMember(), await server.createMember()];
+  const [owner, visitor] = await server.createMembers(2);
   const [piece, visitorPiece] = [await owner.createPiece(), await visitor.createPiece()];
   const outfit = await owner.createOutfit([piece.id, (await owner.createPiece()).id]);
 
@@ -62,7 +62,7 @@ test('the default visibility reaches existing pieces only with applyVisibilityTo
 });
 
 test('concurrent requests each act as the owner of their own token', async () => {
-  const members = await Promise.all([server.createMember(), server.createMember(), server.createMember()]);
+  const members = await server.createMembers(3);
   const callers = Array.from({ length: 10 }, () => [createApiClient(server.url, 'unknown'), ...members]).flat();
   const responses = await Promise.all(callers.map((caller) => caller.get('/account')));
   expect(responses.map(({ body }) => body.id ?? body.error.code)).toEqual(

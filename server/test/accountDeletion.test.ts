@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { withTransaction } from '../src/database/pool.ts';
 import { insertExchangeCode, upsertIdentity } from '../src/features/socialSignIn/repository.ts';
 import { getTimestamp } from './support/apiClient.ts';
 import { contributeEntry } from './support/archive.ts';
+import { sendFollow } from './support/follows.ts';
 import { waitUntilBlocked } from './support/locks.ts';
+import { listMediaFileNames } from './support/mediaFiles.ts';
+import { sendReport } from './support/moderation.ts';
 import { generatePhoto } from './support/photos.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
 
@@ -27,14 +29,9 @@ async function findTablesContaining(values: string[]) {
 }
 
 async function listPhotoFiles(photoKeys: string[]) {
-  const filePaths = await readdir(server.config.mediaDirectory, { recursive: true });
-  return filePaths.filter((filePath) => photoKeys.some((photoKey) => filePath.includes(photoKey)));
+  const fileNames = await listMediaFileNames(server.config.mediaDirectory);
+  return fileNames.filter((fileName) => photoKeys.some((photoKey) => fileName.includes(photoKey)));
 }
-
-const createMembers = (count: number) => Promise.all(Array.from({ length: count }, () => server.createMember()));
-const followMember = (follower: TestMember, { id }: TestMember) => follower.post('/follows', { followeeId: id });
-const reportProfile = (reporter: TestMember, { id }: TestMember) =>
-  reporter.post('/reports', { targetType: 'profile', targetId: id, reason: 'spam' }).expect(201);
 
 /** Gives `member`, who must be a moderator, a row in every table that refers to users. */
 async function populateEveryTable(member: TestMember) {
@@ -52,11 +49,11 @@ async function populateEveryTable(member: TestMember) {
   await contributeEntry(member, { sourcePieceId: top.id, photoKey: top.photoKey });
   await member.delete(`/archive/${(await contributeEntry(member)).id}`);
   await member.put(`/wishlist/${(await contributeEntry(other)).id}`);
-  await followMember(member, other);
-  await followMember(other, member);
+  await sendFollow(member, other);
+  await sendFollow(other, member);
   await member.put(`/blocks/${(await server.createMember()).id}`);
-  await other.post(`/moderation/reports/${(await reportProfile(other, member)).body.id}/dismiss`);
-  await member.post(`/moderation/reports/${(await reportProfile(member, other)).body.id}/dismiss`);
+  await other.post(`/moderation/reports/${(await sendReport(other, 'profile', member.id)).id}/dismiss`);
+  await member.post(`/moderation/reports/${(await sendReport(member, 'profile', other.id)).id}/dismiss`);
 
   await server.anonymous.post('/auth/code', { email: member.email }).expect(204);
   await upsertIdentity(server.pool, member.id, 'google', { subject: randomUUID() });
@@ -104,11 +101,11 @@ test('every token stops working at once, and the address and handle start a new 
 });
 
 test('entries stay as a former member’s with their photos, and other members’ counts are corrected', async () => {
-  const [member, other] = await createMembers(2);
+  const [member, other] = await server.createMembers(2);
   const piece = await member.createPiece({ visibility: 'public' });
   const entry = await contributeEntry(member, { sourcePieceId: piece.id, photoKey: piece.photoKey });
   const otherEntry = await contributeEntry(other);
-  await Promise.all([followMember(member, other), followMember(other, member)]);
+  await Promise.all([sendFollow(member, other), sendFollow(other, member)]);
   await Promise.all([member.put(`/wishlist/${otherEntry.id}`), other.put(`/wishlist/${otherEntry.id}`)]);
   expect((await other.get('/account')).body).toMatchObject({ followerCount: 1, followingCount: 1 });
 
@@ -124,7 +121,7 @@ test('entries stay as a former member’s with their photos, and other members�
 });
 
 test('shouldDeleteEntries removes the entries from search, wishlists and the disk', async () => {
-  const [member, other] = await createMembers(2);
+  const [member, other] = await server.createMembers(2);
   const entry = await contributeEntry(member, { brand: 'Vanishing Label' });
   const entryPhotoKeys = [entry.photoUrl.split('/').at(-1)];
   await other.put(`/wishlist/${entry.id}`);
@@ -142,9 +139,9 @@ test('shouldDeleteEntries removes the entries from search, wishlists and the dis
 });
 
 test('a deletion that fails at its last step changes nothing', async () => {
-  const [member, other] = await createMembers(2);
+  const [member, other] = await server.createMembers(2);
   const piece = await member.createPiece();
-  await followMember(other, member);
+  await sendFollow(other, member);
   await server.pool.query('CREATE TABLE blocking_references (photo_key uuid REFERENCES photos)');
   await server.pool.query('INSERT INTO blocking_references VALUES ($1)', [piece.photoKey]);
 
@@ -158,11 +155,11 @@ test('a deletion that fails at its last step changes nothing', async () => {
 });
 
 test('concurrent deletions, follows and saves neither deadlock nor miscount', async () => {
-  const members = await createMembers(10);
+  const members = await server.createMembers(10);
   const [leavingMembers, stayingMembers] = [members.slice(0, 6), members.slice(6)];
   const entries = await Promise.all(members.map((member) => contributeEntry(member)));
   const connectToEveryone = (member: TestMember) =>
-    members.flatMap((other, index) => [followMember(member, other), member.put(`/wishlist/${entries[index].id}`)]);
+    members.flatMap((other, index) => [sendFollow(member, other), member.put(`/wishlist/${entries[index].id}`)]);
   await Promise.all(leavingMembers.flatMap(connectToEveryone));
 
   const [deletions, otherStatuses] = await Promise.all([
@@ -190,7 +187,7 @@ test('concurrent deletions, follows and saves neither deadlock nor miscount', as
 });
 
 test('requests from the member’s other devices during a deletion are refused, without a deadlock', async () => {
-  const [member, other] = await createMembers(2);
+  const [member, other] = await server.createMembers(2);
   const entry = await contributeEntry(member);
   await server.anonymous.post('/auth/code', { email: member.email }).expect(204);
   await server.waitUntilJobsFinish();
@@ -205,7 +202,7 @@ test('requests from the member’s other devices during a deletion are refused, 
       member.put(`/wishlist/${entry.id}`),
       server.anonymous.post('/auth/verify', { email: member.email, code: server.smtp.getLatestCode(member.email) }),
       member.sendPhoto(await generatePhoto()),
-      followMember(member, other),
+      sendFollow(member, other),
       member.put(`/blocks/${other.id}`),
       member.post('/reports', { targetType: 'profile', targetId: other.id, reason: 'spam' }),
     ].map((request) => request.then(getStatus));

@@ -1,6 +1,7 @@
 import { archiveFacetsSchema, makerDetailSchema } from '@hemlore/contract';
 import { beforeAll, expect, test } from 'vitest';
 import { contributeEntry } from './support/archive.ts';
+import { expectApiError } from './support/assertions.ts';
 import { listAllItems } from './support/paging.ts';
 import { setUpTestServer } from './support/testServer.ts';
 
@@ -11,7 +12,7 @@ let visitor;
 const listNames = async (path) => (await listAllItems(visitor, `${path}&limit=2`)).map(({ name }) => name);
 
 beforeAll(async () => {
-  [contributor, visitor] = await Promise.all([server.createMember(), server.createMember()]);
+  [contributor, visitor] = await server.createMembers(2);
   for (const [name, brand, designer, yearOrSeason, category, colours, tags] of [
     ['Parka', 'apc', 'jean touitou', 'Vintage', 'outerwear', ['green'], []],
     ['Jeans', 'A.P.C.', 'Jean Touitou', 'F/W 1997', 'bottom', ['blue'], ['#Raw']],
@@ -48,7 +49,7 @@ test.each([
 test.each(['sort=year', 'decade=1995', 'colour=mauve', 'cursor=invalid'])(
   'GET /archive?%s is refused',
   async (query) => {
-    expect((await visitor.get(`/archive?${query}`).expect(400)).body.error.code).toBe('validation_failed');
+    await expectApiError(visitor.get(`/archive?${query}`), 'validation_failed');
   },
 );
 

@@ -4,12 +4,11 @@ import { describe, expect, test } from 'vitest';
 import { withTransaction } from '../src/database/pool.ts';
 import { detachUserFromArchive } from '../src/features/archive/service.ts';
 import { contributeEntry } from './support/archive.ts';
+import { expectApiError } from './support/assertions.ts';
 import { listAllItems } from './support/paging.ts';
 import { setUpTestServer } from './support/testServer.ts';
 
 const server = setUpTestServer();
-
-const createMembers = (length) => Promise.all(Array.from({ length }, () => server.createMember()));
 
 function createContributionBody(piece) {
   return {
@@ -24,7 +23,7 @@ function createContributionBody(piece) {
 
 describe('contributing', () => {
   test('an entry carries no private field and outlives its private source piece, photo included', async () => {
-    const [owner, visitor] = await createMembers(2);
+    const [owner, visitor] = await server.createMembers(2);
     const piece = await owner.createPiece({ visibility: 'private', notes: 'A gift', size: 'M', purchasePrice: 90 });
     const body = { ...piece, ...createContributionBody(piece) };
     await owner.post('/archive', body).expect(201);
@@ -60,15 +59,14 @@ describe('contributing', () => {
     expect((await owner.get(`/pieces?cursor=${delta.nextCursor}`)).body.items).toMatchObject([
       { archiveEntryId: null },
     ]);
-    for (const body of bodies)
-      expect((await owner.post('/archive', body).expect(409)).body.error.code).toBe('entry_deleted');
+    for (const body of bodies) await expectApiError(owner.post('/archive', body), 'entry_deleted');
     await owner.get(entry.photoUrl).expect(404);
     await owner.get(piece.photoUrl).expect(200);
     await owner.post('/archive', createContributionBody(piece)).expect(201);
   });
 
   test('a blank brand, a deleted piece and another member’s ids are refused', async () => {
-    const [owner, otherMember] = await createMembers(2);
+    const [owner, otherMember] = await server.createMembers(2);
     const [piece, otherPiece] = await Promise.all([
       owner.createPiece(),
       otherMember.createPiece({ visibility: 'public' }),
@@ -87,7 +85,7 @@ describe('contributing', () => {
     expect((await otherMember.get(`/archive/${otherEntry.id}`)).body).toEqual(otherEntry);
 
     await owner.delete(`/pieces/${piece.id}`).expect(204);
-    expect((await contribute({}).expect(409)).body.error.code).toBe('piece_deleted');
+    await expectApiError(contribute({}), 'piece_deleted');
   });
 
   test('an edit changes only the given fields and updates the year, brand index, search index and photo', async () => {
@@ -119,7 +117,7 @@ describe('contributing', () => {
 
 describe('wishlist', () => {
   test('saveCount stays exact under repeated and concurrent saves and removals', async () => {
-    const [owner, ...members] = await createMembers(7);
+    const [owner, ...members] = await server.createMembers(7);
     const entry = await contributeEntry(owner);
     const path = `/wishlist/${entry.id}`;
     const getSaveCount = async () => (await owner.get(`/archive/${entry.id}`)).body.saveCount;
@@ -140,7 +138,7 @@ describe('wishlist', () => {
   });
 
   test('lists the most recently saved first, without deleted or hidden entries', async () => {
-    const [owner, member] = await createMembers(2);
+    const [owner, member] = await server.createMembers(2);
     const entries = await Promise.all(['A', 'B', 'C', 'D', 'E'].map((name) => contributeEntry(owner, { name })));
     for (const { id } of entries) await member.put(`/wishlist/${id}`).expect(204);
     await owner.delete(`/archive/${entries[1].id}`).expect(204);
@@ -159,7 +157,7 @@ test.each([
   { shouldDeleteEntries: false, isHidden: true, expectedStatus: 404 },
   { shouldDeleteEntries: true, isHidden: false, expectedStatus: 404 },
 ])('detachUserFromArchive with %o', async ({ shouldDeleteEntries, isHidden, expectedStatus }) => {
-  const [member, visitor] = await createMembers(2);
+  const [member, visitor] = await server.createMembers(2);
   const [entry, savedEntry] = await Promise.all([contributeEntry(member), contributeEntry(visitor)]);
   await member.put(`/wishlist/${savedEntry.id}`).expect(204);
   await server.pool.query('UPDATE users SET is_hidden = $2 WHERE id = $1', [member.id, isHidden]);

@@ -162,7 +162,7 @@ describe('sessions', () => {
   });
 
   test('an idle session expires, and the cleanup job deletes only expired rows', async () => {
-    const [idleMember, activeMember] = [await server.createMember(), await server.createMember()];
+    const [idleMember, activeMember] = await server.createMembers(2);
     const { email, code } = await receiveCode();
     await server.pool.query('UPDATE sessions SET expires_at = now() WHERE user_id = $1', [idleMember.id]);
     await expectApiError(refreshTokens(idleMember.refreshToken), 'refresh_token_invalid');

@@ -5,6 +5,7 @@ import { GARMENT_TRAITS, GARMENT_TYPES, MATERIALS, PATTERNS } from '../src/ai/ga
 import { buildPieceSuggestion } from '../src/ai/pieceSuggestion.ts';
 import { runAiOperation } from '../src/features/vision/deadline.ts';
 import { contributeEntry } from './support/archive.ts';
+import { expectApiError } from './support/assertions.ts';
 import { FAKE_DESCRIPTION } from './support/fakeVisionProvider.ts';
 import { generatePhoto } from './support/photos.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
@@ -37,14 +38,14 @@ test('suggests details without saving a piece, and saving it runs no second infe
 });
 
 test('only the uploader can autofill a photo, even a public one', async () => {
-  const [owner, visitor] = [await server.createMember(), await server.createMember()];
+  const [owner, visitor] = await server.createMembers(2);
   const { photoKey } = await owner.createPiece({ visibility: 'public' });
-  expect((await visitor.post('/ai/autofill', { photoKey }).expect(422)).body.error.code).toBe('photo_not_found');
+  await expectApiError(visitor.post('/ai/autofill', { photoKey }), 'photo_not_found');
   await server.anonymous.post('/ai/autofill', { photoKey }).expect(401);
 });
 
 test('the brand comes only from a near-identical entry that the caller may see', async () => {
-  const [contributor, member] = [await server.createMember(), await server.createMember()];
+  const [contributor, member] = await server.createMembers(2);
   const { photoKey } = await contributor.uploadPhoto(await generatePhoto({ colour: '#0000ff' }));
   await contributeEntry(contributor, { photoKey, brand: 'Atelier Nord' });
   await server.waitUntilJobsFinish();

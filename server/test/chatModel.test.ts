@@ -3,6 +3,7 @@ import express from 'express';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { z } from 'zod';
 import { createChatModel } from '../src/ai/chat/chatModel.ts';
+import { expectApiError } from './support/assertions.ts';
 import { createStylistMember } from './support/stylist.ts';
 import { setUpTestServer } from './support/testServer.ts';
 
@@ -77,7 +78,7 @@ test.each([
 ])('a reply of %s is a retryable failure that uses no request', async (_description, content) => {
   const { member, requestOutfits } = await createStylistMember(server, { hasAiConsent: true });
   replyContent = content;
-  expect((await requestOutfits().expect(503)).body.error.code).toBe('ai_unavailable');
+  await expectApiError(requestOutfits(), 'ai_unavailable');
   expect(receivedRequests).toHaveLength(1);
   expect((await member.get('/ai/stylist')).body.remainingRequestCount).toBe(20);
 });

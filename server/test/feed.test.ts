@@ -1,7 +1,7 @@
 import { discoverItemSchema, feedItemSchema, type Piece } from '@hemlore/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { getTimestamp } from './support/apiClient.ts';
+import { sendFollow } from './support/follows.ts';
 import { hideTarget } from './support/moderation.ts';
 import { listAllItems, listItemIds } from './support/paging.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
@@ -12,15 +12,8 @@ const getIds = (items: { id: string }[]) => items.map(({ id }) => id);
 
 async function createFollowee(follower: TestMember) {
   const followee = await server.createMember({ defaultVisibility: 'public' });
-  await follower.post('/follows', { followeeId: followee.id }).expect(201);
+  await sendFollow(follower, followee).expect(201);
   return followee;
-}
-
-async function createPieces(owner: TestMember, count: number) {
-  const { photoKey } = await owner.uploadPhoto();
-  const pieces = [];
-  for (let index = 0; index < count; index++) pieces.push(await owner.createPiece({ photoKey }));
-  return pieces;
 }
 
 async function setPublicationAges(pieces: Piece[], agesInMinutes: number[]) {
@@ -35,10 +28,10 @@ describe('feed', () => {
   test('a concurrent bulk upload is one card with an exact count at every page size', async () => {
     const viewer = await server.createMember();
     const [uploader, otherFollowee] = [await createFollowee(viewer), await createFollowee(viewer)];
-    await Promise.all([createPieces(uploader, 20), createPieces(uploader, 20)]);
+    await Promise.all([uploader.createPieces(20), uploader.createPieces(20)]);
     await otherFollowee.createPiece();
     await uploader.createPiece({ visibility: 'private' });
-    const lastPieces = await createPieces(uploader, 3);
+    const lastPieces = await uploader.createPieces(3);
     const outfit = await uploader.createOutfit(getIds(lastPieces), { visibility: 'public', occasion: 'Work' });
     await (await server.createMember()).createPiece({ visibility: 'public' });
 
@@ -56,7 +49,7 @@ describe('feed', () => {
   test('matches a reference grouping for any publication times and page size', async () => {
     const viewer = await server.createMember();
     const owners = await Promise.all([0, 1, 2, 3].map(() => createFollowee(viewer)));
-    const pieces = (await Promise.all(owners.map((owner) => createPieces(owner, 4)))).flat();
+    const pieces = (await Promise.all(owners.map((owner) => owner.createPieces(4)))).flat();
     const ageArbitrary = fc.nat(12).map((step) => step * 30);
 
     const property = fc.asyncProperty(
@@ -86,11 +79,9 @@ describe('feed', () => {
     await fc.assert(property, { seed: 11, numRuns: 20 });
   });
 
-  const updatePiece = (owner: TestMember, id: string, changes: object) =>
-    owner.patch(`/pieces/${id}`, { ...changes, updatedAt: getTimestamp() }).expect(200);
   const REMOVALS: Record<string, (owner: TestMember, pieceId: string) => Promise<unknown>> = {
-    'made private': (owner, id) => updatePiece(owner, id, { visibility: 'private' }),
-    retired: (owner, id) => updatePiece(owner, id, { lifecycleStatus: 'retired' }),
+    'made private': (owner, id) => owner.updatePiece(id, { visibility: 'private' }),
+    retired: (owner, id) => owner.updatePiece(id, { lifecycleStatus: 'retired' }),
     hidden: async (_owner, id) => hideTarget(await server.createMember({ isModerator: true }), 'piece', id),
     deleted: (owner, id) => owner.delete(`/pieces/${id}`).expect(204),
   };
@@ -100,7 +91,7 @@ describe('feed', () => {
     async (_name, removePiece) => {
       const viewer = await server.createMember();
       const owner = await createFollowee(viewer);
-      const [removedId, keptId] = getIds(await createPieces(owner, 2));
+      const [removedId, keptId] = getIds(await owner.createPieces(2));
       await owner.createOutfit([removedId!, keptId!], { visibility: 'public' });
       const findDiscoverItem = async () => (await listAllItems(viewer, '/discover')).find(({ id }) => id === owner.id);
       expect(await listAllItems(viewer, '/feed')).toMatchObject([{ type: 'outfit' }, { pieceCount: 2 }]);
@@ -122,7 +113,7 @@ describe('feed', () => {
   test('applying a visibility to the whole closet adds and removes one card', async () => {
     const viewer = await server.createMember();
     const owner = await createFollowee(viewer);
-    await createPieces(owner, 4);
+    await owner.createPieces(4);
     const applyVisibility = (defaultVisibility: string) =>
       owner.patch('/account', { defaultVisibility, applyVisibilityToAll: true }).expect(200);
 
@@ -152,11 +143,11 @@ describe('Discover', () => {
   test('ranks other members with public pieces by followers, then by closet size', async () => {
     const createPublicMember = async (pieceCount: number) => {
       const member = await server.createMember({ defaultVisibility: 'public' });
-      return { ...member, pieces: await createPieces(member, pieceCount) };
+      return { ...member, pieces: await member.createPieces(pieceCount) };
     };
     const members = await Promise.all([1, 5, 1, 0, 1].map(createPublicMember));
     const [mostFollowed, largestCloset, smallestCloset, emptyCloset, viewer] = members;
-    for (const followee of [mostFollowed, emptyCloset]) await viewer!.post('/follows', { followeeId: followee!.id });
+    for (const followee of [mostFollowed, emptyCloset]) await sendFollow(viewer!, followee!);
 
     const items = (await listAllItems(viewer!, '/discover?limit=2')).filter(({ id }) => getIds(members).includes(id));
 

@@ -5,16 +5,12 @@ import { withTransaction } from '../src/database/pool.ts';
 import { lockUsers } from '../src/features/account/repository.ts';
 import { removeUserFollows } from '../src/features/social/service.ts';
 import { insertFollow } from '../src/features/social/repository.ts';
+import { sendFollow } from './support/follows.ts';
 import { waitUntilBlocked } from './support/locks.ts';
 import { listItemIds } from './support/paging.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
 
 const server = setUpTestServer();
-
-const createMembers = (count: number) => Promise.all(Array.from({ length: count }, () => server.createMember()));
-const createMemberPair = () => Promise.all([server.createMember(), server.createMember()]);
-const sendFollow = (follower: TestMember, followee: TestMember) =>
-  follower.post('/follows', { followeeId: followee.id });
 
 async function getFollowCounts(member: TestMember) {
   const { followerCount, followingCount } = (await member.get(`/profiles/${member.handle}`).expect(200)).body;
@@ -31,7 +27,7 @@ async function expectCountsToMatchRows() {
 
 describe('follows', () => {
   test('repeated concurrent requests change each count by exactly one', async () => {
-    const [follower, followee] = await createMemberPair();
+    const [follower, followee] = await server.createMembers(2);
 
     const responses = await Promise.all(Array.from({ length: 8 }, () => sendFollow(follower, followee).expect(201)));
     expect(new Set(responses.map(({ body }) => body.createdAt)).size).toBe(1);
@@ -52,7 +48,7 @@ describe('follows', () => {
   });
 
   test('concurrent mutual follows all succeed', async () => {
-    const members = await createMembers(6);
+    const members = await server.createMembers(6);
     const pairs = members.flatMap((first, index) => members.slice(index + 1).map((second) => [first, second] as const));
 
     await Promise.all(
@@ -67,7 +63,7 @@ describe('follows', () => {
   });
 
   test('concurrent follows, unfollows and blocks leave exact counts and no follow across a block', async () => {
-    const members = await createMembers(6);
+    const members = await server.createMembers(6);
     const operations = fc.sample(fc.tuple(fc.nat(15), fc.shuffledSubarray(members, { minLength: 2, maxLength: 2 })), {
       seed: 7,
       numRuns: 150,
@@ -95,14 +91,14 @@ describe('follows', () => {
     const { body } = await member.post('/follows', { followeeId: member.id.toUpperCase() }).expect(400);
     expect(body.error.fields).toEqual({ followeeId: 'You can’t follow yourself.' });
     await member.post('/follows', { followeeId: randomUUID() }).expect(404);
-    await member.post('/follows', { followeeId: incompleteAccount.id }).expect(404);
-    await incompleteAccount.post('/follows', { followeeId: member.id }).expect(403);
+    await sendFollow(member, incompleteAccount).expect(404);
+    await sendFollow(incompleteAccount, member).expect(403);
     expect(await getFollowCounts(member)).toEqual({ followerCount: 0, followingCount: 0 });
   });
 
   test('pages follower and following lists newest first', async () => {
     const member = await server.createMember();
-    const others = await createMembers(5);
+    const others = await server.createMembers(5);
     for (const other of others) await sendFollow(other, member).expect(201);
     for (const other of others.slice(0, 3)) await sendFollow(member, other).expect(201);
 
@@ -112,7 +108,7 @@ describe('follows', () => {
   });
 
   test('removeUserFollows corrects every count, including a follow that commits while it waits', async () => {
-    const [member, mutualFollower] = await createMemberPair();
+    const [member, mutualFollower] = await server.createMembers(2);
     const lateFollower = await server.createMember();
     await sendFollow(member, mutualFollower).expect(201);
     await sendFollow(mutualFollower, member).expect(201);
@@ -135,7 +131,7 @@ describe('follows', () => {
 
 describe('blocks', () => {
   test('a block removes both follows and hides each member until the blocker removes it', async () => {
-    const [blocker, blocked] = await createMemberPair();
+    const [blocker, blocked] = await server.createMembers(2);
     await sendFollow(blocker, blocked).expect(201);
     await sendFollow(blocked, blocker).expect(201);
 
@@ -159,7 +155,7 @@ describe('blocks', () => {
   });
 
   test('a blocked member can block back, and that block outlasts the first', async () => {
-    const [first, second] = await createMemberPair();
+    const [first, second] = await server.createMembers(2);
     await first.put(`/blocks/${second.id}`).expect(204);
     await second.put(`/blocks/${first.id}`).expect(204);
     await first.delete(`/blocks/${second.id}`).expect(204);
@@ -177,7 +173,7 @@ describe('blocks', () => {
 
   test('pages the blocked list, and refuses a self-block and an unknown member', async () => {
     const member = await server.createMember();
-    const others = await createMembers(3);
+    const others = await server.createMembers(3);
     for (const other of others) await member.put(`/blocks/${other.id}`).expect(204);
     await member.put(`/blocks/${member.id}`).expect(400);
     await member.put(`/blocks/${randomUUID()}`).expect(404);

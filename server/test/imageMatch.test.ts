@@ -32,7 +32,7 @@ const findMatchNames = async (member: TestMember) => (await findMatches(member))
 const getPendingPhotoCount = async (member: TestMember) => (await member.get('/ai/status')).body.pendingPhotoCount;
 
 test('ranks entries by similarity, omits scores below 0.6, and counts compatible pieces', async () => {
-  const [contributor, member] = [await server.createMember(), await server.createMember()];
+  const [contributor, member] = await server.createMembers(2);
   for (const [name, colour] of Object.entries({ Orange: '#ff8000', Red: RED, Yellow: '#ffff00', Cyan: '#00ffff' })) {
     await contributeColour(contributor, name, colour);
   }
@@ -54,11 +54,7 @@ test('ranks entries by similarity, omits scores below 0.6, and counts compatible
 });
 
 test('omits the caller’s own entries, hidden entries and blocked members, also for a moderator', async () => {
-  const [member, contributor, blocker] = [
-    await server.createMember(),
-    await server.createMember(),
-    await server.createMember(),
-  ];
+  const [member, contributor, blocker] = await server.createMembers(3);
   await contributeColour(member, 'Own');
   await contributeColour(contributor, 'Live');
   await contributeColour(blocker, 'Blocked');
@@ -71,7 +67,7 @@ test('omits the caller’s own entries, hidden entries and blocked members, also
 });
 
 test('the source must be exactly one piece or photo of the caller', async () => {
-  const [owner, visitor] = [await server.createMember(), await server.createMember()];
+  const [owner, visitor] = await server.createMembers(2);
   const { id: pieceId, photoKey } = await owner.createPiece();
   await visitor.post('/ai/match', { pieceId }).expect(404);
   await visitor.post('/ai/match', { photoKey }).expect(422);
@@ -80,7 +76,7 @@ test('the source must be exactly one piece or photo of the caller', async () => 
 });
 
 test('an entry is matched by its current photo, and its analysis is deleted with it', async () => {
-  const [contributor, member] = [await server.createMember(), await server.createMember()];
+  const [contributor, member] = await server.createMembers(2);
   const { id } = await contributeColour(contributor, 'Replaced', '#00ffff');
   expect(await findMatchNames(member)).toEqual([]);
   await contributor.patch(`/archive/${id}`, await uploadColour(contributor)).expect(200);
@@ -94,7 +90,7 @@ test('an entry is matched by its current photo, and its analysis is deleted with
 });
 
 test('a failed analysis job is retried', async () => {
-  const [contributor, member] = [await server.createMember(), await server.createMember()];
+  const [contributor, member] = await server.createMembers(2);
   const embedImage = vi
     .spyOn(server.dependencies.aiProvider, 'embedImage')
     .mockRejectedValueOnce(new Error('inference failed'));
@@ -105,7 +101,7 @@ test('a failed analysis job is retried', async () => {
 });
 
 test('a new model analyses every entry and piece again, including those added while none was ready', async () => {
-  const [contributor, member] = [await server.createMember(), await server.createMember()];
+  const [contributor, member] = await server.createMembers(2);
   await contributeColour(contributor, 'Before');
   await server.waitUntilJobsFinish();
   visionProvider.setModelStatus({ state: 'unavailable' });

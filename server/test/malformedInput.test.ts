@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { createLogger } from '../src/logger.ts';
 import { getTimestamp } from './support/apiClient.ts';
 import { contributeEntry } from './support/archive.ts';
+import { sendFollow } from './support/follows.ts';
 import { mutateCursor, mutateValue, nestArrays } from './support/malformedValues.ts';
 import { sendReport } from './support/moderation.ts';
 import { startOpenIdProvider } from './support/openIdProvider.ts';
@@ -40,8 +41,8 @@ async function createFixture() {
     const fields = { brand, designer: brand, yearOrSeason: '1990', tags: ['wool'], colours: ['red' as const] };
     const piece = await member.createPiece({ ...fields, category, season: ['winter'], inRotation: true });
     const otherEntry = await contributeEntry(other, { ...fields, category });
-    await member.post('/follows', { followeeId: other.id }).expect(201);
-    await other.post('/follows', { followeeId: member.id }).expect(201);
+    await sendFollow(member, other).expect(201);
+    await sendFollow(other, member).expect(201);
     await member.put(`/blocks/${(await server.createMember()).id}`).expect(204);
     await member.put(`/wishlist/${otherEntry.id}`).expect(204);
     const report = await sendReport(member, 'piece', (await other.createPiece()).id);

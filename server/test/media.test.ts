@@ -19,7 +19,7 @@ const server = setUpTestServer({ env: { LOG_LEVEL: 'silent', PUBLIC_URL: 'https:
 let owner: TestMember;
 let visitor: TestMember;
 beforeEach(async () => {
-  [owner, visitor] = await Promise.all([server.createMember(), server.createMember()]);
+  [owner, visitor] = await server.createMembers(2);
 });
 
 async function countFiles(photoKey = '') {

@@ -1,20 +1,14 @@
-import { mkdtemp, readdir, readFile, rm, utimes, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, readFile, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createDownloadCache, resolveCachePath } from '../src/ai/vision/downloadCache.ts';
 import { openPromptCache } from '../src/ai/vision/promptCache.ts';
+import { createTemporaryDirectory } from './support/temporaryDirectory.ts';
 
 const WEIGHTS_KEY = 'https://hub.test/model/resolve/main/onnx/vision_model.onnx';
 
-async function createDirectory() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'hemlore-model-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  return directory;
-}
-
 test('downloaded and local weights are returned as paths, so they are never buffered', async () => {
-  const directory = await createDirectory();
+  const directory = await createTemporaryDirectory();
   const onProgress = vi.fn();
   const cache = createDownloadCache(directory, onProgress);
   await cache.put(WEIGHTS_KEY, new Response('weights', { headers: { 'content-length': '7' } }));
@@ -27,7 +21,7 @@ test('downloaded and local weights are returned as paths, so they are never buff
 });
 
 test('interrupted downloads leave no file', async () => {
-  const directory = await createDirectory();
+  const directory = await createTemporaryDirectory();
   const abandonedPath = `${resolveCachePath(directory, WEIGHTS_KEY)}.1.partial`;
   await writeFile(abandonedPath, 'wei');
   await utimes(abandonedPath, 0, 0);
@@ -37,7 +31,7 @@ test('interrupted downloads leave no file', async () => {
 });
 
 test('prompt vectors are reused by the same model only', async () => {
-  const directory = await createDirectory();
+  const directory = await createTemporaryDirectory();
   async function encodePrompt(modelId: string, value: number) {
     const cache = await openPromptCache(directory, modelId, async () => Float32Array.of(value));
     const [encodedValue] = await cache.encodeText('a photo of a coat');

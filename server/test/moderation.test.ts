@@ -3,6 +3,7 @@ import { MAX_REPORT_NOTE_LENGTH, reportGroupSchema } from '@hemlore/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { getTimestamp } from './support/apiClient.ts';
 import { contributeEntry } from './support/archive.ts';
+import { expectApiError } from './support/assertions.ts';
 import { hideTarget, sendReport } from './support/moderation.ts';
 import { listAllItems, listItemIds } from './support/paging.ts';
 import { setUpTestServer, type TestMember } from './support/testServer.ts';
@@ -90,7 +91,7 @@ test('Dismiss leaves the target visible, and a conflicting later action is refus
   const report = await sendReport(reporter, 'profile', owner.id);
 
   await sendAction(report.id, 'dismiss').expect(204);
-  expect((await sendAction(report.id, 'hide').expect(409)).body.error.code).toBe('report_resolved');
+  await expectApiError(sendAction(report.id, 'hide'), 'report_resolved');
 
   await reporter.get(`/profiles/${owner.handle}`).expect(200);
   expect(await listGroups()).toEqual([]);
@@ -102,7 +103,7 @@ test('a reported piece loses its preview when private and its reports when delet
   const piece = await owner.createPiece();
   const report = await sendReport(reporter, 'piece', piece.id);
 
-  await owner.patch(`/pieces/${piece.id}`, { visibility: 'private', updatedAt: getTimestamp() }).expect(200);
+  await owner.updatePiece(piece.id, { visibility: 'private' });
   expect(await listGroups()).toMatchObject([{ id: report.id, preview: null, owner: { id: owner.id } }]);
 
   await owner.delete(`/pieces/${piece.id}`).expect(204);

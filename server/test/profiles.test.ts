@@ -66,7 +66,7 @@ test('an outfit is listed only while it and all its pieces are public', async ()
   expect(outfits).toMatchObject([{ id: publicOutfit.id, pieceIds: publicIds }]);
   expect(outfits).toEqual(outfits.map((outfit) => publicOutfitSchema.parse(outfit)));
 
-  await owner.patch(`/pieces/${privatePiece.id}`, { visibility: 'public', updatedAt: getTimestamp() }).expect(200);
+  await owner.updatePiece(privatePiece.id, { visibility: 'public' });
   expect(await listItemIds(viewer, path)).toEqual([mixedOutfit.id, publicOutfit.id]);
 
   await owner.patch(`/outfits/${mixedOutfit.id}`, { visibility: 'private', updatedAt: getTimestamp() }).expect(200);

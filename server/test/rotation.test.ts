@@ -14,9 +14,7 @@ beforeEach(async () => {
 });
 
 async function createPieceIds(count: number, inRotation: boolean) {
-  const ids = [];
-  for (let index = 0; index < count; index++) ids.push((await owner.createPiece({ photoKey, inRotation })).id);
-  return ids;
+  return (await owner.createPieces(count, { name: 'Black blazer', inRotation })).map(({ id }) => id);
 }
 
 async function listRotationIds(cursor = '') {

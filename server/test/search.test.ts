@@ -15,7 +15,7 @@ async function search(member, scope, query) {
 }
 
 beforeAll(async () => {
-  [owner, visitor] = await Promise.all([server.createMember(), server.createMember()]);
+  [owner, visitor] = await server.createMembers(2);
   for (const brand of ['Comme des Garçons', 'A.P.C.', 'Y-3', 'Levi’s', 'H&M', 'ヨウジヤマモト']) {
     await contributeEntry(owner, { brand });
   }

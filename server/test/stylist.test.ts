@@ -1,6 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { findNextLocalMidnight } from '../src/features/stylist/localDay.ts';
 import { getSeason } from '../src/features/stylist/seasons.ts';
+import { expectApiError } from './support/assertions.ts';
 import { createStylistMember } from './support/stylist.ts';
 import { setUpTestServer } from './support/testServer.ts';
 
@@ -12,9 +13,9 @@ afterEach(() => vi.restoreAllMocks());
 test('the source holds active pieces of the closet or rotation, and the anchor', async () => {
   const { member, top, bottom, requestOutfits } = await createStylistMember(server);
   const storedTop = await member.createPiece({ category: 'top', lifecycleStatus: 'stored' });
-  await member.patch(`/pieces/${top.id}`, { inRotation: true, updatedAt: new Date().toISOString() }).expect(200);
+  await member.updatePiece(top.id, { inRotation: true });
 
-  expect((await requestOutfits({ source: 'rotation' }).expect(422)).body.error.code).toBe('not_enough_pieces');
+  await expectApiError(requestOutfits({ source: 'rotation' }), 'not_enough_pieces');
   await requestOutfits({ anchorPieceId: storedTop.id }).expect(404);
   for (const fields of [{}, { source: 'rotation', anchorPieceId: bottom.id }]) {
     expect((await requestOutfits(fields).expect(200)).body.outfits).toMatchObject([{ pieceIds: [top.id, bottom.id] }]);
@@ -52,7 +53,7 @@ test('exactly 20 concurrent requests succeed; failed and empty ones are not coun
   expect(responses.map(({ status }) => status).sort()).toEqual([...Array(20).fill(200), ...Array(6).fill(429)]);
   for (const timeZone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
     await member.patch('/account', { timeZone }).expect(200);
-    expect((await requestOutfits().expect(429)).body.error.code).toBe('stylist_limit_reached');
+    await expectApiError(requestOutfits(), 'stylist_limit_reached');
   }
 });
 

@@ -6,11 +6,11 @@ import { startDevice } from './device.ts';
 
 export const HOUR_MS = 3_600_000;
 
-export async function readServerPieces(member: TestMember): Promise<Piece[]> {
+export async function listServerPieces(member: TestMember): Promise<Piece[]> {
   return (await member.get('/pieces?limit=1000').expect(200)).body.items;
 }
 
-export async function readServerOutfits(member: TestMember): Promise<Outfit[]> {
+export async function listServerOutfits(member: TestMember): Promise<Outfit[]> {
   return (await member.get('/outfits?limit=1000').expect(200)).body.items;
 }
 

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import type { ArchiveEntry } from '@hemlore/contract';
 import { contributeEntry } from '../support/archive.ts';
 import type { TestServer } from '../support/testServer.ts';
 
@@ -35,7 +34,7 @@ export async function createFixture(server: TestServer) {
     rationale: generateMarker(),
     visibility: 'public',
   });
-  const entry: ArchiveEntry = await contributeEntry(owner, {
+  const entry = await contributeEntry(owner, {
     ...createTextFields(),
     photoKey: piece.photoKey,
     sourcePieceId: piece.id,

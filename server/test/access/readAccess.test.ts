@@ -44,7 +44,7 @@ const STATE_TRANSITIONS: Record<State, (fixture: Fixture) => unknown> = {
 beforeAll(async () => {
   const mutualFollower = await server.createMember({ handle: MUTUAL_FOLLOWER_HANDLE });
   moderator = await server.createMember({ isModerator: true });
-  [other, blocked, blocker] = await Promise.all([server.createMember(), server.createMember(), server.createMember()]);
+  [other, blocked, blocker] = await server.createMembers(3);
 
   for (const state of STATES) {
     // Every caller follows, saves or reports the content while it is public, and only then does its state change.

@@ -33,7 +33,7 @@ beforeAll(async () => {
   await server.pool.query('UPDATE users SET is_moderator = true WHERE id = $1', [moderatorFixture.owner.id]);
 
   const { owner, entry } = fixture;
-  const [followee, blocked] = await Promise.all([server.createMember(), server.createMember()]);
+  const [followee, blocked] = await server.createMembers(2);
   for (const { id } of [followee, memberFixture.owner]) await owner.post('/follows', { followeeId: id }).expect(201);
   await owner.put(`/blocks/${blocked.id}`).expect(204);
   await owner.put(`/wishlist/${entry.id}`).expect(204);

@@ -10,6 +10,8 @@ import type {
 import supertest from 'supertest';
 import { generatePhoto } from './photos.ts';
 
+type PieceOptions = Partial<CreatePieceBody>;
+
 /** Returns the ISO timestamp that is `offsetMs` from now. */
 export function getTimestamp(offsetMs = 0): string {
   return new Date(Date.now() + offsetMs).toISOString();
@@ -36,6 +38,11 @@ export function createApiClient(serverUrl: string, accessToken?: string) {
     return (await sendPhoto(content ?? (await generatePhoto())).expect(201)).body;
   }
 
+  async function createPiece(fields: PieceOptions = {}): Promise<Piece> {
+    const photoKey = fields.photoKey ?? (await uploadPhoto()).photoKey;
+    return (await post('/pieces', buildPieceBody({ ...fields, photoKey })).expect(201)).body;
+  }
+
   return {
     get: createSender('get'),
     put: createSender('put'),
@@ -45,9 +52,16 @@ export function createApiClient(serverUrl: string, accessToken?: string) {
     post,
     sendPhoto,
     uploadPhoto,
-    async createPiece(fields: Partial<CreatePieceBody> = {}): Promise<Piece> {
-      const photoKey = fields.photoKey ?? (await uploadPhoto()).photoKey;
-      return (await post('/pieces', buildPieceBody({ ...fields, photoKey })).expect(201)).body;
+    createPiece,
+    /** Creates pieces in order, named "Piece 1" onwards. They share one photo unless `fields` has a `photoKey`. */
+    async createPieces(count: number, fields: PieceOptions | ((index: number) => PieceOptions) = {}) {
+      const { photoKey } = await uploadPhoto();
+      const pieces: Piece[] = [];
+      for (let index = 0; index < count; index++) {
+        const overrides = typeof fields === 'function' ? fields(index) : fields;
+        pieces.push(await createPiece({ name: `Piece ${index + 1}`, photoKey, ...overrides }));
+      }
+      return pieces;
     },
     async updatePiece(id: string, changes: Partial<UpdatePieceBody>): Promise<Piece> {
       return (await patch(`/pieces/${id}`, { updatedAt: getTimestamp(), ...changes }).expect(200)).body;

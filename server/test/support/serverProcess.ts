@@ -1,7 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
@@ -10,6 +8,7 @@ import { createPool } from '../../src/database/pool.ts';
 import { createLogger } from '../../src/logger.ts';
 import { createTemporaryDatabase } from './postgres.ts';
 import { startSmtpServer } from './smtpServer.ts';
+import { createTemporaryDirectory } from './temporaryDirectory.ts';
 
 export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -39,10 +38,10 @@ export async function startServerProcess(env: Record<string, string>) {
 /** Creates the database, media directory and SMTP server that processes share until the current test ends. */
 export async function createProcessResources(templateName?: string) {
   const [database, smtp] = await Promise.all([createTemporaryDatabase({ templateName }), startSmtpServer()]);
-  const directory = await mkdtemp(path.join(tmpdir(), 'hemlore-process-'));
+  const directory = await createTemporaryDirectory();
   const pool = createPool({ connectionString: database.url, max: 2 }, createLogger('silent'));
   onTestFinished(async () => {
-    await Promise.all([pool.end().then(database.drop), smtp.stop(), rm(directory, { recursive: true })]);
+    await Promise.all([pool.end().then(database.drop), smtp.stop()]);
   });
   const env = {
     DATABASE_URL: database.url,

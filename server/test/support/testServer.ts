@@ -18,6 +18,14 @@ export async function startTestServer(options: TemporaryServerOptions = {}) {
   const { url, pool, smtp } = server;
   const anonymous = createApiClient(url);
 
+  async function createMember(memberOptions?: MemberOptions) {
+    const { client, tokens, user, handle } = await registerMember(url, pool, {
+      email: generateEmail(),
+      ...memberOptions,
+    });
+    return { ...client, ...tokens, id: user.id, email: user.email, handle };
+  }
+
   return {
     ...server,
     anonymous,
@@ -30,13 +38,8 @@ export async function startTestServer(options: TemporaryServerOptions = {}) {
       return { ...createApiClient(url, session.accessToken), ...session, id: session.user.id, email };
     },
 
-    async createMember(memberOptions?: MemberOptions) {
-      const { client, tokens, user, handle } = await registerMember(url, pool, {
-        email: generateEmail(),
-        ...memberOptions,
-      });
-      return { ...client, ...tokens, id: user.id, email: user.email, handle };
-    },
+    createMember,
+    createMembers: (count: number) => Promise.all(Array.from({ length: count }, () => createMember())),
 
     waitUntilJobsFinish: () => waitUntilJobsFinish(pool),
   };
