@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { runExpoExport } from './expoCli.ts';
+import { ROOT_DIRECTORY } from './rootDirectory.ts';
 
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const NON_PRODUCTION_PATH_PATTERN = /(^|\/)(dev|e2e|bench|test)\//;
 
 /** Lists the project's own files that the source maps in `outputDirectory` name, relative to the repository root. */

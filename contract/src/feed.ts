@@ -7,7 +7,7 @@ import { publicPieceSchema } from './piece.ts';
 import { memberListItemSchema } from './profile.ts';
 
 /** The fields of a public piece that a thumbnail link needs. */
-export const piecePreviewSchema = publicPieceSchema.pick({
+const piecePreviewSchema = publicPieceSchema.pick({
   id: true,
   name: true,
   category: true,

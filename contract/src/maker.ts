@@ -26,7 +26,7 @@ export function tokenizeMakerName(name: string): string[] {
   return tokens.length === 0 ? [] : [...new Set([...tokens, compactText(name)])];
 }
 
-export const makerSummarySchema = z.object({
+const makerSummarySchema = z.object({
   kind: z.enum(MAKER_KINDS),
   key: z.string(),
   /** The best spelling among the maker's entries. */

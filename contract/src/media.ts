@@ -6,7 +6,7 @@ import { idSchema } from './primitives.ts';
 export const photoReferenceSchema = z.object({ photoUrl: z.string(), thumbnailUrl: z.string(), thumbhash: z.string() });
 export type PhotoReference = z.output<typeof photoReferenceSchema>;
 
-export const uploadedPhotoSchema = photoReferenceSchema.extend({ photoKey: z.uuid() });
+const uploadedPhotoSchema = photoReferenceSchema.extend({ photoKey: z.uuid() });
 export type UploadedPhoto = z.output<typeof uploadedPhotoSchema>;
 
 export const photoKeySchema = z.uuid('Add a photo.').toLowerCase();

@@ -47,17 +47,16 @@ export const publicOutfitSchema = outfitSchema
   .extend({ pieces: z.array(publicPieceSchema) });
 export type PublicOutfit = z.output<typeof publicOutfitSchema>;
 
-export const createOutfitBodySchema = outfitFieldsSchema.partial().extend({
+const createOutfitBodySchema = outfitFieldsSchema.partial().extend({
   ...outfitFieldsSchema.pick({ name: true, pieceIds: true }).shape,
   id: idSchema,
   updatedAt: timestampSchema,
 });
 export type CreateOutfitBody = z.output<typeof createOutfitBodySchema>;
 
-export const updateOutfitBodySchema = outfitFieldsSchema
+const updateOutfitBodySchema = outfitFieldsSchema
   .partial()
   .extend({ updatedAt: timestampSchema, mutationId: idSchema.optional() });
-export type UpdateOutfitBody = z.output<typeof updateOutfitBodySchema>;
 
 export const outfitEndpoints = {
   listOutfitChanges: {

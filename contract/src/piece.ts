@@ -51,19 +51,19 @@ export const publicPieceSchema = garmentFieldsSchema.extend({
 export type PublicPiece = z.output<typeof publicPieceSchema>;
 
 /** An omitted `visibility` takes the owner's default. */
-export const createPieceBodySchema = pieceFieldsSchema.partial().extend({
+const createPieceBodySchema = pieceFieldsSchema.partial().extend({
   ...pieceFieldsSchema.pick({ name: true, category: true, photoKey: true }).shape,
   id: idSchema,
   updatedAt: timestampSchema,
 });
 export type CreatePieceBody = z.output<typeof createPieceBodySchema>;
 
-export const updatePieceBodySchema = pieceFieldsSchema
+const updatePieceBodySchema = pieceFieldsSchema
   .partial()
   .extend({ updatedAt: timestampSchema, mutationId: idSchema.optional() });
 export type UpdatePieceBody = z.output<typeof updatePieceBodySchema>;
 
-export const reorderRotationBodySchema = z.object({
+const reorderRotationBodySchema = z.object({
   pieceIds: z.array(idSchema).max(MAX_ROTATION_SIZE),
   updatedAt: timestampSchema,
   mutationId: idSchema.optional(),

@@ -11,7 +11,7 @@ const INVALID_PRICE_MESSAGE = 'Enter a price such as 49.90.';
  * Parses a typed price with a decimal point or comma, digit grouping and a currency symbol. A price has at most two
  * decimals, so a separator before three digits is a grouping separator. Returns `undefined` for any other text.
  */
-export function parsePrice(text: string): number | undefined {
+function parsePrice(text: string): number | undefined {
   const digits = text.normalize('NFKC').replace(/[\s'’]|\p{Sc}/gu, '');
   const match =
     UNGROUPED_PRICE_PATTERN.exec(digits) ??

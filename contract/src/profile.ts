@@ -28,7 +28,7 @@ export const profileSchema = memberListItemSchema.extend({
 export type Profile = z.output<typeof profileSchema>;
 
 /** Values combine with OR inside a field and with AND across fields. */
-export const profilePieceFiltersSchema = z
+const profilePieceFiltersSchema = z
   .object({
     category: createQueryListSchema(z.enum(CATEGORIES)),
     colour: createQueryListSchema(z.enum(COLOURS)),
@@ -38,7 +38,7 @@ export const profilePieceFiltersSchema = z
   .partial();
 export type ProfilePieceFilters = z.output<typeof profilePieceFiltersSchema>;
 
-export const profileFacetSchema = z.object({
+const profileFacetSchema = z.object({
   field: profilePieceFiltersSchema.keyof(),
   value: z.string(),
   pieceCount: z.int(),

@@ -4,7 +4,7 @@ import { memberSummarySchema } from './member.ts';
 import { createPageSchema, pageQuerySchema } from './paging.ts';
 import { idSchema } from './primitives.ts';
 
-export const followSchema = z.object({ followerId: z.uuid(), followeeId: z.uuid(), createdAt: z.iso.datetime() });
+const followSchema = z.object({ followerId: z.uuid(), followeeId: z.uuid(), createdAt: z.iso.datetime() });
 export type Follow = z.output<typeof followSchema>;
 
 const followeeSchema = z.object({ followeeId: idSchema });

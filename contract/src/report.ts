@@ -7,7 +7,7 @@ import { createPageSchema, pageQuerySchema } from './paging.ts';
 import { idParamsSchema, idSchema } from './primitives.ts';
 import { createNullableTextSchema, normalizeMultilineText } from './text.ts';
 
-export const REPORT_TARGET_TYPES = ['entry', 'profile', 'piece'] as const;
+const REPORT_TARGET_TYPES = ['entry', 'profile', 'piece'] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
 export const REPORT_REASONS = ['spam', 'offensive', 'wrong_info', 'other'] as const;
@@ -16,7 +16,7 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
-export const MODERATION_ACTIONS = ['hide', 'dismiss', 'restore'] as const;
+const MODERATION_ACTIONS = ['hide', 'dismiss', 'restore'] as const;
 export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
 
 const reportTargetSchema = z.object({ targetType: z.enum(REPORT_TARGET_TYPES), targetId: idSchema });
@@ -28,10 +28,10 @@ export const reportFieldsSchema = z.object({
 });
 export type ReportFields = z.output<typeof reportFieldsSchema>;
 
-export const createReportBodySchema = reportTargetSchema.extend(reportFieldsSchema.shape);
+const createReportBodySchema = reportTargetSchema.extend(reportFieldsSchema.shape);
 export type CreateReportBody = z.output<typeof createReportBodySchema>;
 
-export const reportSchema = createReportBodySchema.extend({
+const reportSchema = createReportBodySchema.extend({
   id: z.uuid(),
   /** `null` after the reporter deletes their account, and for a moderator who owns the target. */
   reporterId: z.uuid().nullable(),

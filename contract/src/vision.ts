@@ -11,13 +11,13 @@ export const pieceSuggestionSchema = pieceFieldsSchema
   .extend({ name: pieceFieldsSchema.shape.name.nullable(), category: pieceFieldsSchema.shape.category.nullable() });
 export type PieceSuggestion = z.output<typeof pieceSuggestionSchema>;
 
-export const matchBodySchema = z.xor(
+const matchBodySchema = z.xor(
   [z.object({ pieceId: idSchema }), z.object({ photoKey: photoKeySchema })],
   'the body must contain exactly one of pieceId and photoKey',
 );
 export type MatchBody = z.output<typeof matchBodySchema>;
 
-export const imageMatchSchema = z.object({
+const imageMatchSchema = z.object({
   entry: archiveEntrySchema,
   /** Between `MIN_SIMILARITY_SCORE` and 1. */
   similarityScore: z.number(),
@@ -26,14 +26,13 @@ export const imageMatchSchema = z.object({
 });
 export type ImageMatch = z.output<typeof imageMatchSchema>;
 
-export const aiStatusSchema = z.object({
+const aiStatusSchema = z.object({
   state: z.enum(['ready', 'loading', 'unavailable']),
   /** In [0, 1]; present in the `loading` state. */
   progress: z.number().optional(),
   /** The number of the caller's piece and archive entry photos that the current model has not analysed. */
   pendingPhotoCount: z.int(),
 });
-export type AiStatus = z.output<typeof aiStatusSchema>;
 
 export const visionEndpoints = {
   getAiStatus: {

@@ -4,14 +4,13 @@ import type { EndpointTable } from './endpoint.ts';
 import { createPageSchema, pageQuerySchema } from './paging.ts';
 import { idSchema } from './primitives.ts';
 
-export const wishlistItemSchema = z.object({
+const wishlistItemSchema = z.object({
   id: z.uuid(),
   userId: z.uuid(),
   archiveEntryId: z.uuid(),
   createdAt: z.iso.datetime(),
   entry: archiveEntrySchema,
 });
-export type WishlistItem = z.output<typeof wishlistItemSchema>;
 
 const wishlistParamsSchema = z.object({ archiveEntryId: idSchema });
 

@@ -1,8 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
+import { writeCacheFile } from '../../server/src/ai/vision/downloadCache.ts';
 import { renderGarmentPhoto, type GarmentIllustration } from '../illustrations/index.ts';
 
 function hashDrawingSources(): string {
@@ -22,9 +23,6 @@ export async function getIllustrationPhoto(illustration: GarmentIllustration): P
   if (cachedPhoto) return cachedPhoto;
 
   const photo = await renderGarmentPhoto(illustration);
-  const temporaryPath = `${filePath}.${randomUUID()}`;
-  await mkdir(CACHE_DIRECTORY, { recursive: true });
-  await writeFile(temporaryPath, photo);
-  await rename(temporaryPath, filePath);
+  await writeCacheFile(filePath, photo);
   return photo;
 }

@@ -3,8 +3,8 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { ROOT_DIRECTORY } from '../rootDirectory.ts';
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);

@@ -3,7 +3,8 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node
 import path from 'node:path';
 import type pg from 'pg';
 import { dropDatabase, ensureDatabase, resolveDatabaseUrl } from '../../server/test/support/postgres.ts';
-import { ROOT_DIRECTORY, type DevSettings } from './settings.ts';
+import { ROOT_DIRECTORY } from '../rootDirectory.ts';
+import { type DevSettings } from './settings.ts';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data');
 

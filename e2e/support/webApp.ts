@@ -4,8 +4,8 @@ import path from 'node:path';
 import express from 'express';
 import { runExpoExport } from '../../dev/expoCli.ts';
 import { startHttpServer } from '../../dev/httpServer.ts';
+import { ROOT_DIRECTORY } from '../../dev/rootDirectory.ts';
 
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
 const INPUT_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'inputs.sha256');
 const INPUT_PATHS = [

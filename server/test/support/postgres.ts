@@ -54,7 +54,7 @@ export async function resolveDatabaseUrl(): Promise<string> {
 }
 
 /** Replaces the path of `databaseUrl`. `URL` cannot parse the valid form `postgres://user@/name?host=/socket`. */
-export function withDatabaseName(databaseUrl: string, name: string): string {
+function withDatabaseName(databaseUrl: string, name: string): string {
   return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${encodeURIComponent(name)}`);
 }
 

@@ -54,4 +54,3 @@ export async function startSmtpServer({ port = 0, onMessage }: SmtpServerOptions
     stop: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
   };
 }
-export type SmtpServer = Awaited<ReturnType<typeof startSmtpServer>>;

@@ -20,7 +20,10 @@ async function deleteAbandonedFiles(filePath: string): Promise<void> {
 }
 
 /** The file appears complete or not at all, so processes can share a cache directory. */
-export async function writeCacheFile(filePath: string, content: string | AsyncIterable<Uint8Array>): Promise<void> {
+export async function writeCacheFile(
+  filePath: string,
+  content: string | Uint8Array | AsyncIterable<Uint8Array>,
+): Promise<void> {
   const partialPath = `${filePath}.${randomUUID()}${PARTIAL_FILE_SUFFIX}`;
   await mkdir(path.dirname(filePath), { recursive: true });
   await deleteAbandonedFiles(filePath);
