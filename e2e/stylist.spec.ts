@@ -3,9 +3,11 @@ import { TEST_TIME_ZONE } from '../server/test/support/timeZone.ts';
 import { listServerOutfits } from './support/closet.ts';
 import { expect, expectNoAxeViolations, test } from './support/index.ts';
 
+/** Makes enough outfits in any season; in summer the stylist leaves out the blazer. */
 const CLOSET = [
   { name: 'Green silk dress', category: 'dress', colours: ['green'] },
   { name: 'White blouse', category: 'top', colours: ['white'] },
+  { name: 'Black silk blouse', category: 'top', colours: ['black'] },
   { name: 'Navy satin shirt', category: 'top', colours: ['navy'] },
   { name: 'Grey tailored trousers', category: 'bottom', colours: ['grey'] },
   { name: 'Gold pleated skirt', category: 'bottom', colours: ['gold'] },

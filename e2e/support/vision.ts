@@ -1,4 +1,4 @@
-import type { AiProvider } from '../../server/src/ai/aiProvider.ts';
+import type { AiProvider } from '../../server/src/ai/createAiProvider.ts';
 import { test as baseTest } from './fixtures.ts';
 
 interface VisionFixtures {
