@@ -1,6 +1,6 @@
 import { AUTOFILL_TIMEOUT_MS } from '@hemlore/contract';
 import type { Page } from '@playwright/test';
-import { ModelUnavailableError } from '../server/src/ai/aiProvider.ts';
+import { ModelUnavailableError } from '../server/src/ai/visionProvider.ts';
 import { choosePhoto, getPieceCards, listServerPieces } from './support/closet.ts';
 import { choosePhotos, expect, expectNoAxeViolations, getButton } from './support/index.ts';
 import { test } from './support/vision.ts';

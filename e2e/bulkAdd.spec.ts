@@ -1,6 +1,6 @@
 import { CATEGORIES } from '@hemlore/contract';
 import type { Page } from '@playwright/test';
-import { ModelUnavailableError } from '../server/src/ai/aiProvider.ts';
+import { ModelUnavailableError } from '../server/src/ai/visionProvider.ts';
 import { generatePhoto } from '../server/test/support/photos.ts';
 import { listServerPieces, pressSheetButton } from './support/closet.ts';
 import { choosePhotos, createTapCounter, expect, expectNoAxeViolations, getButton } from './support/index.ts';

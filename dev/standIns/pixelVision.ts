@@ -1,5 +1,5 @@
 import type { Colour, PieceSuggestion } from '@hemlore/contract';
-import type { PhotoAnalysis, PieceSuggestionRequest, VisionProvider } from '../../server/src/ai/aiProvider.ts';
+import type { PhotoAnalysis, PieceSuggestionRequest, VisionProvider } from '../../server/src/ai/visionProvider.ts';
 import { GARMENT_TRAITS } from '../../server/src/ai/garmentTypes.ts';
 import { buildPieceSuggestion } from '../../server/src/ai/pieceSuggestion.ts';
 import { normalizeVector } from '../../server/src/ai/vectors.ts';

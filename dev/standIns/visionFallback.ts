@@ -1,6 +1,6 @@
-import type { ModelStatus } from '../../server/src/ai/aiProvider.ts';
+import type { ModelStatus } from '../../server/src/ai/visionProvider.ts';
 import type { VisionSettings } from '../../server/src/ai/vision/settings.ts';
-import { startVisionProvider } from '../../server/src/ai/vision/visionProvider.ts';
+import { startVisionProvider } from '../../server/src/ai/vision/startVisionProvider.ts';
 import { createLogger } from '../../server/src/logger.ts';
 import { createPixelVisionProvider } from './pixelVision.ts';
 

@@ -4,7 +4,7 @@ CREATE TABLE photo_analyses (
   -- The model name and revision.
   model_id text NOT NULL,
   embedding bytea NOT NULL,
-  -- A PhotoDescription (server/src/ai/aiProvider.ts).
+  -- A PhotoDescription (server/src/ai/visionProvider.ts).
   description jsonb NOT NULL
 );
 -- Embeddings do not compress, and reading them from the main table avoids a TOAST lookup per match candidate.

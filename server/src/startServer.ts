@@ -1,7 +1,7 @@
-import type { VisionProvider } from './ai/aiProvider.ts';
+import type { VisionProvider } from './ai/visionProvider.ts';
 import { createChatModel } from './ai/chat/chatModel.ts';
 import { createAiProvider } from './ai/createAiProvider.ts';
-import { startVisionProvider } from './ai/vision/visionProvider.ts';
+import { startVisionProvider } from './ai/vision/startVisionProvider.ts';
 import { createApp } from './app.ts';
 import type { Config } from './config.ts';
 import { migrateDatabase } from './database/migrations.ts';

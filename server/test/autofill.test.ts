@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { GARMENT_TRAITS, GARMENT_TYPES, MATERIALS, PATTERNS } from '../src/ai/garmentTypes.ts';
 import { buildPieceSuggestion } from '../src/ai/pieceSuggestion.ts';
-import { runAiOperation } from '../src/features/vision/deadline.ts';
+import { runAiOperation } from '../src/ai/aiOperation.ts';
 import { contributeEntry } from './support/archive.ts';
 import { expectApiError } from './support/assertions.ts';
 import { FAKE_DESCRIPTION } from './support/fakeVisionProvider.ts';

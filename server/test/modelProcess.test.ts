@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { ModelUnavailableError, type VisionProvider } from '../src/ai/aiProvider.ts';
+import { ModelUnavailableError, type VisionProvider } from '../src/ai/visionProvider.ts';
 import { MAX_QUEUE_LENGTH } from '../src/ai/vision/modelProcess.ts';
 import { visionSettingsSchema } from '../src/ai/vision/settings.ts';
-import { startVisionProvider } from '../src/ai/vision/visionProvider.ts';
+import { startVisionProvider } from '../src/ai/vision/startVisionProvider.ts';
 import { createLogger } from '../src/logger.ts';
 import { expectApiError } from './support/assertions.ts';
 import { generatePhoto } from './support/photos.ts';

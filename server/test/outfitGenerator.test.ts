@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { CATEGORIES, COLOURS, MOOD_PRESETS, OCCASION_PRESETS, SEASONS } from '@hemlore/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { ModelUnavailableError } from '../src/ai/aiProvider.ts';
+import { ModelUnavailableError } from '../src/ai/visionProvider.ts';
 import { GARMENT_TRAITS, GARMENT_TYPES } from '../src/ai/garmentTypes.ts';
 import { buildGarmentProfile } from '../src/ai/stylist/garmentProfile.ts';
 import { countCompatiblePieces } from '../src/ai/stylist/harmony.ts';

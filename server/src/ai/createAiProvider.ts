@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { VisionProvider } from './aiProvider.ts';
+import type { VisionProvider } from './visionProvider.ts';
 import type { ChatModel } from './chat/chatModel.ts';
 import { readBrandLabel } from './chat/labelReader.ts';
 import { createOutfitProvider } from './stylist/outfitProvider.ts';

@@ -1,5 +1,5 @@
 import type { PieceSuggestion, Season } from '@hemlore/contract';
-import type { PhotoDescription } from './aiProvider.ts';
+import type { PhotoDescription } from './visionProvider.ts';
 import { capitalizeText } from './capitalizeText.ts';
 import { GARMENT_TRAITS, type GarmentType } from './garmentTypes.ts';
 

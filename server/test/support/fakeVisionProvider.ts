@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import type { ModelStatus, PhotoDescription, VisionProvider } from '../../src/ai/aiProvider.ts';
-import { ModelUnavailableError } from '../../src/ai/aiProvider.ts';
+import type { ModelStatus, PhotoDescription, VisionProvider } from '../../src/ai/visionProvider.ts';
+import { ModelUnavailableError } from '../../src/ai/visionProvider.ts';
 import { buildPieceSuggestion } from '../../src/ai/pieceSuggestion.ts';
 import { normalizeVector } from '../../src/ai/vectors.ts';
 

@@ -1,4 +1,4 @@
-import { ModelUnavailableError, type VisionProvider } from '../aiProvider.ts';
+import { ModelUnavailableError, type VisionProvider } from '../visionProvider.ts';
 import { computeDotProduct } from '../vectors.ts';
 import { normalizeWords, parseKeywords } from './keywords.ts';
 import { DEFAULT_OCCASION_STYLE, OCCASION_STYLES, type OccasionStyle } from './occasions.ts';

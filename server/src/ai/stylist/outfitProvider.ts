@@ -1,5 +1,5 @@
 import { MAX_SUGGESTED_OUTFIT_COUNT } from '@hemlore/contract';
-import type { VisionProvider } from '../aiProvider.ts';
+import type { VisionProvider } from '../visionProvider.ts';
 import type { ChatModel } from '../chat/chatModel.ts';
 import { CHAT_SHORTLIST_OUTFIT_COUNT, requestChatOutfits } from '../chat/chatOutfits.ts';
 import { createOccasionResolver } from './occasionResolver.ts';

@@ -1,5 +1,5 @@
 import type { Piece, Season, SuggestedOutfit } from '@hemlore/contract';
-import type { PhotoDescription } from '../aiProvider.ts';
+import type { PhotoDescription } from '../visionProvider.ts';
 
 /** The facts about a garment that styling depends on. */
 export interface Garment extends Pick<Piece, 'name' | 'category' | 'colours' | 'tags'> {

@@ -2,7 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
-import { ModelUnavailableError, type InferenceOptions, type ModelStatus } from '../aiProvider.ts';
+import { ModelUnavailableError, type InferenceOptions, type ModelStatus } from '../visionProvider.ts';
 import type { ModelMessage, ModelMethod, ModelOutputs, ModelRequest } from './protocol.ts';
 
 export const MAX_QUEUE_LENGTH = 32;

@@ -1,5 +1,5 @@
 import type { Colour } from '@hemlore/contract';
-import type { PhotoAnalysis } from '../aiProvider.ts';
+import type { PhotoAnalysis } from '../visionProvider.ts';
 import { GARMENT_TRAITS, type GarmentType, type Material, type Pattern } from '../garmentTypes.ts';
 import { combineVectors } from '../vectors.ts';
 import coefficients from './coefficients.json' with { type: 'json' };

@@ -1,4 +1,4 @@
-import type { PhotoAnalysis } from '../aiProvider.ts';
+import type { PhotoAnalysis } from '../visionProvider.ts';
 
 export interface ModelInputs {
   analysePhoto: Uint8Array;

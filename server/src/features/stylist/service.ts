@@ -10,10 +10,10 @@ import { enforceOutfitRules } from '../../ai/stylist/outfitRules.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { getAccountRow } from '../account/repository.ts';
-import { runAiOperation } from '../vision/deadline.ts';
+import { runAiOperation } from '../../ai/aiOperation.ts';
 import { formatLocalDate } from './localDay.ts';
-import { completeRequest, reserveRequest } from './quota.ts';
-import { listActivePieces } from './repository.ts';
+import { reserveRequest } from './quota.ts';
+import { completeRequest, listActivePieces } from './repository.ts';
 import { getSeason } from './seasons.ts';
 
 async function generateValidOutfits(

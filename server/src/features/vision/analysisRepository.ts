@@ -1,4 +1,4 @@
-import type { PhotoAnalysis, PhotoDescription } from '../../ai/aiProvider.ts';
+import type { PhotoAnalysis, PhotoDescription } from '../../ai/visionProvider.ts';
 import { decodeVector, encodeSignBits, encodeVector } from '../../ai/vectors.ts';
 import type { Database } from '../../database/pool.ts';
 import { queryOptionalRow, queryRow, queryRows } from '../../database/queries.ts';

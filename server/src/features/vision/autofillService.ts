@@ -1,14 +1,14 @@
 import { AUTOFILL_TIMEOUT_MS, pieceSuggestionSchema, type PieceSuggestion } from '@hemlore/contract';
-import type { PhotoAnalysis } from '../../ai/aiProvider.ts';
+import type { PhotoAnalysis } from '../../ai/visionProvider.ts';
 import type { Database } from '../../database/pool.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireFound } from '../../http/apiError.ts';
 import { getAccountRow } from '../account/repository.ts';
 import { findEntry } from '../archive/repository.ts';
 import { requireOwnPhoto } from '../media/service.ts';
-import { runAiOperation } from './deadline.ts';
+import { runAiOperation } from '../../ai/aiOperation.ts';
 import { findOrCreatePhotoAnalysis } from './photoAnalysis.ts';
-import { listNearestEntries } from './retrieval.ts';
+import { listNearestEntries } from './matchRepository.ts';
 
 /** Of the 409,060 pairs of training photos, two reach this cosine similarity. */
 const NEAR_IDENTICAL_COSINE = 0.95;

@@ -8,10 +8,10 @@ import { listEntriesByIds } from '../archive/repository.ts';
 import { requireOwnPhoto } from '../media/service.ts';
 import { pieceStore } from '../pieces/repository.ts';
 import { listActivePieces } from '../stylist/repository.ts';
-import { runAiOperation } from './deadline.ts';
+import { runAiOperation } from '../../ai/aiOperation.ts';
 import { getDescriptionsByPhotoKey } from './analysisRepository.ts';
 import { findOrCreatePhotoAnalysis } from './photoAnalysis.ts';
-import { listNearestEntries, MATCH_CANDIDATE_COUNT } from './retrieval.ts';
+import { listNearestEntries, MATCH_CANDIDATE_COUNT } from './matchRepository.ts';
 
 const ANALYSIS_TIMEOUT_MS = 15_000;
 /** Above this cosine similarity, most pairs of training photos show the same garment type. */

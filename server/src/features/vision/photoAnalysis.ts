@@ -1,4 +1,4 @@
-import { ModelUnavailableError, type InferenceOptions, type PhotoAnalysis } from '../../ai/aiProvider.ts';
+import { ModelUnavailableError, type InferenceOptions, type PhotoAnalysis } from '../../ai/visionProvider.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { findPhotoAnalysis, upsertPhotoAnalysis } from './analysisRepository.ts';
 

@@ -6,7 +6,7 @@ import { countUnanalysedPhotos } from './analysisRepository.ts';
 import { suggestPieceDetails } from './autofillService.ts';
 import { findImageMatches } from './matchService.ts';
 
-const VISION_REQUEST_LIMIT: RateLimit = { name: 'vision', maxCount: 2000, windowSeconds: 3600 };
+const VISION_RATE_LIMIT: RateLimit = { name: 'vision', maxCount: 2000, windowSeconds: 60 * 60 };
 
 export function registerVisionRoutes(router: EndpointRouter, dependencies: Dependencies): void {
   const { pool, aiProvider, rateLimiter } = dependencies;
@@ -21,12 +21,12 @@ export function registerVisionRoutes(router: EndpointRouter, dependencies: Depen
   });
 
   router.handle(endpoints.suggestPieceDetails, async ({ viewer, body }) => {
-    await rateLimiter.consume(VISION_REQUEST_LIMIT, viewer.id);
+    await rateLimiter.consume(VISION_RATE_LIMIT, viewer.id);
     return suggestPieceDetails(dependencies, viewer.id, body.photoKey);
   });
 
   router.handle(endpoints.findImageMatches, async ({ viewer, body }) => {
-    await rateLimiter.consume(VISION_REQUEST_LIMIT, viewer.id);
+    await rateLimiter.consume(VISION_RATE_LIMIT, viewer.id);
     return { items: await findImageMatches(dependencies, viewer.id, body) };
   });
 }

@@ -1,4 +1,4 @@
-import type { PhotoAnalysis } from '../../ai/aiProvider.ts';
+import type { PhotoAnalysis } from '../../ai/visionProvider.ts';
 import { computeDotProduct, decodeVector, encodeSignBits } from '../../ai/vectors.ts';
 import { buildEntryAccessCondition } from '../../access/conditions.ts';
 import type { Database } from '../../database/pool.ts';
@@ -9,7 +9,7 @@ export const MATCH_CANDIDATE_COUNT = 500;
 const MAX_SCANNED_CANDIDATE_COUNT = 10_000;
 
 // `OFFSET 0` keeps the lateral subquery a nested loop, which preserves the order and stops at the outer limit.
-const LIST_CANDIDATES = `
+const LIST_CANDIDATES_STATEMENT = `
   SELECT candidate.* FROM (
     SELECT photo_key, bit_count(sign_bits # $3::bit varying) AS distance FROM entry_sign_bits
     WHERE model_id = $2 ORDER BY distance LIMIT ${MAX_SCANNED_CANDIDATE_COUNT}
@@ -34,7 +34,7 @@ export async function listNearestEntries(
   { viewerId, candidateCount, includesOwnEntries }: RetrievalOptions,
 ): Promise<{ id: string; cosine: number }[]> {
   const values = [viewerId, modelId, encodeSignBits(embedding), includesOwnEntries, candidateCount];
-  const candidates = await queryRows<{ id: string; embedding: Buffer }>(database, LIST_CANDIDATES, values);
+  const candidates = await queryRows<{ id: string; embedding: Buffer }>(database, LIST_CANDIDATES_STATEMENT, values);
   return candidates
     .map((candidate) => ({ id: candidate.id, cosine: computeDotProduct(embedding, decodeVector(candidate.embedding)) }))
     .sort((left, right) => right.cosine - left.cosine);

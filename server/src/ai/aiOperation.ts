@@ -1,4 +1,4 @@
-import { ApiError } from '../../http/apiError.ts';
+import { ApiError } from '../http/apiError.ts';
 
 /** Runs `operation` with a deadline that holds even if it ignores `signal`. Failures become `ai_unavailable`. */
 export async function runAiOperation<Result>(

@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import { resolveWorker } from '../../runtimePaths.ts';
-import type { VisionProvider } from '../aiProvider.ts';
+import type { VisionProvider } from '../visionProvider.ts';
 import { buildPieceSuggestion } from '../pieceSuggestion.ts';
 import { startModelProcess, type WorkerEntry } from './modelProcess.ts';
 import { visionSettingsSchema, type VisionSettings } from './settings.ts';
