@@ -73,7 +73,7 @@ test.each([
 test('an edit to a piece deleted on another phone is reported, and the queue continues', async () => {
   const { member, id, first, second } = await createTwoDevices();
   second.goOffline();
-  await first.actions.deletePiece(id);
+  await first.actions.deletePieces([id]);
   await first.synchronize();
   await second.actions.updatePiece(id, { name: 'Edited', brand: 'Tern', shouldContribute: true });
   await second.actions.addWear(id);

@@ -124,7 +124,7 @@ test('discarding a refused piece fails the outfit that needed it, and an edit re
 test('deleting a refused piece and its outfit empties the queue', async () => {
   const { device, refusedId, outfitId } = await createRefusedPiece();
   await device.actions.deleteOutfit(outfitId);
-  await device.actions.deletePiece(refusedId);
+  await device.actions.deletePieces([refusedId]);
   await device.synchronize();
   expect(device.state.queue).toEqual([]);
   expect(device.listFiles('photos')).toEqual([]);
@@ -138,7 +138,7 @@ test('deleting a piece whose upload keeps failing cancels the upload and release
   const unsentId = await device.addPiece({ inRotation: true });
   await device.actions.updatePiece(id, { name: 'Renamed' });
 
-  await device.actions.deletePiece(unsentId);
+  await device.actions.deletePieces([unsentId]);
   await device.synchronize();
   expect(await listServerPieces(member)).toMatchObject([{ id, name: 'Renamed' }]);
   expect(device.state.queue).toEqual([]);
@@ -161,8 +161,8 @@ test('contributing twice, from two phones and with a lost response, makes one ar
   const devices = [await createDevice(member), await createDevice(member)];
   for (const device of devices) {
     device.goOffline();
-    await device.actions.contributePiece(id);
-    await device.actions.contributePiece(id);
+    await device.actions.updatePiece(id, { shouldContribute: true });
+    await device.actions.updatePiece(id, { shouldContribute: true });
     device.network.failOnce('POST /archive', 'dropResponse');
   }
   await Promise.all(devices.map((device) => device.goOnline().then(device.synchronize)));
@@ -183,7 +183,7 @@ test('a contribution succeeds when another phone replaces the photo while it is 
     await member.updatePiece(id, { photoKey: (await member.uploadPhoto()).photoKey });
     return undefined;
   });
-  await device.actions.contributePiece(id);
+  await device.actions.updatePiece(id, { shouldContribute: true });
   await device.synchronize();
   readPhoto.mockRestore();
 

@@ -16,7 +16,7 @@ test('a record made private or deleted offline is not public at any point of the
   const outfitId = await device.actions.createOutfit({ name: 'Monday', pieceIds, visibility: 'public' });
   await device.actions.updatePiece(pieceIds[0], { visibility: 'private' });
   await device.actions.updateOutfit(outfitId, { visibility: 'private' });
-  await device.actions.deletePiece(pieceIds[1]);
+  await device.actions.deletePieces([pieceIds[1]]);
 
   device.network.getFault = failRequests(/^(PATCH|DELETE)/);
   await device.goOnline();

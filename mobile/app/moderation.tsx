@@ -1,5 +1,1 @@
-import { ModerationScreen } from '../src/features/moderation/ModerationScreen';
-
-export default function ModerationRoute() {
-  return <ModerationScreen />;
-}
+export { ModerationScreen as default } from '../src/features/moderation/ModerationScreen';

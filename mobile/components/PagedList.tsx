@@ -15,7 +15,7 @@ import { Spinner } from './ui/Spinner';
 import { StatusView, type StatusViewProps } from './ui/StatusView';
 
 interface PagedListProps<Item> extends Omit<RecyclingListProps<Item>, 'items' | 'empty' | 'onEndReached'> {
-  query: Omit<PagedQuery<Item>, 'firstPage' | 'isRefreshing'>;
+  query: Omit<PagedQuery<Item>, 'firstPage'>;
   empty: StatusViewProps | ReactElement;
   skeleton?: ReactNode;
 }

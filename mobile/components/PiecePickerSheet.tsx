@@ -16,8 +16,6 @@ interface PiecePickerSheetProps {
   pieces: readonly ClosetPiece[];
   /** Receives the ids in the order of selection. */
   onConfirm: (pieceIds: string[]) => void;
-  initialSelectedIds?: readonly string[];
-  minCount?: number;
   maxCount?: number;
   /** Confirms on the first tap. */
   isSingleChoice?: boolean;
@@ -29,8 +27,6 @@ interface PiecePickerSheetProps {
 export function PiecePickerSheet({
   pieces,
   onConfirm,
-  initialSelectedIds = [],
-  minCount = 1,
   maxCount = Infinity,
   isSingleChoice = false,
   confirmLabel = 'Choose',
@@ -39,7 +35,7 @@ export function PiecePickerSheet({
   ...sheetProps
 }: PiecePickerSheetProps) {
   const [draft, setDraft] = useState<{ pieceIds: readonly string[]; isOverLimit: boolean } | null>(null);
-  const selectedIds = draft?.pieceIds ?? initialSelectedIds;
+  const selectedIds = draft?.pieceIds ?? [];
 
   function confirmSelection(pieceIds: readonly string[]) {
     // The sheet still receives taps during its closing animation.
@@ -60,7 +56,7 @@ export function PiecePickerSheet({
       <Button
         label={selectedIds.length > 0 ? `${confirmLabel} (${selectedIds.length})` : confirmLabel}
         size="large"
-        disabled={selectedIds.length < minCount}
+        disabled={selectedIds.length === 0}
         onPress={() => confirmSelection(selectedIds)}
       />
     </View>

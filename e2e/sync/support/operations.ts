@@ -82,11 +82,11 @@ export const OPERATIONS: Record<string, (context: OperationContext) => Promise<u
     model.recordWrite(id, { [date]: isWorn }, device);
   }),
   contributePiece: withRecord(listPieces, async ({ id }, { device, model }: OperationContext) => {
-    await device.actions.contributePiece(id);
+    await device.actions.updatePiece(id, { shouldContribute: true });
     model.recordWrite(id, { archiveEntryId: expect.any(String) }, device);
   }),
   deletePiece: withRecord(listPieces, async ({ id }, { device, model }: OperationContext) => {
-    await device.actions.deletePiece(id);
+    await device.actions.deletePieces([id]);
     model.deletedIds.add(id);
   }),
   async reorderRotation({ device, model, chooseItem }) {

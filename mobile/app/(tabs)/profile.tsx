@@ -1,5 +1,1 @@
-import { OwnProfileScreen } from '../../src/features/profile/OwnProfileScreen';
-
-export default function OwnProfileRoute() {
-  return <OwnProfileScreen />;
-}
+export { OwnProfileScreen as default } from '../../src/features/profile/OwnProfileScreen';

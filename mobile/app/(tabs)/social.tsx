@@ -1,5 +1,1 @@
-import { SocialScreen } from '../../src/features/social/SocialScreen';
-
-export default function SocialRoute() {
-  return <SocialScreen />;
-}
+export { SocialScreen as default } from '../../src/features/social/SocialScreen';

@@ -1,5 +1,1 @@
-import { BlockedMembersScreen } from '../../src/features/social/BlockedMembersScreen';
-
-export default function BlockedMembersRoute() {
-  return <BlockedMembersScreen />;
-}
+export { BlockedMembersScreen as default } from '../../src/features/social/BlockedMembersScreen';

@@ -14,7 +14,6 @@ interface BadgeProps {
   icon?: IconName;
   colour?: ForegroundColour;
   variant?: 'surface' | 'tonal';
-  'aria-label'?: string;
 }
 
 export const Badge = memo(function Badge({
@@ -22,16 +21,10 @@ export const Badge = memo(function Badge({
   icon,
   variant = 'surface',
   colour = variant === 'tonal' ? 'accent' : 'textPrimary',
-  'aria-label': accessibleName,
 }: BadgeProps) {
   const styles = useStyles();
   return (
-    <View
-      role={accessibleName ? 'img' : undefined}
-      aria-label={accessibleName}
-      accessible={Boolean(accessibleName)}
-      style={styles.container}
-    >
+    <View style={styles.container}>
       <View style={[styles.badge, styles[variant], label ? styles.labelled : null]}>
         {icon && <Icon name={icon} size={16} colour={colour} />}
         {label ? (

@@ -9,7 +9,7 @@ import { Typography } from './Typography';
 
 const CHIP_HEIGHT = 40;
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   /** Without it, the chip is a static tag. */
   onPress?: () => unknown;

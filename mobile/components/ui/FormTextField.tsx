@@ -3,7 +3,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  'value' | 'onChangeText' | 'ref'
+  'value' | 'onChangeText' | 'onBlur' | 'ref'
 > {
   /** Defaults to the control of the enclosing `FormProvider`. */
   control?: Control<Values, unknown, Output>;
@@ -15,11 +15,10 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
   error,
-  onBlur,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>) {
   const {
-    field: { ref, value, onChange, onBlur: markTouched },
+    field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
   return (
@@ -29,10 +28,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
       value={String(value ?? '')}
       error={fieldState.error?.message ?? error}
       onChangeText={onChange}
-      onBlur={(event) => {
-        markTouched();
-        onBlur?.(event);
-      }}
+      onBlur={onBlur}
     />
   );
 }

@@ -14,7 +14,6 @@ interface IconButtonProps {
   onPress: () => unknown;
   variant?: 'recessed' | 'primary' | 'plain' | 'badge';
   colour?: ForegroundColour;
-  isSelected?: boolean;
   disabled?: boolean;
 }
 
@@ -24,15 +23,12 @@ export function IconButton({
   onPress,
   variant = 'recessed',
   colour = variant === 'primary' ? 'onAccent' : 'textPrimary',
-  isSelected,
   disabled,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
     <PressableScale
       aria-label={label}
-      aria-pressed={isSelected}
-      accessibilityState={{ selected: isSelected }}
       disabled={disabled}
       onPress={() => onPress()}
       style={disabled && styles.disabled}

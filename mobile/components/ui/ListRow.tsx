@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { layout } from '../../src/styles/layout';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -12,7 +12,6 @@ interface ListRowProps extends Omit<RowContentProps, 'children'> {
   /** Rendered outside the pressable area, so it may be interactive. */
   trailing?: ReactNode;
   hasChevron?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function ListRow({
@@ -20,7 +19,6 @@ export function ListRow({
   value,
   trailing,
   hasChevron = Boolean(onPress) && !trailing,
-  style,
   ...contentProps
 }: ListRowProps) {
   const content = (
@@ -34,7 +32,7 @@ export function ListRow({
     </RowContent>
   );
   return (
-    <View style={[layout.row, style]}>
+    <View style={layout.row}>
       {onPress ? (
         <PressableScale
           aria-label={[contentProps.title, contentProps.subtitle, value].filter(Boolean).join(', ')}

@@ -7,7 +7,7 @@ import { durationsMs, PRESSED_SCALE } from '../../src/styles/tokens';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.7;
 
-export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
+interface PressableScaleProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 

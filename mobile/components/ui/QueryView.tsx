@@ -2,29 +2,20 @@ import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../src/api/apiError';
 import { ListSkeleton } from './ListSkeleton';
 import { QueryStatus } from './QueryStatus';
-import { StatusView, type StatusViewProps } from './StatusView';
+import type { StatusViewProps } from './StatusView';
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   skeleton?: ReactNode;
   notFound?: StatusViewProps;
-  isEmpty?: (data: Data) => boolean;
-  empty?: StatusViewProps;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, or its status when it has none. A 404 hides cached data, because access was revoked. */
-export function QueryView<Data>({
-  query,
-  skeleton = <ListSkeleton />,
-  notFound,
-  isEmpty,
-  empty,
-  children,
-}: QueryViewProps<Data>) {
+export function QueryView<Data>({ query, skeleton = <ListSkeleton />, notFound, children }: QueryViewProps<Data>) {
   const { data, error } = query;
   if (data === undefined || hasErrorCode(error, 'not_found')) {
     return <QueryStatus error={error} onRetry={() => query.refetch()} skeleton={skeleton} notFound={notFound} />;
   }
-  return empty && isEmpty?.(data) ? <StatusView {...empty} /> : children(data);
+  return children(data);
 }

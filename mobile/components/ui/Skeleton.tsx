@@ -1,4 +1,4 @@
-import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
+import type { DimensionValue } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { durationsMs } from '../../src/styles/tokens';
 import { useTheme } from '../../src/theme/useTheme';
@@ -8,14 +8,13 @@ interface SkeletonProps {
   height?: DimensionValue;
   aspectRatio?: number;
   radius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Skeleton({ width, aspectRatio, height = aspectRatio ? undefined : 16, radius, style }: SkeletonProps) {
+export function Skeleton({ width, aspectRatio, height = aspectRatio ? undefined : 16, radius }: SkeletonProps) {
   const { colours, radii } = useTheme();
   const isMotionReduced = useReducedMotion();
   const shape = { width, height, aspectRatio, borderRadius: radius ?? radii.sm, backgroundColor: colours.outline };
-  return <Animated.View aria-hidden style={[shape, isMotionReduced ? styles.static : styles.pulsing, style]} />;
+  return <Animated.View aria-hidden style={[shape, isMotionReduced ? styles.static : styles.pulsing]} />;
 }
 
 const styles = css.create({

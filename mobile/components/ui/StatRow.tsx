@@ -10,7 +10,7 @@ import { Typography } from './Typography';
 /** A longer value widens its cell, so that a number does not wrap. */
 const MAX_EQUAL_WIDTH_VALUE_LENGTH = 9;
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string | number;
   onPress?: () => void;

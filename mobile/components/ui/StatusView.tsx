@@ -11,8 +11,6 @@ const TILE_SIZE = 112;
 
 export interface StatusViewProps {
   icon?: IconName;
-  /** Replaces the icon tile. */
-  illustration?: ReactNode;
   title: string;
   message?: string;
   action?: ButtonAction;
@@ -20,18 +18,17 @@ export interface StatusViewProps {
 }
 
 /** An empty, offline or error state. It scrolls when large text makes it taller than its parent. */
-export function StatusView({ icon, illustration, title, message, action, children }: StatusViewProps) {
+export function StatusView({ icon, title, message, action, children }: StatusViewProps) {
   const styles = useStyles();
   return (
     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={layout.grow}>
       <View style={layout.grow} />
       <View style={[layout.centre, styles.container]}>
-        {illustration ??
-          (icon && (
-            <View style={[layout.centre, styles.tile]}>
-              <Icon name={icon} size={48} colour="accent" />
-            </View>
-          ))}
+        {icon && (
+          <View style={[layout.centre, styles.tile]}>
+            <Icon name={icon} size={48} colour="accent" />
+          </View>
+        )}
         <View style={styles.text}>
           <Typography role="heading" aria-level={2} variant="title" align="center" maxFontSizeMultiplier={1.5}>
             {title}

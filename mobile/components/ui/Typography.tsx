@@ -5,7 +5,7 @@ import { MAX_FONT_SCALE } from '../../src/styles/tokens';
 import type { TypeVariant } from '../../src/styles/typeScale';
 import { createThemedStyles } from '../../src/theme/createThemedStyles';
 
-export interface TypographyProps extends TextProps {
+interface TypographyProps extends TextProps {
   variant?: TypeVariant;
   colour?: ForegroundColour;
   align?: 'center' | 'right';

@@ -1,12 +1,18 @@
+import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { useRefresh } from '../../src/query/useRefresh';
 import { useTheme } from '../../src/theme/useTheme';
 
 /** Returns a themed pull-to-refresh control that spins until `onRefresh` settles, or `undefined` without `onRefresh`. */
 export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
   const { colours } = useTheme();
-  const { isRefreshing, refresh } = useRefresh(async () => onRefresh?.());
+  const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
+
+  const refresh = () => {
+    setIsRefreshing(true);
+    return Promise.resolve(onRefresh()).finally(() => setIsRefreshing(false));
+  };
+
   return (
     <RefreshControl
       refreshing={isRefreshing}

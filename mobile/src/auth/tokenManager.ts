@@ -8,7 +8,7 @@ import { createTaskQueue } from '../sync/tasks';
 const REFRESH_TIMEOUT_MS = 15_000;
 
 const sessionTokensSchema = z.object({ userId: z.string(), accessToken: z.string(), refreshToken: z.string() });
-export type SessionTokens = z.infer<typeof sessionTokensSchema>;
+type SessionTokens = z.infer<typeof sessionTokensSchema>;
 
 export function getSessionTokens({ user, accessToken, refreshToken }: Session): SessionTokens {
   return { userId: user.id, accessToken, refreshToken };

@@ -1,7 +1,6 @@
 import type { Page } from '@hemlore/contract';
 import { keepPreviousData, useInfiniteQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useRefresh } from './useRefresh';
 
 interface PagedQueryOptions<PageData> {
   queryKey: QueryKey;
@@ -22,8 +21,7 @@ export interface PagedQuery<Item, PageData = Page<Item>> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): void;
-  isRefreshing: boolean;
-  refresh(): Promise<void>;
+  refresh(): Promise<unknown>;
 }
 
 /** Reads a keyset-paged list as one array. */
@@ -61,6 +59,6 @@ export function usePagedQuery<PageData extends Page<unknown>>({
     hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
     fetchNextPage: requestNextPage,
-    ...useRefresh(query.refetch),
+    refresh: () => query.refetch(),
   };
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface SessionState {
+interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** True when the server, not the user, ended the last session. */
   hasExpired: boolean;

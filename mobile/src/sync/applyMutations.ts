@@ -4,7 +4,7 @@ import type { ClosetOutfit, ClosetPiece, SyncState } from './closetTypes';
 import { formatUpdatedAt, isRecordDeleted, type QueuedMutation } from './mutations';
 
 /** The closet while mutations are applied to it. The records are immutable; the collections are not. */
-export interface ClosetDraft {
+interface ClosetDraft {
   ownerId: string;
   pieces: Map<string, ClosetPiece>;
   outfits: Map<string, ClosetOutfit>;

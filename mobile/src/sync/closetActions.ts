@@ -119,8 +119,6 @@ export function createClosetActions(context: UserContext, photoStore: PhotoStore
       await retrySavedRecord(id);
     },
 
-    deletePiece: (id: string) => deletePieces([id]),
-    contributePiece: (id: string) => updatePieces([{ id, changes: { shouldContribute: true } }]),
     addWear: (id: string, date = getToday()) => setWears([id], date, true),
     addWears: (ids: readonly string[], date = getToday()) => setWears(ids, date, true),
     removeWear: (id: string, date = getToday()) => setWears([id], date, false),

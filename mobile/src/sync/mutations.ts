@@ -5,7 +5,7 @@ import type { LocalPhoto } from '../platform/platformServices';
 /** The `recordId` of mutations that order the rotation. */
 export const ROTATION_RECORD_ID = 'rotation';
 
-export type QueuedPieceFields = Omit<PieceFields, 'photoKey'>;
+type QueuedPieceFields = Omit<PieceFields, 'photoKey'>;
 
 /** One write to the closet, sent as one request after any photo upload. */
 export type Mutation = {

@@ -1,6 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { ApiError } from '../api/apiError';
-import { useRefresh } from '../query/useRefresh';
 import { useAppSelector } from '../store/hooks';
 import type { ClosetActions } from './closetActions';
 import type { ClosetOutfit, ClosetPiece } from './closetTypes';
@@ -17,7 +16,7 @@ export function useClosetSelector<Selection>(select: (closet: Closet) => Selecti
 function useLoadState(hasLoaded: boolean) {
   const code = useAppSelector((state) => (hasLoaded ? null : state.connection.syncErrorCode));
   const error = useMemo(() => code && new ApiError(code, 'the first closet sync failed'), [code]);
-  return { isLoading: !hasLoaded && !error, error, ...useRefresh(useUserClient().engine.refreshCloset) };
+  return { isLoading: !hasLoaded && !error, error, refresh: useUserClient().engine.refreshCloset };
 }
 
 /** Returns every piece, newest first. An unchanged piece keeps its identity. */

@@ -17,7 +17,6 @@ export function createDeviceMemory() {
     reportedErrors: [] as unknown[],
   };
 }
-export type DeviceMemory = ReturnType<typeof createDeviceMemory>;
 
 /** `beforeWrite` runs before each change to `memory`, and makes that change fail by throwing. */
 export function createMemoryPlatformServices(memory = createDeviceMemory(), beforeWrite = () => {}): PlatformServices {

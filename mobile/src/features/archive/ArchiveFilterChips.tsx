@@ -13,7 +13,7 @@ type FilterGroup = 'category' | 'colour' | 'decade' | 'tag';
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
 const COLOUR_OPTIONS = COLOURS.map((value) => ({ value, label: COLOUR_LABELS[value], colour: value }));
 
-export interface ArchiveFilterProps {
+interface ArchiveFilterProps {
   filters: ArchiveFilters;
   onFiltersChange: (filters: ArchiveFilters) => void;
 }

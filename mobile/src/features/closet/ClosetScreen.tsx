@@ -2,9 +2,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardGrid } from '../../../components/CardGrid';
 import { ClosetLoadState } from '../../../components/ClosetLoadState';
 import { GridSkeleton } from '../../../components/GridSkeleton';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { Screen } from '../../../components/ui/Screen';
 import { layout } from '../../styles/layout';
@@ -85,10 +85,11 @@ export function ClosetScreen({ queryParameter }: { queryParameter?: string }) {
     <Screen>
       {isSelecting ? <SelectionHeader selection={selection} /> : <ClosetHeader pieceCount={pieceCount} />}
       <SyncBanner style={styles.syncBanner} />
-      <CardGrid
+      <RecyclingList
+        variant="grid"
         ref={gridRef}
         items={visiblePieces}
-        renderCard={renderCard}
+        renderItem={renderCard}
         header={pieces.length > 0 ? gridHeader : undefined}
         empty={
           <ClosetLoadState skeleton={<GridSkeleton />}>

@@ -7,7 +7,7 @@ import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions, useRotation } from '../../sync/useCloset';
 
 type EditableFields = Pick<PieceFields, 'tags' | 'season' | 'visibility' | 'inRotation' | 'lifecycleStatus'>;
-export type PieceEdit = (piece: ClosetPiece) => Partial<EditableFields>;
+type PieceEdit = (piece: ClosetPiece) => Partial<EditableFields>;
 
 /** Names a single piece and counts several. */
 export function describePieces(pieces: readonly ClosetPiece[]): string {

@@ -2,8 +2,8 @@ import type { ImageMatch } from '@hemlore/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CardGrid } from '../../../components/CardGrid';
 import { GridSkeleton } from '../../../components/GridSkeleton';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { Notice } from '../../../components/ui/Notice';
 import { OFFLINE_TITLE, QueryStatus } from '../../../components/ui/QueryStatus';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
@@ -61,10 +61,11 @@ export function MatchResults({ source, header }: { source: MatchSource; header: 
   const isOnline = useIsOnline();
   const matches = query.data?.items ?? [];
   return (
-    <CardGrid
+    <RecyclingList
+      variant="grid"
       items={matches}
       keyExtractor={getMatchKey}
-      renderCard={renderMatchCard}
+      renderItem={renderMatchCard}
       header={
         <View style={layout.stack}>
           {header}

@@ -6,10 +6,9 @@ interface PhotoSourceMenuProps {
   isVisible: boolean;
   onClose: () => void;
   onSelect: (source: PhotoSource) => void;
-  title?: string;
 }
 
-export function PhotoSourceMenu({ onSelect, title = 'Choose a photo', ...menuProps }: PhotoSourceMenuProps) {
+export function PhotoSourceMenu({ onSelect, ...menuProps }: PhotoSourceMenuProps) {
   const actions = PHOTO_SOURCES.map(({ source, label, icon }) => ({ label, icon, onPress: () => onSelect(source) }));
-  return <ActionMenu {...menuProps} title={title} actions={actions} />;
+  return <ActionMenu {...menuProps} title="Choose a photo" actions={actions} />;
 }

@@ -1,8 +1,8 @@
 import { searchGarments } from '@hemlore/contract';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { CardGrid } from '../../../components/CardGrid';
 import { GridSkeleton } from '../../../components/GridSkeleton';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { QueryStatus } from '../../../components/ui/QueryStatus';
 import { StatusView } from '../../../components/ui/StatusView';
 import type { ClosetPiece } from '../../sync/closetTypes';
@@ -20,10 +20,11 @@ export function ClosetResults({ query }: { query: string }) {
   const { pieces, isLoading, error, refresh } = usePieces();
   const { items, correctedQuery } = useMemo(() => searchGarments(pieces, query), [pieces, query]);
   return (
-    <CardGrid
+    <RecyclingList
+      variant="grid"
       ref={useScrollReset<ClosetPiece>(query)}
       items={items}
-      renderCard={renderPieceCard}
+      renderItem={renderPieceCard}
       header={correctedQuery && <CorrectionNote correctedQuery={correctedQuery} />}
       empty={
         isLoading || error ? (
