@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
-import { usePieces } from '../src/sync/useCloset';
+import { useClosetLoadState } from '../src/sync/useCloset';
 import { QueryStatus } from './ui/QueryStatus';
 
-/** Renders `children` once the closet is cached, and its loading, offline or error state before that. */
-export function ClosetLoadState({ skeleton, children }: { skeleton: ReactNode; children: ReactNode }) {
-  const { isLoading, error, refresh } = usePieces();
+interface ClosetLoadStateProps {
+  recordType?: 'piece' | 'outfit';
+  skeleton: ReactNode;
+  children: ReactNode;
+}
+
+/** Renders `children` once the records of `recordType` are cached, and their loading, offline or error state before. */
+export function ClosetLoadState({ recordType = 'piece', skeleton, children }: ClosetLoadStateProps) {
+  const { isLoading, error, refresh } = useClosetLoadState(recordType);
   return isLoading || error ? <QueryStatus error={error} onRetry={refresh} skeleton={skeleton} /> : children;
 }

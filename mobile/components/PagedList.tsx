@@ -8,9 +8,11 @@ import { spacing } from '../src/styles/tokens';
 import { useIsOnline } from '../src/sync/useIsOnline';
 import { GridSkeleton } from './GridSkeleton';
 import { RecyclingList, type RecyclingListProps } from './RecyclingList';
+import { createRetryAction } from './ui/createRetryAction';
 import { ListSkeleton } from './ui/ListSkeleton';
 import { Notice } from './ui/Notice';
-import { createRetryAction, OFFLINE_TITLE, QueryStatus } from './ui/QueryStatus';
+import { OfflineNotice } from './ui/OfflineStatus';
+import { QueryStatus } from './ui/QueryStatus';
 import { Spinner } from './ui/Spinner';
 import { StatusView, type StatusViewProps } from './ui/StatusView';
 
@@ -36,7 +38,7 @@ export function PagedList<Item extends object>({
   const isAccessRevoked: boolean = hasErrorCode(error, 'not_found', 'forbidden');
   const items = isAccessRevoked ? [] : query.items;
   const hasItems = items.length > 0;
-  const offlineNotice = hasItems && !isOnline && <Notice icon="cloud-offline-outline" message={OFFLINE_TITLE} />;
+  const offlineNotice = hasItems && !isOnline && <OfflineNotice />;
 
   function renderEmptyState() {
     if (query.isLoading || query.isPlaceholder || error || !isOnline)

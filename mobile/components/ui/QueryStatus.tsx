@@ -2,31 +2,15 @@ import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../src/api/apiError';
 import { getErrorMessage } from '../../src/api/errorMessages';
 import { useIsOnline } from '../../src/sync/useIsOnline';
-import type { ButtonAction } from './Button';
+import { createRetryAction } from './createRetryAction';
+import { OfflineStatus } from './OfflineStatus';
 import { StatusView, type StatusViewProps } from './StatusView';
 
-export const OFFLINE_TITLE = "You're offline.";
-
-const DEFAULT_NOT_FOUND: StatusViewProps = {
+export const DEFAULT_NOT_FOUND: StatusViewProps = {
   icon: 'eye-off-outline',
   title: 'This isn’t available',
   message: 'It may have been removed or made private.',
 };
-
-export function createRetryAction(onRetry: () => unknown): ButtonAction {
-  return { label: 'Try again', icon: 'refresh', onPress: onRetry };
-}
-
-export function OfflineStatus({ onRetry }: { onRetry?: () => unknown }) {
-  return (
-    <StatusView
-      icon="cloud-offline-outline"
-      title={OFFLINE_TITLE}
-      message="This will be ready as soon as you reconnect."
-      action={onRetry && createRetryAction(onRetry)}
-    />
-  );
-}
 
 interface QueryStatusProps {
   error: unknown;

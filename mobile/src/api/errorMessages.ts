@@ -3,7 +3,7 @@ import { ApiError, type ApiErrorCode } from './apiError';
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 const SIGN_IN_EXPIRED_MESSAGE = 'Your sign-in has expired. Sign in again.';
 
-const MESSAGE_BY_CODE: Record<ApiErrorCode, string> = {
+export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   offline: "You're offline.",
   timeout: 'That took too long. Check your connection and try again.',
   cancelled: 'That was cancelled.',
@@ -51,5 +51,5 @@ export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return DEFAULT_MESSAGE;
   const fieldMessage = error.code === 'validation_failed' ? Object.values(error.fields ?? {})[0] : undefined;
   // A newer server can send a code that this version does not know.
-  return fieldMessage ?? MESSAGE_BY_CODE[error.code] ?? DEFAULT_MESSAGE;
+  return fieldMessage ?? ERROR_MESSAGES[error.code] ?? DEFAULT_MESSAGE;
 }

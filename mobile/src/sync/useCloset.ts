@@ -13,7 +13,10 @@ export function useClosetSelector<Selection>(select: (closet: Closet) => Selecti
 }
 
 /** `isLoading` and `error` apply only while there is nothing to show. */
-function useLoadState(hasLoaded: boolean) {
+export function useClosetLoadState(recordType: 'piece' | 'outfit') {
+  const hasLoaded = useClosetSelector((closet) =>
+    recordType === 'piece' ? closet.hasLoadedPieces : closet.hasLoadedOutfits,
+  );
   const code = useAppSelector((state) => (hasLoaded ? null : state.connection.syncErrorCode));
   const error = useMemo(() => code && new ApiError(code, 'the first closet sync failed'), [code]);
   return { isLoading: !hasLoaded && !error, error, refresh: useUserClient().engine.refreshCloset };
@@ -22,7 +25,7 @@ function useLoadState(hasLoaded: boolean) {
 /** Returns every piece, newest first. An unchanged piece keeps its identity. */
 export function usePieces() {
   const { items, byId } = useClosetSelector((closet) => closet.pieces);
-  return { pieces: items, piecesById: byId, ...useLoadState(useClosetSelector((closet) => closet.hasLoadedPieces)) };
+  return { pieces: items, piecesById: byId, ...useClosetLoadState('piece') };
 }
 
 export function usePiece(id: string | undefined): ClosetPiece | undefined {
@@ -35,7 +38,7 @@ export function useRotation(): ClosetPiece[] {
 
 export function useOutfits() {
   const outfits = useClosetSelector((closet) => closet.outfits.items);
-  return { outfits, ...useLoadState(useClosetSelector((closet) => closet.hasLoadedOutfits)) };
+  return { outfits, ...useClosetLoadState('outfit') };
 }
 
 export function useOutfit(id: string | undefined): ClosetOutfit | undefined {

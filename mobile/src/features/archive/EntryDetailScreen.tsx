@@ -1,6 +1,7 @@
 import type { ArchiveEntry } from '@hemlore/contract';
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { CommunityRecordStatusScreen } from '../../../components/CommunityRecordStatusScreen';
 import { PhotoHeaderScreen } from '../../../components/PhotoHeaderScreen';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
@@ -22,7 +23,6 @@ import { useArchiveEntry } from './archiveQueries';
 import { EntryAttributes } from './EntryAttributes';
 import { formatCatalogueNumber, formatContributor } from './entryLabels';
 import { EntryOwnerActions } from './EntryOwnerActions';
-import { EntryStatusScreen } from './EntryStatusScreen';
 import { RelatedEntries } from './RelatedEntries';
 import { useWishlistToggle } from './useWishlistToggle';
 
@@ -71,7 +71,8 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
   const account = useAccount();
   const { data: entry, error, refetch } = useArchiveEntry(entryId);
   useRefreshOnNotFound(error);
-  if (!entry || hasErrorCode(error, 'not_found')) return <EntryStatusScreen error={error} onRetry={refetch} />;
+  if (!entry || hasErrorCode(error, 'not_found'))
+    return <CommunityRecordStatusScreen recordType="entry" error={error} onRetry={refetch} />;
 
   const actions =
     entry.contributorId === account.id ? (

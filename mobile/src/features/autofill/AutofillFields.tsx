@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';
-import { OFFLINE_TITLE } from '../../../components/ui/QueryStatus';
 import { Typography } from '../../../components/ui/Typography';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import { ERROR_MESSAGES } from '../../api/errorMessages';
 import { useIsOnline } from '../../sync/useIsOnline';
 import { PhotoField } from '../pieceForm/PhotoField';
 import { SuggestedValuesContext } from '../pieceForm/suggestedValues';
@@ -29,7 +29,8 @@ interface AutofillFieldsProps extends Pick<ComponentProps<typeof PhotoField>, 'o
 export function AutofillFields({ storedPhotoKey, onPreparingChange, children }: AutofillFieldsProps) {
   const { isAvailable, status, suggestedValues, startAutofill } = useAutofill(storedPhotoKey);
   const isOnline = useIsOnline();
-  const note = !isOnline && (status === 'idle' || status === 'failed') ? OFFLINE_TITLE : NOTE_BY_STATUS[status];
+  const note =
+    !isOnline && (status === 'idle' || status === 'failed') ? ERROR_MESSAGES.offline : NOTE_BY_STATUS[status];
   useAnnouncement(status === 'idle' ? undefined : note);
 
   const controls = {

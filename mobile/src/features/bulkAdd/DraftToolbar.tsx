@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
-import { OFFLINE_TITLE } from '../../../components/ui/QueryStatus';
 import { Typography } from '../../../components/ui/Typography';
+import { ERROR_MESSAGES } from '../../api/errorMessages';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
 import { useIsOnline } from '../../sync/useIsOnline';
@@ -62,7 +62,7 @@ export function DraftToolbar({ drafts, importProgress, autofill }: DraftToolbarP
         />
       </View>
       {autofill.hasFailed && !isAutofilled && (
-        <Notice tone="error" message={isOnline ? AUTOFILL_FAILURE_NOTE : OFFLINE_TITLE} />
+        <Notice tone="error" message={isOnline ? AUTOFILL_FAILURE_NOTE : ERROR_MESSAGES.offline} />
       )}
     </>
   );

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GridSkeleton } from '../../../components/GridSkeleton';
 import { RecyclingList } from '../../../components/RecyclingList';
-import { Notice } from '../../../components/ui/Notice';
-import { OFFLINE_TITLE, QueryStatus } from '../../../components/ui/QueryStatus';
+import { OfflineNotice } from '../../../components/ui/OfflineStatus';
+import { QueryStatus } from '../../../components/ui/QueryStatus';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { StatusView } from '../../../components/ui/StatusView';
 import { hasErrorCode } from '../../api/apiError';
@@ -69,7 +69,7 @@ export function MatchResults({ source, header }: { source: MatchSource; header: 
       header={
         <View style={layout.stack}>
           {header}
-          {!isOnline && query.data && <Notice icon="cloud-offline-outline" message={OFFLINE_TITLE} />}
+          {!isOnline && query.data && <OfflineNotice />}
           {matches.length > 0 && (
             <SectionHeading title={`${formatCount(matches.length, 'match', 'matches')} in the archive`} />
           )}

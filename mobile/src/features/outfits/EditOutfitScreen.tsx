@@ -1,8 +1,8 @@
+import { ClosetRecordStatusScreen } from '../../../components/ClosetRecordStatusScreen';
 import { useOutfit } from '../../sync/useCloset';
-import { MissingOutfitScreen } from './MissingOutfitScreen';
 import { OutfitBuilder } from './OutfitBuilder';
 
 export function EditOutfitScreen({ outfitId }: { outfitId: string }) {
   const outfit = useOutfit(outfitId);
-  return outfit ? <OutfitBuilder outfit={outfit} /> : <MissingOutfitScreen />;
+  return outfit ? <OutfitBuilder outfit={outfit} /> : <ClosetRecordStatusScreen recordType="outfit" />;
 }

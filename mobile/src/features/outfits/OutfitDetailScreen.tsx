@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ClosetRecordStatusScreen } from '../../../components/ClosetRecordStatusScreen';
 import { OutfitCollage } from '../../../components/OutfitCollage';
 import { SyncFailureNotice } from '../../../components/sync/SyncFailureNotice';
 import { Button } from '../../../components/ui/Button';
@@ -16,7 +17,6 @@ import { useGoBack } from '../../navigation/useGoBack';
 import { spacing } from '../../styles/tokens';
 import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions, useOutfit } from '../../sync/useCloset';
-import { MissingOutfitScreen } from './MissingOutfitScreen';
 import { OutfitMenu } from './OutfitMenu';
 import { OutfitPieceList } from './OutfitPieceList';
 import { isOutfitComplete, summarizeOutfitWears } from './outfitRules';
@@ -110,7 +110,7 @@ function OutfitDetails({ outfit }: { outfit: ClosetOutfit }) {
 
 export function OutfitDetailScreen({ outfitId }: { outfitId: string }) {
   const outfit = useOutfit(outfitId);
-  return outfit ? <OutfitDetails outfit={outfit} /> : <MissingOutfitScreen />;
+  return outfit ? <OutfitDetails outfit={outfit} /> : <ClosetRecordStatusScreen recordType="outfit" />;
 }
 
 const styles = StyleSheet.create({ summary: { gap: spacing.xs } });

@@ -12,6 +12,7 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { StatusView } from '../../../components/ui/StatusView';
 import { useToast } from '../../../components/ui/ToastProvider';
+import { ERROR_MESSAGES } from '../../api/errorMessages';
 import { toggleItem } from '../../collections/toggleItem';
 import { layout } from '../../styles/layout';
 import type { ClosetPiece } from '../../sync/closetTypes';
@@ -20,8 +21,6 @@ import { useToday } from '../../time/useToday';
 import { filterPieces } from '../closet/pieceFilters';
 import { isOutfitComplete } from './outfitRules';
 import { OutfitSlots } from './OutfitSlots';
-
-const TOO_FEW_PIECES_MESSAGE = 'Add at least two pieces first.';
 
 interface OutfitPiecePickerProps {
   title: string;
@@ -50,7 +49,7 @@ export function OutfitPiecePicker({ title, pieces, onChange, onConfirm }: Outfit
           <StatusView
             icon="shirt-outline"
             title="Not enough pieces yet"
-            message={TOO_FEW_PIECES_MESSAGE}
+            message={ERROR_MESSAGES.not_enough_pieces}
             action={{ label: 'Add pieces', icon: 'add', onPress: () => router.push('/pieces/bulk-add') }}
           />
         </ClosetLoadState>
@@ -69,7 +68,7 @@ export function OutfitPiecePicker({ title, pieces, onChange, onConfirm }: Outfit
           pieces={candidates}
           selectedIds={selectedIds}
           isSingleChoice={false}
-          emptyMessage={TOO_FEW_PIECES_MESSAGE}
+          emptyMessage={ERROR_MESSAGES.not_enough_pieces}
           onPiecePress={togglePiece}
         />
       </View>

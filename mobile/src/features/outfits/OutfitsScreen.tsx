@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ClosetLoadState } from '../../../components/ClosetLoadState';
 import { RecyclingList } from '../../../components/RecyclingList';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { Skeleton } from '../../../components/ui/Skeleton';
 import { StatusView } from '../../../components/ui/StatusView';
 import { formatCount } from '../../format/numbers';
 import { layout } from '../../styles/layout';
@@ -14,10 +16,16 @@ import { spacing } from '../../styles/tokens';
 import type { ClosetOutfit } from '../../sync/closetTypes';
 import { useOutfit, useOutfits } from '../../sync/useCloset';
 import { OutfitCard } from './OutfitCard';
-import { OutfitLoadState } from './OutfitLoadState';
 import { OutfitMenu } from './OutfitMenu';
 
 const openBuilder = () => router.push('/outfits/new');
+
+const skeleton = (
+  <View style={layout.stack}>
+    <Skeleton aspectRatio={1.5} />
+    <Skeleton width="55%" height={24} />
+  </View>
+);
 
 export function OutfitsScreen() {
   const { outfits, refresh } = useOutfits();
@@ -31,7 +39,7 @@ export function OutfitsScreen() {
   );
 
   const emptyState = (
-    <OutfitLoadState>
+    <ClosetLoadState recordType="outfit" skeleton={skeleton}>
       <StatusView
         icon="albums-outline"
         title="No outfits yet"
@@ -40,7 +48,7 @@ export function OutfitsScreen() {
       >
         <Button label="Ask the stylist" icon="sparkles" variant="text" onPress={() => router.dismissTo('/stylist')} />
       </StatusView>
-    </OutfitLoadState>
+    </ClosetLoadState>
   );
 
   return (

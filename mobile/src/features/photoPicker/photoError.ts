@@ -1,5 +1,4 @@
-import { ApiError } from '../../api/apiError';
-import { getErrorMessage } from '../../api/errorMessages';
+import { ERROR_MESSAGES, getErrorMessage } from '../../api/errorMessages';
 
 const PICKER_ERROR_MESSAGES = {
   camera_denied:
@@ -23,12 +22,7 @@ export class PhotoError extends Error {
   }
 }
 
-function isPickerErrorCode(code: string): code is PickerErrorCode {
-  return code in PICKER_ERROR_MESSAGES;
-}
-
 export function getPhotoErrorMessage(error: unknown): string {
   if (!(error instanceof PhotoError)) return getErrorMessage(error);
-  const { code, message } = error;
-  return isPickerErrorCode(code) ? PICKER_ERROR_MESSAGES[code] : getErrorMessage(new ApiError(code, message));
+  return { ...ERROR_MESSAGES, ...PICKER_ERROR_MESSAGES }[error.code];
 }

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
+import { ClosetRecordStatusScreen } from '../../../components/ClosetRecordStatusScreen';
 import { PhotoHeaderScreen } from '../../../components/PhotoHeaderScreen';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useGoBack } from '../../navigation/useGoBack';
 import { usePiece } from '../../sync/useCloset';
-import { MissingPieceScreen } from '../closet/MissingPieceScreen';
 import { usePieceEdits } from '../closet/usePieceEdits';
 import { PieceDetails } from './PieceDetails';
 
@@ -12,11 +12,11 @@ export function PieceDetailScreen({ pieceId }: { pieceId: string }) {
   const goBack = useGoBack();
   const piece = usePiece(pieceId);
   const { confirmDeletion, deletePieces } = usePieceEdits();
-  if (!piece) return <MissingPieceScreen />;
+  if (!piece) return <ClosetRecordStatusScreen recordType="piece" />;
 
   const deletePiece = async () => {
     if (!(await confirmDeletion([piece]))) return;
-    // Navigating first keeps `MissingPieceScreen` out of the closing transition.
+    // Navigating first keeps `ClosetRecordStatusScreen` out of the closing transition.
     goBack();
     await deletePieces([piece]);
   };

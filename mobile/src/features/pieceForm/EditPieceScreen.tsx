@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { ClosetRecordStatusScreen } from '../../../components/ClosetRecordStatusScreen';
 import { usePiece } from '../../sync/useCloset';
-import { MissingPieceScreen } from '../closet/MissingPieceScreen';
 import { PieceForm } from './PieceForm';
 
 export function EditPieceScreen({ pieceId }: { pieceId: string }) {
@@ -8,5 +8,9 @@ export function EditPieceScreen({ pieceId }: { pieceId: string }) {
   // The form keeps its typed values when another device deletes the piece; Save then reports the deletion.
   const [lastKnownPiece, setLastKnownPiece] = useState(piece);
   if (piece && piece !== lastKnownPiece) setLastKnownPiece(piece);
-  return lastKnownPiece ? <PieceForm key={lastKnownPiece.id} piece={lastKnownPiece} /> : <MissingPieceScreen />;
+  return lastKnownPiece ? (
+    <PieceForm key={lastKnownPiece.id} piece={lastKnownPiece} />
+  ) : (
+    <ClosetRecordStatusScreen recordType="piece" />
+  );
 }

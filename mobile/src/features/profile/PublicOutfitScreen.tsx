@@ -1,5 +1,6 @@
 import { endpoints, type PublicOutfit } from '@hemlore/contract';
 import { View } from 'react-native';
+import { CommunityRecordStatusScreen } from '../../../components/CommunityRecordStatusScreen';
 import { OutfitCollage } from '../../../components/OutfitCollage';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Photo } from '../../../components/ui/Photo';
@@ -13,7 +14,6 @@ import { openPublicPiece } from '../../navigation/memberNavigation';
 import { PHOTO_ASPECT_RATIO } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MemberMenuButton } from '../social/MemberMenuButton';
-import { MissingItemScreen } from './MissingItemScreen';
 import { OwnerCard } from './OwnerCard';
 import { usePublicItem } from './usePublicItem';
 
@@ -34,7 +34,7 @@ export function PublicOutfitScreen({ handle, outfitId }: { handle: string; outfi
     error,
     retry,
   } = usePublicItem(handle, 'outfits', outfitId, (signal) => fetchPublicOutfit(api, outfitId, signal));
-  if (!outfit) return <MissingItemScreen itemName="outfit" error={error} onRetry={retry} />;
+  if (!outfit) return <CommunityRecordStatusScreen recordType="outfit" error={error} onRetry={retry} />;
 
   return (
     <ScrollScreen

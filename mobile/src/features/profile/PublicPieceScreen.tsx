@@ -1,13 +1,13 @@
 import { endpoints } from '@hemlore/contract';
 import { View } from 'react-native';
 import { AttributeRow, ColoursAttributeRow } from '../../../components/AttributeRow';
+import { CommunityRecordStatusScreen } from '../../../components/CommunityRecordStatusScreen';
 import { PhotoHeaderScreen } from '../../../components/PhotoHeaderScreen';
 import { PieceTitle } from '../../../components/PieceTitle';
 import { Notice } from '../../../components/ui/Notice';
 import { useApi } from '../../api/useApi';
 import { SEASON_LABELS } from '../../format/labels';
 import { MemberMenuButton } from '../social/MemberMenuButton';
-import { MissingItemScreen } from './MissingItemScreen';
 import { OwnerCard } from './OwnerCard';
 import { usePublicItem } from './usePublicItem';
 
@@ -21,7 +21,7 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
   } = usePublicItem(handle, 'pieces', pieceId, (signal) =>
     api.request(endpoints.getPiece, { params: { id: pieceId } }, { signal }),
   );
-  if (!piece) return <MissingItemScreen itemName="piece" error={error} onRetry={retry} />;
+  if (!piece) return <CommunityRecordStatusScreen recordType="piece" error={error} onRetry={retry} />;
 
   return (
     <PhotoHeaderScreen

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRouter, type ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { createRetryAction } from '../../../components/ui/createRetryAction';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { StatusView } from '../../../components/ui/StatusView';
 import { usePlatformServices } from '../../platform/usePlatformServices';
@@ -30,7 +31,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps) {
         icon="cut-outline"
         title="We’ve hit a snag"
         message="This screen stopped working. Everything you’ve saved is safe."
-        action={{ label: 'Try again', icon: 'refresh', onPress: retryRender }}
+        action={createRetryAction(retryRender)}
       />
     </ScrollScreen>
   );

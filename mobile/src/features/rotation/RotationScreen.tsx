@@ -11,8 +11,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { StatusView } from '../../../components/ui/StatusView';
 import { useScrollContentStyle } from '../../../components/ui/useScrollContentStyle';
-import { ApiError } from '../../api/apiError';
-import { getErrorMessage } from '../../api/errorMessages';
+import { ERROR_MESSAGES } from '../../api/errorMessages';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { usePieces, useRotation } from '../../sync/useCloset';
@@ -45,7 +44,7 @@ function EmptyRotation({ hasCandidates, onChoose }: { hasCandidates: boolean; on
 function getLimitMessage(remainingCount: number): string {
   return remainingCount > 0
     ? `Your rotation holds ${MAX_ROTATION_SIZE} pieces, so there’s only room for ${remainingCount} more.`
-    : getErrorMessage(new ApiError('rotation_full', `remainingCount is ${remainingCount}`));
+    : ERROR_MESSAGES.rotation_full;
 }
 
 export function RotationScreen() {

@@ -1,9 +1,9 @@
 import { searchGarments } from '@hemlore/contract';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { ClosetLoadState } from '../../../components/ClosetLoadState';
 import { GridSkeleton } from '../../../components/GridSkeleton';
 import { RecyclingList } from '../../../components/RecyclingList';
-import { QueryStatus } from '../../../components/ui/QueryStatus';
 import { StatusView } from '../../../components/ui/StatusView';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { usePieces } from '../../sync/useCloset';
@@ -17,7 +17,7 @@ const renderPieceCard = (piece: ClosetPiece) => <ClosetPieceCard piece={piece} o
 
 /** Searches the closet on the device, which also covers unsynced pieces and works offline. */
 export function ClosetResults({ query }: { query: string }) {
-  const { pieces, isLoading, error, refresh } = usePieces();
+  const { pieces, refresh } = usePieces();
   const { items, correctedQuery } = useMemo(() => searchGarments(pieces, query), [pieces, query]);
   return (
     <RecyclingList
@@ -27,11 +27,9 @@ export function ClosetResults({ query }: { query: string }) {
       renderItem={renderPieceCard}
       header={correctedQuery && <CorrectionNote correctedQuery={correctedQuery} />}
       empty={
-        isLoading || error ? (
-          <QueryStatus error={error} onRetry={refresh} skeleton={<GridSkeleton />} />
-        ) : (
+        <ClosetLoadState skeleton={<GridSkeleton />}>
           <StatusView {...getNoResultsState(query)} />
-        )
+        </ClosetLoadState>
       }
       onRefresh={refresh}
     />

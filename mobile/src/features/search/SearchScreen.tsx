@@ -3,8 +3,7 @@ import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
-import { Notice } from '../../../components/ui/Notice';
-import { OFFLINE_TITLE, OfflineStatus } from '../../../components/ui/QueryStatus';
+import { OfflineNotice, OfflineStatus } from '../../../components/ui/OfflineStatus';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { TabStrip } from '../../../components/ui/TabStrip';
@@ -66,7 +65,7 @@ export function SearchScreen({ initialScope, initialText }: { initialScope: Sear
           </View>
         </View>
         <TabStrip tabs={SCOPE_TABS} value={scope} onChange={setScope} />
-        {!isOnline && scope === 'closet' && <Notice icon="cloud-offline-outline" message={OFFLINE_TITLE} />}
+        {!isOnline && scope === 'closet' && <OfflineNotice />}
       </View>
       {renderContent()}
     </Screen>

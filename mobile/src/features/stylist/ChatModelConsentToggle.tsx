@@ -1,6 +1,5 @@
-import { useToast } from '../../../components/ui/ToastProvider';
+import { useErrorToast } from '../../../components/ui/ToastProvider';
 import { Toggle } from '../../../components/ui/Toggle';
-import { getErrorMessage } from '../../api/errorMessages';
 import { useAccount, useUpdateAccount } from '../../auth/useAccount';
 import { useStylistStatus } from './useStylist';
 
@@ -9,7 +8,7 @@ export function ChatModelConsentToggle() {
   const { hasAiConsent } = useAccount();
   const hasChatModel = useStylistStatus().data?.hasChatModel;
   const updateAccount = useUpdateAccount();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   if (!hasChatModel && !hasAiConsent) return null;
 
   return (
@@ -19,12 +18,7 @@ export function ChatModelConsentToggle() {
       description="Sends it your occasion and piece details for styling, and Autofill photos to read their labels."
       value={hasAiConsent}
       disabled={updateAccount.isPending}
-      onValueChange={(value) =>
-        updateAccount.mutate(
-          { hasAiConsent: value },
-          { onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }) },
-        )
-      }
+      onValueChange={(value) => updateAccount.mutate({ hasAiConsent: value }, { onError: showErrorToast })}
     />
   );
 }

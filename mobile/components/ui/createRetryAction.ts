@@ -1,0 +1,5 @@
+import type { ButtonAction } from './Button';
+
+export function createRetryAction(onRetry: () => unknown): ButtonAction {
+  return { label: 'Try again', icon: 'refresh', onPress: onRetry };
+}
