@@ -1,22 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinAccessibleName, NO_BREAK_SPACE } from '../src/format/labels';
 import { layout } from '../src/styles/layout';
-import type { ForegroundColour } from '../src/styles/themes';
 import { BORDER_WIDTH, MIN_TOUCH_TARGET, PHOTO_ASPECT_RATIO, spacing } from '../src/styles/tokens';
 import { createThemedStyles } from '../src/theme/createThemedStyles';
-import { Badge } from './ui/Badge';
-import type { IconName } from './ui/Icon';
+import { Badge, type BadgeProps } from './ui/Badge';
 import { Photo } from './ui/Photo';
 import { PressableScale } from './ui/PressableScale';
 import { SelectionMark } from './ui/SelectionMark';
 import { Typography } from './ui/Typography';
 
-/** Keeps the height of an empty subtitle, so that all cards in a grid are equally tall. */
-const NO_BREAK_SPACE = '\u00A0';
-
 export interface PieceCardProps {
   id: string;
   title: string;
+  /** An empty subtitle keeps its height, so that all cards in a grid are equally tall. */
   subtitle?: string | null;
   /** Rendered in place of `title` and `subtitle`, which remain the accessible name. */
   caption?: ReactNode;
@@ -24,9 +21,7 @@ export interface PieceCardProps {
   thumbhash?: string | null;
   onPress: (id: string) => void;
   onLongPress?: (id: string) => void;
-  badgeLabel?: string | null;
-  badgeIcon?: IconName;
-  badgeColour?: ForegroundColour;
+  badge?: BadgeProps;
   isPrivate?: boolean;
   isInRotation?: boolean;
   /** When defined, the card is a checkbox. */
@@ -36,16 +31,22 @@ export interface PieceCardProps {
 }
 
 export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
-  const { id, title, subtitle, onPress, onLongPress, badgeLabel, isPrivate, isInRotation, isSelected, action } = props;
+  const { id, title, subtitle, onPress, onLongPress, badge, isPrivate, isInRotation, isSelected, action } = props;
   const styles = useStyles();
   const isSelectable = isSelected !== undefined;
-  const nameParts = [title, subtitle, badgeLabel, isPrivate && 'private', isInRotation && 'in rotation'];
+  const accessibleName = joinAccessibleName(
+    title,
+    subtitle,
+    badge?.label,
+    isPrivate && 'private',
+    isInRotation && 'in rotation',
+  );
 
   return (
     <View>
       <PressableScale
         role={isSelectable ? 'checkbox' : 'button'}
-        aria-label={nameParts.filter(Boolean).join(', ')}
+        aria-label={accessibleName}
         aria-checked={isSelected}
         onPress={() => onPress(id)}
         onLongPress={onLongPress && (() => onLongPress(id))}
@@ -65,9 +66,9 @@ export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
             )}
           </View>
           <View style={[styles.badges, action ? styles.badgesBesideAction : null]}>
-            {badgeLabel ? (
+            {badge?.label ? (
               <View style={layout.fill}>
-                <Badge label={badgeLabel} icon={props.badgeIcon} colour={props.badgeColour} />
+                <Badge {...badge} />
               </View>
             ) : null}
             <View style={styles.statusIcons}>

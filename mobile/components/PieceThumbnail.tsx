@@ -1,10 +1,10 @@
+import type { PhotoReference } from '@hemlore/contract';
 import { PHOTO_ASPECT_RATIO } from '../src/styles/tokens';
-import type { ClosetPiece } from '../src/sync/closetTypes';
 import { createThemedStyles } from '../src/theme/createThemedStyles';
 import { Photo } from './ui/Photo';
 
 /** The decorative photo at the start of a row. */
-export function PieceThumbnail({ piece }: { piece: ClosetPiece }) {
+export function PieceThumbnail({ piece }: { piece: Pick<PhotoReference, 'thumbnailUrl' | 'thumbhash'> }) {
   const styles = useStyles();
   return <Photo url={piece.thumbnailUrl} thumbhash={piece.thumbhash} style={styles.thumbnail} />;
 }

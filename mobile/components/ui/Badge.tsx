@@ -9,8 +9,8 @@ import { Typography } from './Typography';
 
 const BADGE_SIZE = 28;
 
-interface BadgeProps {
-  label?: string;
+export interface BadgeProps {
+  label?: string | null;
   icon?: IconName;
   colour?: ForegroundColour;
   variant?: 'surface' | 'tonal';

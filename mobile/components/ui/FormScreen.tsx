@@ -6,6 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../src/styles/tokens';
+import { Notice } from './Notice';
 import { Screen } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -18,11 +19,13 @@ interface FormScreenProps extends ScreenHeaderProps {
   children: ReactNode;
   /** Stays above the keyboard. */
   footer: ReactNode;
+  /** The reason that saving failed, shown above `footer`. */
+  error?: string;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-export function FormScreen({ children, footer, scrollRef, leading = 'close', ...headerProps }: FormScreenProps) {
-  const contentStyle = useScrollContentStyle(Boolean(footer));
+export function FormScreen({ children, footer, error, scrollRef, leading = 'close', ...headerProps }: FormScreenProps) {
+  const contentStyle = useScrollContentStyle(true);
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(bottom);
   return (
@@ -36,11 +39,12 @@ export function FormScreen({ children, footer, scrollRef, leading = 'close', ...
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: bottom }}>
-          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</ScreenFooter>
-        </KeyboardStickyView>
-      ) : null}
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          {error !== undefined && <Notice tone="error" message={error} />}
+          {footer}
+        </ScreenFooter>
+      </KeyboardStickyView>
     </Screen>
   );
 }

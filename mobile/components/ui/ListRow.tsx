@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinAccessibleName } from '../../src/format/labels';
 import { layout } from '../../src/styles/layout';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -35,7 +36,7 @@ export function ListRow({
     <View style={layout.row}>
       {onPress ? (
         <PressableScale
-          aria-label={[contentProps.title, contentProps.subtitle, value].filter(Boolean).join(', ')}
+          aria-label={joinAccessibleName(contentProps.title, contentProps.subtitle, value)}
           onPress={() => onPress()}
           style={layout.fill}
         >

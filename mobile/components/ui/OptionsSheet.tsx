@@ -1,6 +1,7 @@
 import { compactText } from '@hemlore/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { toggleItem } from '../../src/collections/toggleItem';
 import { formatNumber } from '../../src/format/numbers';
 import { layout } from '../../src/styles/layout';
 import { Button } from './Button';
@@ -57,9 +58,7 @@ function OptionList<Value extends OptionValue>({
 
   function selectValue(value: Value) {
     if (isMultiple) {
-      onChange(
-        selectedValues.includes(value) ? selectedValues.filter((other) => other !== value) : [...selectedValues, value],
-      );
+      onChange(toggleItem(selectedValues, value));
     } else {
       onChange([value]);
       onClose();

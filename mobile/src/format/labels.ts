@@ -8,6 +8,10 @@ import {
   type Category,
 } from '@hemlore/contract';
 
+type OptionalText = string | false | null | undefined;
+
+export const NO_BREAK_SPACE = '\u00A0';
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -33,6 +37,11 @@ export const CATEGORY_PLURAL_LABELS: Record<Category, string> = {
 };
 
 /** Joins the non-empty `parts` with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty `parts` with commas, at which a screen reader pauses. */
+export function joinAccessibleName(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
 }

@@ -1,36 +1,24 @@
-import { CATEGORIES, COLOURS, type ArchiveFilters } from '@hemlore/contract';
+import type { ArchiveFilters } from '@hemlore/contract';
+import { CATEGORY_OPTIONS, COLOUR_OPTIONS, createNoMatchesState, hasActiveFilters } from '../../../components/filters';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { FilterChip } from '../../../components/ui/FilterChip';
 import type { SelectOption } from '../../../components/ui/OptionsSheet';
 import type { StatusViewProps } from '../../../components/ui/StatusView';
 import { getErrorMessage } from '../../api/errorMessages';
-import { CATEGORY_LABELS, COLOUR_LABELS } from '../../format/labels';
 import { useArchiveFacets } from './archiveQueries';
 
 type FilterGroup = 'category' | 'colour' | 'decade' | 'tag';
-
-const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
-const COLOUR_OPTIONS = COLOURS.map((value) => ({ value, label: COLOUR_LABELS[value], colour: value }));
 
 interface ArchiveFilterProps {
   filters: ArchiveFilters;
   onFiltersChange: (filters: ArchiveFilters) => void;
 }
 
-function hasActiveFilters(filters: ArchiveFilters): boolean {
-  return Object.values(filters).some((values) => values.length > 0);
-}
-
 /** The empty state of a filtered list, or `undefined` without filters. */
 export function getFilteredEmptyState({ filters, onFiltersChange }: ArchiveFilterProps): StatusViewProps | undefined {
   if (!hasActiveFilters(filters)) return undefined;
-  return {
-    icon: 'funnel-outline',
-    title: 'No pieces match',
-    message: 'Nothing in the archive fits all of these filters yet.',
-    action: { label: 'Clear filters', onPress: () => onFiltersChange({}) },
-  };
+  return createNoMatchesState('Nothing in the archive fits all of these filters yet.', () => onFiltersChange({}));
 }
 
 export function ArchiveFilterChips({

@@ -1,13 +1,12 @@
 import type { ArchiveEntry } from '@hemlore/contract';
 import { memo } from 'react';
 import { PieceCard } from '../../../components/PieceCard';
+import { STATUS_BADGES } from '../../../components/statusBadges';
 import { joinDetails } from '../../format/labels';
 import { EntryCaption } from './EntryCaption';
 import { formatContributor, formatTags } from './entryLabels';
 import { useOpenEntry } from './useOpenEntry';
 import { WishlistButton } from './WishlistButton';
-
-const HIDDEN_BADGE = { badgeLabel: 'Hidden', badgeIcon: 'eye-off-outline', badgeColour: 'warning' } as const;
 
 interface EntryCardProps {
   entry: ArchiveEntry;
@@ -27,8 +26,7 @@ export const EntryCard = memo(function EntryCard({ entry, badgeLabel, footnote }
       caption={<EntryCaption entry={entry} footnote={footnote} />}
       photoUrl={entry.thumbnailUrl}
       thumbhash={entry.thumbhash}
-      badgeLabel={badgeLabel ?? entry.yearOrSeason}
-      {...(entry.status === 'hidden' && HIDDEN_BADGE)}
+      badge={entry.status === 'hidden' ? STATUS_BADGES.hidden : { label: badgeLabel ?? entry.yearOrSeason }}
       action={<WishlistButton entry={entry} />}
       onPress={useOpenEntry(entry)}
     />

@@ -15,6 +15,7 @@ import { useAccount } from '../../auth/useAccount';
 import { formatDate } from '../../format/dates';
 import { joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
+import { openProfile } from '../../navigation/memberNavigation';
 import { useRefreshOnNotFound } from '../../query/useRefreshOnNotFound';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
@@ -52,7 +53,6 @@ function EntryHeading({ entry }: { entry: ArchiveEntry }) {
 }
 
 function ContributorRow({ entry }: { entry: ArchiveEntry }) {
-  const router = useRouter();
   const { contributor } = entry;
   const date = formatDate(entry.createdAt);
   if (!contributor) return <ListRow icon="person-outline" title={formatContributor(entry)} subtitle={date} />;
@@ -61,7 +61,7 @@ function ContributorRow({ entry }: { entry: ArchiveEntry }) {
       leading={<Avatar name={contributor.displayName} url={contributor.avatarUrl} />}
       title={contributor.displayName}
       subtitle={joinDetails(formatContributor(entry), date)}
-      onPress={() => router.push(`/members/${contributor.handle}`)}
+      onPress={() => openProfile(contributor.handle)}
     />
   );
 }

@@ -2,7 +2,6 @@ import type { MakerKind } from '@hemlore/contract';
 import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
 import { AutofillFields } from '../autofill/AutofillFields';
 import { CategoryField, ColoursField } from '../pieceForm/ChoiceFields';
 import type { GarmentFormValues } from '../pieceForm/garmentForm';
@@ -24,22 +23,22 @@ export function EntryForm(options: EntryFormOptions) {
   const { form, submitForm } = useEntryForm(options);
   const { data: facets } = useArchiveFacets();
   const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
-  const saveError = form.formState.errors.root?.message;
   const isEditing = options.entry !== undefined;
-
-  const footer = (
-    <>
-      {saveError !== undefined && <Notice tone="error" message={saveError} />}
-      <Button label={isEditing ? 'Save' : 'Publish'} size="large" disabled={isPreparingPhoto} onPress={submitForm} />
-    </>
-  );
 
   return (
     <FormProvider {...form}>
       <GarmentFormScreen
         title={isEditing ? 'Edit entry' : 'Contribute entry'}
         subtitle="Every member can see it, photo included"
-        footer={footer}
+        error={form.formState.errors.root?.message}
+        footer={
+          <Button
+            label={isEditing ? 'Save' : 'Publish'}
+            size="large"
+            disabled={isPreparingPhoto}
+            onPress={submitForm}
+          />
+        }
       >
         <AutofillFields onPreparingChange={setIsPreparingPhoto}>
           <GarmentTextField name="name" placeholder="Such as silk slip dress" />

@@ -1,10 +1,11 @@
 import type { ArchiveEntry, MakerKind } from '@hemlore/contract';
 import { View } from 'react-native';
+import { STATUS_BADGES } from '../../../components/statusBadges';
 import { Badge } from '../../../components/ui/Badge';
 import { Photo } from '../../../components/ui/Photo';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { Typography } from '../../../components/ui/Typography';
-import { joinDetails } from '../../format/labels';
+import { joinAccessibleName, joinDetails } from '../../format/labels';
 import { layout } from '../../styles/layout';
 import { BORDER_WIDTH, MIN_TOUCH_TARGET, PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -37,15 +38,13 @@ export function TimelineRow({ item: entry, heading, kind }: GroupedItem<ArchiveE
       )}
       <View style={styles.content}>
         <PressableScale
-          aria-label={[entry.name, relatedMakerName, entry.yearOrSeason, isHidden && 'Hidden']
-            .filter(Boolean)
-            .join(', ')}
+          aria-label={joinAccessibleName(entry.name, relatedMakerName, entry.yearOrSeason, isHidden && 'Hidden')}
           style={styles.entry}
           onPress={openEntry}
         >
           <Photo url={entry.thumbnailUrl} thumbhash={entry.thumbhash} style={styles.photo} />
           <View style={[layout.fill, styles.caption]}>
-            {isHidden && <Badge label="Hidden" icon="eye-off-outline" colour="warning" variant="tonal" />}
+            {isHidden && <Badge {...STATUS_BADGES.hidden} variant="tonal" />}
             {entry.yearOrSeason !== null && entry.yearOrSeason !== entry.year?.toString() && (
               <Typography variant="label" colour="accent">
                 {entry.yearOrSeason}

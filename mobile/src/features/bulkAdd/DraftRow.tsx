@@ -7,7 +7,7 @@ import { PressableScale } from '../../../components/ui/PressableScale';
 import { SelectionMark } from '../../../components/ui/SelectionMark';
 import { Surface } from '../../../components/ui/Surface';
 import { Typography } from '../../../components/ui/Typography';
-import { joinDetails, SEASON_LABELS, VISIBILITY_LABELS } from '../../format/labels';
+import { joinAccessibleName, joinDetails, SEASON_LABELS, VISIBILITY_LABELS } from '../../format/labels';
 import { useAppDispatch } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
@@ -71,9 +71,7 @@ export const DraftRow = memo(function DraftRow({ draft, position, isSelected, on
         </PressableScale>
         <View style={styles.controls}>
           <PressableScale
-            aria-label={[`Edit draft ${position}`, name, details, isSuggested && 'suggested']
-              .filter(Boolean)
-              .join(', ')}
+            aria-label={joinAccessibleName(`Edit draft ${position}`, name, details, isSuggested && 'suggested')}
             style={styles.summary}
             onPress={() => openDraftEditor([id])}
           >

@@ -6,7 +6,6 @@ import { Button } from '../../../components/ui/Button';
 import { ChoiceChips } from '../../../components/ui/ChoiceChips';
 import { Field } from '../../../components/ui/Field';
 import { FormScreen } from '../../../components/ui/FormScreen';
-import { Notice } from '../../../components/ui/Notice';
 import { Photo } from '../../../components/ui/Photo';
 import { VISIBILITY_LABELS } from '../../format/labels';
 import { useAppSelector } from '../../store/hooks';
@@ -34,22 +33,15 @@ function DraftForm({ drafts }: { drafts: PieceDraft[] }) {
   const { value: visibility, onChange: setVisibility } = useController({ control, name: 'visibility' }).field;
   const { value: inRotation, onChange: setInRotation } = useController({ control, name: 'inRotation' }).field;
   const singleDraft = drafts.length === 1 ? drafts[0] : undefined;
-  const formError = form.formState.errors.root?.message;
 
   return (
     <FormProvider {...form}>
       <FormScreen
         title={singleDraft ? 'Edit draft' : `Edit ${drafts.length} drafts`}
         subtitle={singleDraft ? undefined : 'Only what you change is applied'}
+        error={form.formState.errors.root?.message}
         footer={
-          <>
-            {formError !== undefined && <Notice tone="error" message={formError} />}
-            <Button
-              label={singleDraft ? 'Done' : `Apply to ${drafts.length} drafts`}
-              size="large"
-              onPress={submitForm}
-            />
-          </>
+          <Button label={singleDraft ? 'Done' : `Apply to ${drafts.length} drafts`} size="large" onPress={submitForm} />
         }
       >
         <View style={styles.previews}>

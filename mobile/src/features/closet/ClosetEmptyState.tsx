@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { createNoMatchesState } from '../../../components/filters';
 import { StatusView } from '../../../components/ui/StatusView';
 import { BulkAddButton } from '../bulkAdd/BulkAddButton';
 import type { PieceFilters } from './pieceFilters';
@@ -26,10 +27,7 @@ export function ClosetEmptyState({ hasPieces, isFiltered, onFiltersChange }: Clo
   }
   return isFiltered ? (
     <StatusView
-      icon="funnel-outline"
-      title="No pieces match"
-      message="Nothing in your closet fits all of these filters."
-      action={{ label: 'Clear filters', onPress: () => onFiltersChange({}) }}
+      {...createNoMatchesState('Nothing in your closet fits all of these filters.', () => onFiltersChange({}))}
     />
   ) : (
     <StatusView

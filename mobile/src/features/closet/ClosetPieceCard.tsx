@@ -1,21 +1,19 @@
-import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
-import { PieceCard } from '../../../components/PieceCard';
-import { CATEGORY_LABELS, joinDetails, LIFECYCLE_STATUS_LABELS } from '../../format/labels';
+import { PieceCard, type PieceCardProps } from '../../../components/PieceCard';
+import { STATUS_BADGES } from '../../../components/statusBadges';
+import type { BadgeProps } from '../../../components/ui/Badge';
+import { CATEGORY_LABELS, joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
 import type { ClosetPiece } from '../../sync/closetTypes';
 
-type CardProps = ComponentProps<typeof PieceCard>;
-
-interface ClosetPieceCardProps extends Pick<CardProps, 'onPress' | 'onLongPress' | 'isSelected'> {
+interface ClosetPieceCardProps extends Pick<PieceCardProps, 'onPress' | 'onLongPress' | 'isSelected'> {
   piece: ClosetPiece;
 }
 
-function getBadgeProps(piece: ClosetPiece): Pick<CardProps, 'badgeLabel' | 'badgeIcon' | 'badgeColour'> {
-  if (piece.syncState === 'failed') return { badgeLabel: 'Failed', badgeIcon: 'alert-circle', badgeColour: 'error' };
-  if (piece.syncState === 'pending') return { badgeLabel: 'Pending', badgeIcon: 'cloud-upload-outline' };
-  if (piece.isHidden) return { badgeLabel: 'Hidden', badgeIcon: 'eye-off-outline', badgeColour: 'warning' };
-  return piece.lifecycleStatus === 'active' ? {} : { badgeLabel: LIFECYCLE_STATUS_LABELS[piece.lifecycleStatus] };
+function getStatusBadge({ syncState, isHidden, lifecycleStatus }: ClosetPiece): BadgeProps | undefined {
+  if (syncState !== 'synced') return STATUS_BADGES[syncState];
+  if (isHidden) return STATUS_BADGES.hidden;
+  return lifecycleStatus === 'active' ? undefined : STATUS_BADGES[lifecycleStatus];
 }
 
 export function ClosetPieceCard({ piece, ...cardProps }: ClosetPieceCardProps) {
@@ -32,7 +30,7 @@ export function ClosetPieceCard({ piece, ...cardProps }: ClosetPieceCardProps) {
       thumbhash={piece.thumbhash}
       isPrivate={piece.visibility === 'private'}
       isInRotation={piece.inRotation}
-      {...getBadgeProps(piece)}
+      badge={getStatusBadge(piece)}
       {...cardProps}
     />
   );

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ClosetLoadState } from '../../../components/ClosetLoadState';
+import { hasActiveFilters } from '../../../components/filters';
 import { GridSkeleton } from '../../../components/GridSkeleton';
 import { RecyclingList } from '../../../components/RecyclingList';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
@@ -17,7 +18,7 @@ import { ClosetFilterChips } from './ClosetFilterChips';
 import { ClosetHeader } from './ClosetHeader';
 import { ClosetPieceCard } from './ClosetPieceCard';
 import { ClosetShortcuts } from './ClosetShortcuts';
-import { filterPieces, listActiveGroups } from './pieceFilters';
+import { filterPieces } from './pieceFilters';
 import { sortPieces } from './pieceSorts';
 import { ResultSummary } from './ResultSummary';
 import { SelectionBar } from './selection/SelectionBar';
@@ -33,7 +34,7 @@ export function ClosetScreen({ queryParameter }: { queryParameter?: string }) {
   const deferredPieces = useDeferredValue(latestPieces);
   const pieces = deferredPieces.length > 0 ? deferredPieces : latestPieces;
   const { filters, sort, requestId, setFilters, setSort } = useClosetQuery(queryParameter);
-  const isFiltered = listActiveGroups(filters).length > 0;
+  const isFiltered = hasActiveFilters(filters);
 
   const pieceCount = useMemo(() => filterPieces(pieces, {}, today).length, [pieces, today]);
   const sortedPieces = useMemo(() => sortPieces(pieces, sort), [pieces, sort]);

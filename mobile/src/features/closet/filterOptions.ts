@@ -1,12 +1,6 @@
-import { COLOURS } from '@hemlore/contract';
+import { CATEGORY_OPTIONS, COLOUR_OPTIONS, createOptions, SEASON_OPTIONS } from '../../../components/filters';
 import type { SelectOption } from '../../../components/ui/OptionsSheet';
-import {
-  CATEGORY_LABELS,
-  COLOUR_LABELS,
-  LIFECYCLE_STATUS_LABELS,
-  SEASON_LABELS,
-  VISIBILITY_LABELS,
-} from '../../format/labels';
+import { LIFECYCLE_STATUS_LABELS, VISIBILITY_LABELS } from '../../format/labels';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { getClosetVocabulary } from './closetVocabulary';
 import { countFilterValues, getMakerKey, type FilterGroup, type PieceFilters, type WearPeriod } from './pieceFilters';
@@ -14,10 +8,6 @@ import type { PieceSort } from './pieceSorts';
 
 /** The groups whose chip opens a sheet of options. */
 export type OptionGroup = Exclude<FilterGroup, 'rotation'>;
-
-export function createOptions<Value extends string>(labels: Record<Value, string>): SelectOption<Value>[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
-}
 
 export const SORT_OPTIONS = createOptions<PieceSort>({
   newest: 'Newest',
@@ -39,9 +29,9 @@ export const FILTER_GROUP_LABELS: Record<FilterGroup, string> = {
 };
 
 const FIXED_OPTIONS: Record<Exclude<OptionGroup, 'tag' | 'brand'>, SelectOption<string>[]> = {
-  category: createOptions(CATEGORY_LABELS),
-  colour: COLOURS.map((colour) => ({ value: colour, label: COLOUR_LABELS[colour], colour })),
-  season: createOptions(SEASON_LABELS),
+  category: CATEGORY_OPTIONS,
+  colour: COLOUR_OPTIONS,
+  season: SEASON_OPTIONS,
   wear: createOptions<WearPeriod>({
     last30Days: 'Worn in the last 30 days',
     last90Days: 'Worn in the last 90 days',

@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { Chip } from '../../../components/ui/Chip';
+import { ChoiceChips } from '../../../components/ui/ChoiceChips';
 import { Field } from '../../../components/ui/Field';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { Sheet } from '../../../components/ui/Sheet';
@@ -55,17 +55,12 @@ function ReportFormSheet({ target, isVisible, onClose }: ReportFormSheetProps) {
           Only moderators see your report and who sent it.
         </Typography>
         <Field label="Reason" role="radiogroup" error={reasonState.error?.message}>
-          <View style={layout.wrap}>
-            {REPORT_REASONS.map((reason) => (
-              <Chip
-                key={reason}
-                role="radio"
-                label={REPORT_REASON_LABELS[reason]}
-                isSelected={reasonField.value === reason}
-                onPress={() => reasonField.onChange(reason)}
-              />
-            ))}
-          </View>
+          <ChoiceChips
+            options={REPORT_REASONS}
+            labels={REPORT_REASON_LABELS}
+            selected={reasonField.value}
+            onToggle={reasonField.onChange}
+          />
         </Field>
         <FormTextField
           control={control}

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutfitPreview } from '../../../components/OutfitPreview';
-import { Badge } from '../../../components/ui/Badge';
+import { STATUS_BADGES } from '../../../components/statusBadges';
+import { Badge, type BadgeProps } from '../../../components/ui/Badge';
 import { IconButton } from '../../../components/ui/IconButton';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { formatRelativeDay } from '../../format/dates';
-import { joinDetails } from '../../format/labels';
+import { joinAccessibleName, joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
@@ -14,12 +14,12 @@ import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
 import { findVisibilityRestriction, isOutfitComplete, summarizeOutfitWears } from './outfitRules';
 import { useOutfitPieces } from './useOutfitPieces';
 
-function getStatusBadge(outfit: ClosetOutfit, pieces: ClosetPiece[]): ComponentProps<typeof Badge> | undefined {
-  if (outfit.syncState === 'failed') return { label: 'Failed', icon: 'alert-circle', colour: 'error' };
+function getStatusBadge(outfit: ClosetOutfit, pieces: ClosetPiece[]): BadgeProps | undefined {
+  if (outfit.syncState === 'failed') return STATUS_BADGES.failed;
   if (!isOutfitComplete(pieces)) return { label: 'Needs another piece', icon: 'add-circle-outline', colour: 'warning' };
-  if (outfit.syncState === 'pending') return { label: 'Pending', icon: 'cloud-upload-outline' };
+  if (outfit.syncState === 'pending') return STATUS_BADGES.pending;
   if (outfit.visibility === 'public' && findVisibilityRestriction(pieces)) {
-    return { label: 'Not on your profile', icon: 'eye-off-outline', colour: 'warning' };
+    return { ...STATUS_BADGES.hidden, label: 'Not on your profile' };
   }
   return undefined;
 }
@@ -42,7 +42,7 @@ export function OutfitCard({ outfit, onOpenMenu }: OutfitCardProps) {
   return (
     <View>
       <PressableScale
-        aria-label={[outfit.name, details, badge?.label, isPrivate && 'private'].filter(Boolean).join(', ')}
+        aria-label={joinAccessibleName(outfit.name, details, badge?.label, isPrivate && 'private')}
         onPress={() => router.push(`/outfits/${outfit.id}`)}
       >
         <OutfitPreview pieces={pieces} name={outfit.name} details={details} captionStyle={styles.caption}>

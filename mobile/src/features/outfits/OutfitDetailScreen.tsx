@@ -11,12 +11,12 @@ import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { StatRow } from '../../../components/ui/StatRow';
 import { Typography } from '../../../components/ui/Typography';
 import { useRunAction } from '../../../components/ui/useRunAction';
-import { formatRelativeDay } from '../../format/dates';
-import { capitalizeText, joinDetails } from '../../format/labels';
+import { joinDetails } from '../../format/labels';
 import { useGoBack } from '../../navigation/useGoBack';
 import { spacing } from '../../styles/tokens';
 import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions, useOutfit } from '../../sync/useCloset';
+import { listWearStats } from '../closet/wears';
 import { OutfitMenu } from './OutfitMenu';
 import { OutfitPieceList } from './OutfitPieceList';
 import { isOutfitComplete, summarizeOutfitWears } from './outfitRules';
@@ -47,7 +47,6 @@ function OutfitDetails({ outfit }: { outfit: ClosetOutfit }) {
   const pieces = useOutfitPieces(outfit.pieceIds);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const isComplete = isOutfitComplete(pieces);
-  const { wearCount, lastWornAt } = summarizeOutfitWears(pieces);
   const overline = joinDetails(outfit.occasion, outfit.mood);
   const openBuilder = () => router.push(`/outfits/${outfit.id}/edit`);
 
@@ -84,14 +83,7 @@ function OutfitDetails({ outfit }: { outfit: ClosetOutfit }) {
         </Typography>
         {outfit.rationale !== '' && <Typography colour="textSubtle">{outfit.rationale}</Typography>}
       </View>
-      {isComplete && (
-        <StatRow
-          stats={[
-            { label: wearCount === 1 ? 'Wear' : 'Wears', value: wearCount },
-            { label: 'Last worn', value: lastWornAt ? capitalizeText(formatRelativeDay(lastWornAt)) : 'Never' },
-          ]}
-        />
-      )}
+      {isComplete && <StatRow stats={listWearStats(summarizeOutfitWears(pieces))} />}
       <OutfitVisibility
         visibility={outfit.visibility}
         pieces={pieces}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PieceTitle } from '../../../components/PieceTitle';
+import { STATUS_BADGES } from '../../../components/statusBadges';
 import { SyncFailureNotice } from '../../../components/sync/SyncFailureNotice';
 import { Badge } from '../../../components/ui/Badge';
 import { Deferred } from '../../../components/ui/Deferred';
@@ -23,7 +24,7 @@ export function PieceDetails({ piece }: { piece: ClosetPiece }) {
     <>
       {piece.syncState === 'pending' && (
         <View style={styles.pendingBadge}>
-          <Badge label="Pending" icon="cloud-upload-outline" />
+          <Badge {...STATUS_BADGES.pending} />
         </View>
       )}
       <SyncFailureNotice recordId={id} />

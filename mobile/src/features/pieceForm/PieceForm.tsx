@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
 import { Deferred } from '../../../components/ui/Deferred';
-import { Notice } from '../../../components/ui/Notice';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { AutofillFields } from '../autofill/AutofillFields';
 import { useClosetVocabulary } from '../closet/useClosetVocabulary';
@@ -24,7 +23,6 @@ function ClosetTagsField() {
 export function PieceForm({ piece }: { piece?: ClosetPiece }) {
   const { form, submitForm } = usePieceForm(piece);
   const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
-  const saveError = form.formState.errors.root?.message;
 
   const bulkAddButton = (
     <Button
@@ -35,16 +33,15 @@ export function PieceForm({ piece }: { piece?: ClosetPiece }) {
       onPress={() => router.replace('/pieces/bulk-add')}
     />
   );
-  const footer = (
-    <>
-      {saveError !== undefined && <Notice tone="error" message={saveError} />}
-      <Button label="Save" size="large" disabled={isPreparingPhoto} onPress={submitForm} />
-    </>
-  );
 
   return (
     <FormProvider {...form}>
-      <GarmentFormScreen title={piece ? 'Edit piece' : 'Add piece'} actions={!piece && bulkAddButton} footer={footer}>
+      <GarmentFormScreen
+        title={piece ? 'Edit piece' : 'Add piece'}
+        actions={!piece && bulkAddButton}
+        error={form.formState.errors.root?.message}
+        footer={<Button label="Save" size="large" disabled={isPreparingPhoto} onPress={submitForm} />}
+      >
         <AutofillFields storedPhotoKey={piece?.photoKey} onPreparingChange={setIsPreparingPhoto}>
           <GarmentTextField name="name" />
           <CategoryField />

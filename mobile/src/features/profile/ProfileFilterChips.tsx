@@ -1,17 +1,11 @@
-import {
-  CATEGORIES,
-  COLOURS,
-  endpoints,
-  SEASONS,
-  type ProfileFacet,
-  type ProfilePieceFilters,
-} from '@hemlore/contract';
+import { endpoints, type ProfileFacet, type ProfilePieceFilters } from '@hemlore/contract';
 import { useQuery } from '@tanstack/react-query';
+import { CATEGORY_OPTIONS, COLOUR_OPTIONS, SEASON_OPTIONS } from '../../../components/filters';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { FilterChip } from '../../../components/ui/FilterChip';
+import type { SelectOption } from '../../../components/ui/OptionsSheet';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useApi } from '../../api/useApi';
-import { CATEGORY_LABELS, COLOUR_LABELS, SEASON_LABELS } from '../../format/labels';
 import { queryKeys } from '../../query/queryKeys';
 
 interface ProfileFilterChipsProps {
@@ -27,18 +21,14 @@ export function ProfileFilterChips({ handle, filters, onChange }: ProfileFilterC
     queryFn: ({ signal }) => api.request(endpoints.listProfileFacets, { params: { handle } }, { signal }),
   });
   const facets = data?.items ?? [];
-  const tags = facets.filter((facet) => facet.field === 'tag').map((facet) => facet.value);
+  const tagOptions = facets.filter(({ field }) => field === 'tag').map(({ value }) => ({ value, label: value }));
   const unavailableMessage = error ? getErrorMessage(error) : 'Loading…';
 
-  /** Offers those of `values` that at least one public piece has. */
-  function createChipProps<Value extends string>(
-    field: ProfileFacet['field'],
-    values: readonly Value[],
-    describeValue: (value: Value) => { label: string },
-  ) {
-    const options = values.flatMap((value) => {
-      const count = facets.find((facet) => facet.field === field && facet.value === value)?.pieceCount;
-      return count ? [{ value, count, ...describeValue(value) }] : [];
+  /** Offers those of `allOptions` that at least one public piece has. */
+  function getChipProps(field: ProfileFacet['field'], allOptions: SelectOption[]) {
+    const options = allOptions.flatMap((option) => {
+      const count = facets.find((facet) => facet.field === field && facet.value === option.value)?.pieceCount;
+      return count ? [{ ...option, count }] : [];
     });
     return {
       options,
@@ -50,19 +40,10 @@ export function ProfileFilterChips({ handle, filters, onChange }: ProfileFilterC
 
   return (
     <ChipRow>
-      <FilterChip
-        label="Category"
-        {...createChipProps('category', CATEGORIES, (category) => ({ label: CATEGORY_LABELS[category] }))}
-      />
-      <FilterChip
-        label="Colour"
-        {...createChipProps('colour', COLOURS, (colour) => ({ label: COLOUR_LABELS[colour], colour }))}
-      />
-      <FilterChip label="Tag" {...createChipProps('tag', tags, (tag) => ({ label: tag }))} />
-      <FilterChip
-        label="Season"
-        {...createChipProps('season', SEASONS, (season) => ({ label: SEASON_LABELS[season] }))}
-      />
+      <FilterChip label="Category" {...getChipProps('category', CATEGORY_OPTIONS)} />
+      <FilterChip label="Colour" {...getChipProps('colour', COLOUR_OPTIONS)} />
+      <FilterChip label="Tag" {...getChipProps('tag', tagOptions)} />
+      <FilterChip label="Season" {...getChipProps('season', SEASON_OPTIONS)} />
     </ChipRow>
   );
 }

@@ -2,6 +2,7 @@ import type { Profile, ProfilePieceFilters } from '@hemlore/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createNoMatchesState, hasActiveFilters } from '../../../components/filters';
 import { useGridColumnCount } from '../../../components/gridLayout';
 import { GridSkeleton } from '../../../components/GridSkeleton';
 import { PagedList } from '../../../components/PagedList';
@@ -68,7 +69,7 @@ export function ProfileView({ handle, mode, fallbackProfile, renderActions }: Pr
   useRefetchOnFocus(queryKey);
   useRefreshOnNotFound(error);
 
-  const isFiltered = tab === 'pieces' && Object.values(filters).some((values) => values.length > 0);
+  const isFiltered = tab === 'pieces' && hasActiveFilters(filters);
   const items = mode === 'preview' ? contentQuery.items.filter((item) => !isHiddenEntry(item)) : contentQuery.items;
 
   return (
@@ -107,12 +108,7 @@ export function ProfileView({ handle, mode, fallbackProfile, renderActions }: Pr
           }
           empty={
             isFiltered ? (
-              {
-                icon: 'funnel-outline',
-                title: 'No pieces match',
-                message: 'Try fewer filters.',
-                action: { label: 'Clear filters', onPress: () => setFilters({}) },
-              }
+              createNoMatchesState('Nothing in this closet fits all of these filters.', () => setFilters({}))
             ) : (
               <ProfileEmptyState tab={tab} isOwnerView={mode === 'owner'} />
             )

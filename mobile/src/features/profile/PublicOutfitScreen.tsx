@@ -2,8 +2,8 @@ import { endpoints, type PublicOutfit } from '@hemlore/contract';
 import { View } from 'react-native';
 import { CommunityRecordStatusScreen } from '../../../components/CommunityRecordStatusScreen';
 import { OutfitCollage } from '../../../components/OutfitCollage';
+import { PieceThumbnail } from '../../../components/PieceThumbnail';
 import { ListRow } from '../../../components/ui/ListRow';
-import { Photo } from '../../../components/ui/Photo';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
 import type { ApiClient } from '../../api/apiClient';
@@ -11,8 +11,6 @@ import { useApi } from '../../api/useApi';
 import { CATEGORY_LABELS, joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
 import { openPublicPiece } from '../../navigation/memberNavigation';
-import { PHOTO_ASPECT_RATIO } from '../../styles/tokens';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MemberMenuButton } from '../social/MemberMenuButton';
 import { OwnerCard } from './OwnerCard';
 import { usePublicItem } from './usePublicItem';
@@ -27,7 +25,6 @@ async function fetchPublicOutfit(api: ApiClient, outfitId: string, signal: Abort
 
 export function PublicOutfitScreen({ handle, outfitId }: { handle: string; outfitId: string }) {
   const api = useApi();
-  const styles = useStyles();
   const {
     item: outfit,
     owner,
@@ -49,7 +46,7 @@ export function PublicOutfitScreen({ handle, outfitId }: { handle: string; outfi
         {outfit.pieces.map((piece) => (
           <ListRow
             key={piece.id}
-            leading={<Photo url={piece.thumbnailUrl} thumbhash={piece.thumbhash} style={styles.thumbnail} />}
+            leading={<PieceThumbnail piece={piece} />}
             title={piece.name}
             subtitle={joinDetails(piece.brand, CATEGORY_LABELS[piece.category])}
             onPress={() => openPublicPiece(handle, piece.id)}
@@ -60,7 +57,3 @@ export function PublicOutfitScreen({ handle, outfitId }: { handle: string; outfi
     </ScrollScreen>
   );
 }
-
-const useStyles = createThemedStyles((theme) => ({
-  thumbnail: { width: 42, aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: theme.radii.sm },
-}));

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Button, type ButtonAction } from '../../../components/ui/Button';
 import { FormScreen } from '../../../components/ui/FormScreen';
 import { FormTextField } from '../../../components/ui/FormTextField';
-import { Notice } from '../../../components/ui/Notice';
 import type { ScreenHeaderProps } from '../../../components/ui/ScreenHeader';
 import { AvatarField } from './AvatarField';
 import { HandleField } from './HandleField';
@@ -20,12 +19,8 @@ export function ProfileFormScreen({ form, submitAction, children, ...headerProps
   return (
     <FormScreen
       {...headerProps}
-      footer={
-        <>
-          {form.saveErrorMessage ? <Notice tone="error" message={form.saveErrorMessage} /> : null}
-          <Button {...submitAction} size="large" disabled={form.avatarPicker.isPreparing} />
-        </>
-      }
+      error={form.saveErrorMessage}
+      footer={<Button {...submitAction} size="large" disabled={form.avatarPicker.isPreparing} />}
     >
       <AvatarField form={form} />
       <FormTextField

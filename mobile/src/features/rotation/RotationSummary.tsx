@@ -3,14 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Surface } from '../../../components/ui/Surface';
 import { Typography } from '../../../components/ui/Typography';
-import { CATEGORY_LABELS, CATEGORY_PLURAL_LABELS, joinDetails } from '../../format/labels';
+import { CATEGORY_LABELS, CATEGORY_PLURAL_LABELS, joinDetails, NO_BREAK_SPACE } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { countCategories, listMissingCategories } from './rotationRules';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export function RotationSummary({ rotation }: { rotation: readonly ClosetPiece[] }) {
   const remainingCount = MAX_ROTATION_SIZE - rotation.length;

@@ -8,7 +8,7 @@ import {
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
 import { createURL, parse } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import type { ApiClient } from '../../api/apiClient';
+import { buildPath, type ApiClient } from '../../api/apiClient';
 
 async function createPkcePair() {
   const codeVerifier = randomUUID() + randomUUID();
@@ -26,7 +26,7 @@ export async function authorizeWithProvider(
   const { codeVerifier, codeChallenge } = await createPkcePair();
   // Android also passes the redirect to the router, so it names the screen that is already open.
   const redirectUri = createURL('sign-in');
-  const startPath = endpoints.startSocialSignIn.path.replace(':provider', provider);
+  const startPath = buildPath(endpoints.startSocialSignIn, { provider });
   const startUrl = `${api.baseUrl}${startPath}?${new URLSearchParams({ redirectUri, codeChallenge })}`;
 
   const browserResult = await openAuthSessionAsync(startUrl, redirectUri);
