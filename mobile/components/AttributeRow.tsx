@@ -1,5 +1,5 @@
 import type { Colour } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { COLOUR_LABELS } from '../src/format/labels';
@@ -20,7 +20,6 @@ interface AttributeRowProps {
 }
 
 export function AttributeRow({ label, value, path, children }: AttributeRowProps) {
-  const router = useRouter();
   const styles = useStyles();
   const content = (
     <View style={[layout.row, styles.row]}>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGoBack } from '../src/navigation/useGoBack';
+import { goBack } from '../src/navigation/goBack';
 import { layout } from '../src/styles/layout';
 import { useDurationMs } from '../src/styles/motion';
 import { BORDER_WIDTH, HEADER_HEIGHT, MAX_CONTENT_WIDTH, PHOTO_ASPECT_RATIO, spacing } from '../src/styles/tokens';
@@ -29,7 +29,6 @@ interface PhotoHeaderScreenProps {
 /** A screen that starts with a large photo. Its header floats over the photo and turns opaque once that scrolls away. */
 export function PhotoHeaderScreen({ title, photo, actions, children }: PhotoHeaderScreenProps) {
   const styles = useStyles();
-  const goBack = useGoBack();
   const contentStyle = useScrollContentStyle(false);
   const transitionDuration = useDurationMs('selection');
   const { width } = useWindowDimensions();

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { SyncFailure } from '../../src/sync/syncStatus';
 import { Sheet } from '../ui/Sheet';
@@ -11,7 +11,6 @@ interface SyncFailureSheetProps {
 }
 
 export function SyncFailureSheet({ failures, isVisible, onClose }: SyncFailureSheetProps) {
-  const router = useRouter();
   const editRoute = useRef<string>(undefined);
 
   function closeForEdit(route: string): void {

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState, type PropsWithChildren } from 'react';
+import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -78,7 +78,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
 
 /** Returns a function that asks the user to confirm, and resolves after the sheet has closed. */
 export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
+  const confirm = use(ConfirmContext);
   if (!confirm) throw new Error('useConfirm requires a ConfirmProvider ancestor');
   return confirm;
 }

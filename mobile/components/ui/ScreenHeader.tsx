@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useGoBack } from '../../src/navigation/useGoBack';
+import { goBack } from '../../src/navigation/goBack';
 import { layout } from '../../src/styles/layout';
 import { HEADER_HEIGHT, spacing } from '../../src/styles/tokens';
 import { IconButton } from './IconButton';
@@ -30,7 +30,6 @@ export function ScreenHeader({
   actions,
   isWide,
 }: ScreenHeaderProps) {
-  const goBack = useGoBack();
   return (
     <View style={[isWide ? layout.gutter : layout.column, styles.header]}>
       {leading !== 'none' && <IconButton {...LEADING_BUTTONS[leading]} onPress={onLeadingPress ?? goBack} />}

@@ -1,7 +1,7 @@
 import {
   createContext,
+  use,
   useCallback,
-  useContext,
   useEffect,
   useId,
   useMemo,
@@ -74,7 +74,7 @@ export function ToastProvider({
 export function ToastOutlet({ isRoot = false }: { isRoot?: boolean }) {
   const outletId = useId();
   const showErrorToast = useErrorToast();
-  const state = useContext(OutletContext);
+  const state = use(OutletContext);
   if (!state) throw new Error('ToastOutlet requires a ToastProvider ancestor');
   const { toast, dismissToast, outletIds, setOutletIds } = state;
 
@@ -96,7 +96,7 @@ export function ToastOutlet({ isRoot = false }: { isRoot?: boolean }) {
 }
 
 export function useToast(): ShowToast {
-  const showToast = useContext(ShowToastContext);
+  const showToast = use(ShowToastContext);
   if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
   return showToast;
 }
@@ -104,7 +104,7 @@ export function useToast(): ShowToast {
 /** Returns a function that shows the user-facing message of `error` as a toast. */
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();
-  const reportError = useContext(ErrorReporterContext);
+  const reportError = use(ErrorReporterContext);
   return useCallback(
     (error) => {
       if (!(error instanceof ApiError)) reportError?.(error);

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef } from 'react';
 import { useConfirm } from '../../components/ui/ConfirmProvider';
-import { useGoBack } from './useGoBack';
+import { goBack } from './goBack';
 
 /**
  * While `isDirty` is true, asks for confirmation before any navigation action removes the screen. Returns a function
@@ -11,7 +11,6 @@ import { useGoBack } from './useGoBack';
 export function useUnsavedChangesGuard(isDirty: boolean): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const goBack = useGoBack();
   const isBypassedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -38,7 +37,7 @@ export function useUnsavedChangesGuard(isDirty: boolean): (navigate?: () => void
     }
     globalThis.navigation.addEventListener('navigate', interceptTraversal);
     return () => globalThis.navigation.removeEventListener('navigate', interceptTraversal);
-  }, [isDirty, goBack, navigation]);
+  }, [isDirty, navigation]);
 
   return useCallback(
     (navigate = goBack) => {
@@ -46,6 +45,6 @@ export function useUnsavedChangesGuard(isDirty: boolean): (navigate?: () => void
       // A save can finish after the user has left; navigating then would pop an unrelated screen.
       if (navigation.isFocused()) navigate();
     },
-    [goBack, navigation],
+    [navigation],
   );
 }

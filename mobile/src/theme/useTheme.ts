@@ -1,8 +1,8 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 import { THEMES, type Theme } from '../styles/themes';
 
 export const ThemeContext = createContext<Theme>(THEMES.light);
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }

@@ -1,5 +1,5 @@
 import type { ArchiveFilters } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '../../../components/PagedList';
@@ -26,7 +26,6 @@ const SECTIONS = [
 ] as const;
 
 export function ArchiveScreen() {
-  const router = useRouter();
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('latest');
   const [filters, setFilters] = useState<ArchiveFilters>({});
   const entries = useArchiveEntries(filters);

@@ -1,5 +1,5 @@
 import type { ArchiveEntry } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { CommunityRecordStatusScreen } from '../../../components/CommunityRecordStatusScreen';
 import { PhotoHeaderScreen } from '../../../components/PhotoHeaderScreen';
@@ -15,7 +15,7 @@ import { useAccount } from '../../auth/useAccount';
 import { formatDate } from '../../format/dates';
 import { joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
-import { openProfile } from '../../navigation/memberNavigation';
+import { openProfile } from '../../navigation/openScreens';
 import { useRefreshOnNotFound } from '../../query/useRefreshOnNotFound';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
@@ -67,7 +67,6 @@ function ContributorRow({ entry }: { entry: ArchiveEntry }) {
 }
 
 export function EntryDetailScreen({ entryId }: { entryId: string }) {
-  const router = useRouter();
   const account = useAccount();
   const { data: entry, error, refetch } = useArchiveEntry(entryId);
   useRefreshOnNotFound(error);

@@ -1,20 +1,18 @@
 import { endpoints, type ArchiveEntry } from '@hemlore/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { useNavigation, useRouter } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useErrorToast, useToast } from '../../../components/ui/ToastProvider';
 import { hasErrorCode } from '../../api/apiError';
 import { useApi } from '../../api/useApi';
-import { useGoBack } from '../../navigation/useGoBack';
+import { goBack } from '../../navigation/goBack';
 import { queryKeys } from '../../query/queryKeys';
 import { useRefreshCloset } from '../../sync/useCloset';
 
 export function EntryOwnerActions({ entry }: { entry: ArchiveEntry }) {
   const api = useApi();
-  const router = useRouter();
   const navigation = useNavigation();
-  const goBack = useGoBack();
   const confirm = useConfirm();
   const queryClient = useQueryClient();
   const refreshCloset = useRefreshCloset();

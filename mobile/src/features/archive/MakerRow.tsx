@@ -1,5 +1,5 @@
 import type { Maker } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Photo } from '../../../components/ui/Photo';
 import { joinDetails } from '../../format/labels';
@@ -14,7 +14,6 @@ interface MakerRowProps {
 }
 
 export function MakerRow({ maker, isSearchResult }: MakerRowProps) {
-  const router = useRouter();
   const styles = useStyles();
   return (
     <ListRow

@@ -1,5 +1,5 @@
 import type { ArchiveEntry, MakerDetail, MakerKind } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../../components/PagedList';
@@ -50,7 +50,6 @@ const screenSkeleton = (
 );
 
 function MakerHeading({ maker }: { maker: MakerDetail }) {
-  const router = useRouter();
   const { label, relatedTitle } = MAKER_KIND_DETAILS[maker.kind];
   return (
     <>
@@ -89,7 +88,6 @@ function MakerHeading({ maker }: { maker: MakerDetail }) {
 
 /** The page of a brand or designer. */
 export function MakerScreen({ kind, name }: { kind: MakerKind; name: string }) {
-  const router = useRouter();
   const makerQuery = useMaker(kind, name);
   const entries = useArchiveEntries({ [kind]: [name], sort: 'year' });
   const [hasHeaderTitle, setHasHeaderTitle] = useState(false);

@@ -1,5 +1,5 @@
 import type { ArchiveEntry } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
@@ -11,7 +11,6 @@ const MAX_RELATED_ENTRY_COUNT = 8;
 
 /** The latest other entries of the same brand. */
 export function RelatedEntries({ entry }: { entry: ArchiveEntry }) {
-  const router = useRouter();
   const { items } = useArchiveEntries({ brand: [entry.brand], limit: MAX_RELATED_ENTRY_COUNT });
   const relatedEntries = items.filter(({ id }) => id !== entry.id);
   if (relatedEntries.length === 0) return null;

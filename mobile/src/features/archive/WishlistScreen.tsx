@@ -1,5 +1,5 @@
 import { endpoints } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/ui/Screen';
@@ -11,7 +11,6 @@ import { renderEntryCard } from './EntryCard';
 
 export function WishlistScreen() {
   const api = useApi();
-  const router = useRouter();
   const wishlist = usePagedQuery({
     queryKey: queryKeys.wishlist,
     fetchPage: ({ cursor, signal }) => api.request(endpoints.listWishlistItems, { query: { cursor } }, { signal }),

@@ -1,7 +1,7 @@
 import { archiveEntryFieldsSchema, endpoints, type ArchiveEntry, type MakerKind } from '@hemlore/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
@@ -24,7 +24,6 @@ export interface EntryFormOptions {
 
 export function useEntryForm({ entry, initialMakers }: EntryFormOptions) {
   const api = useApi();
-  const router = useRouter();
   const queryClient = useQueryClient();
   const showToast = useToast();
   const { createUuid } = usePlatformServices();

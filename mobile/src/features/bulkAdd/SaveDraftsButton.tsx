@@ -7,7 +7,7 @@ import { formatCount } from '../../format/numbers';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { useClosetActions } from '../../sync/useCloset';
-import { useOpenCloset } from '../closet/useOpenCloset';
+import { openCloset } from '../closet/openCloset';
 import { hasSuggestedValues, listNewPieces, type PieceDraft } from './draftRules';
 
 interface SaveDraftsButtonProps {
@@ -19,7 +19,6 @@ interface SaveDraftsButtonProps {
 /** Saves the drafts that have a category, and says how many still need one. */
 export function SaveDraftsButton({ drafts, disabled, onShowDraft }: SaveDraftsButtonProps) {
   const { createPieces } = useClosetActions();
-  const openCloset = useOpenCloset();
   const showToast = useToast();
   const incompleteDrafts = drafts.filter(({ fields }) => !fields.category);
   const [firstIncompleteDraft] = incompleteDrafts;

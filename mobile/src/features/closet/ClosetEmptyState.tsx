@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { createNoMatchesState } from '../../../components/filters';
 import { StatusView } from '../../../components/ui/StatusView';
 import { BulkAddButton } from '../bulkAdd/BulkAddButton';
@@ -11,8 +11,6 @@ interface ClosetEmptyStateProps {
 }
 
 export function ClosetEmptyState({ hasPieces, isFiltered, onFiltersChange }: ClosetEmptyStateProps) {
-  const router = useRouter();
-
   if (!hasPieces) {
     return (
       <StatusView

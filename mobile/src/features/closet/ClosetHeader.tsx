@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
@@ -6,7 +6,6 @@ import { formatCount } from '../../format/numbers';
 import { SearchButton } from '../search/SearchButton';
 
 export const ClosetHeader = memo(function ClosetHeader({ pieceCount }: { pieceCount: number }) {
-  const router = useRouter();
   return (
     <ScreenHeader
       title="My Closet"

@@ -1,5 +1,4 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ClosetLoadState } from '../../../components/ClosetLoadState';
@@ -8,6 +7,7 @@ import { GridSkeleton } from '../../../components/GridSkeleton';
 import { RecyclingList } from '../../../components/RecyclingList';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { Screen } from '../../../components/ui/Screen';
+import { openPiece } from '../../navigation/openScreens';
 import { layout } from '../../styles/layout';
 import { GUTTER, spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
@@ -27,7 +27,6 @@ import { usePieceSelection } from './selection/usePieceSelection';
 import { useClosetQuery } from './useClosetQuery';
 
 export function ClosetScreen({ queryParameter }: { queryParameter?: string }) {
-  const router = useRouter();
   const today = useToday();
   const { pieces: latestPieces, refresh } = usePieces();
   // An edit updates the grid in the background. The first pieces are not deferred, or the empty state would flash.
@@ -47,7 +46,6 @@ export function ClosetScreen({ queryParameter }: { queryParameter?: string }) {
 
   const selection = usePieceSelection(visiblePieces);
   const { isSelecting, selectedIds, togglePiece } = selection;
-  const openPiece = useCallback((id: string) => router.push(`/pieces/${id}`), [router]);
   const renderCard = useCallback(
     (piece: ClosetPiece) => (
       <ClosetPieceCard
@@ -57,7 +55,7 @@ export function ClosetScreen({ queryParameter }: { queryParameter?: string }) {
         onLongPress={togglePiece}
       />
     ),
-    [selectedIds, togglePiece, openPiece],
+    [selectedIds, togglePiece],
   );
 
   const gridHeader = (

@@ -1,5 +1,5 @@
 import { MAX_ROTATION_SIZE } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '../../../components/ui/Icon';
@@ -38,7 +38,6 @@ function ShortcutTile({ icon, label, isHighlighted, onPress }: ShortcutTileProps
 
 export const ClosetShortcuts = memo(function ClosetShortcuts() {
   const styles = useStyles();
-  const router = useRouter();
   const rotation = useRotation();
   const draftCount = useAppSelector((state) => state.bulkAdd.drafts.length);
   const thumbnailCount = Math.ceil(useWindowDimensions().width / WINDOW_WIDTH_PER_THUMBNAIL);

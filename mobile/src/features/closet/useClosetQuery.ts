@@ -21,7 +21,7 @@ function parseClosetQuery(queryParameter: string): ClosetQuery | undefined {
   }
 }
 
-/** Holds the grid's filters and sort. Each new valid `queryParameter` (see `useOpenCloset`) replaces them. */
+/** Holds the grid's filters and sort. Each new valid `queryParameter` (see `openCloset`) replaces them. */
 export function useClosetQuery(queryParameter: string | undefined) {
   const [query, setQuery] = useState(DEFAULT_QUERY);
   const [appliedParameter, setAppliedParameter] = useState<string>();

@@ -1,12 +1,11 @@
 import { CATEGORY_PLURAL_LABELS } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
-import { useOpenCloset } from '../closet/useOpenCloset';
+import { openCloset } from '../closet/openCloset';
 import { BarChart } from './BarChart';
 import { formatShare, type ClosetInsights } from './closetInsights';
 import { InsightSection } from './InsightSection';
 
 export function CategoryChart({ insights: { categories, pieceCount } }: { insights: ClosetInsights }) {
-  const openCloset = useOpenCloset();
   return (
     <InsightSection title="Category mix" summary="What your closet is made of.">
       <BarChart

@@ -9,7 +9,7 @@ import { OVERLAY_COLOURS, SWATCH_COLOURS } from '../../styles/palettes';
 import { BORDER_WIDTH, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
-import { useOpenCloset } from '../closet/useOpenCloset';
+import { openCloset } from '../closet/openCloset';
 import { formatShare, type ClosetInsights } from './closetInsights';
 import { InsightSection } from './InsightSection';
 
@@ -27,7 +27,6 @@ const sumCounts = (entries: ColourCount[]) => sumValues(entries.map(({ count }) 
 function ColourTile({ value: colour, count, isLarge }: ColourCount & { isLarge: boolean }) {
   const styles = useStyles();
   const { isDark } = useTheme();
-  const openCloset = useOpenCloset();
   const backgroundColor = SWATCH_COLOURS[colour];
   const borderColor = colour === (isDark ? 'black' : 'white') ? OVERLAY_COLOURS.swatchOutline : backgroundColor;
   const textStyle = { color: DARK_COLOURS.includes(colour) ? OVERLAY_COLOURS.white : OVERLAY_COLOURS.black };

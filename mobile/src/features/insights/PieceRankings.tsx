@@ -1,19 +1,17 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { PieceTile } from '../../../components/PieceTile';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { useAccount } from '../../auth/useAccount';
 import { formatDate } from '../../format/dates';
 import { formatCount, formatPrice } from '../../format/numbers';
+import { openPiece } from '../../navigation/openScreens';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { useOpenCloset } from '../closet/useOpenCloset';
+import { openCloset } from '../closet/openCloset';
 import { BarChart } from './BarChart';
 import type { ClosetInsights } from './closetInsights';
 import { InsightSection } from './InsightSection';
 
 const NEVER_WORN_PREVIEW_COUNT = 10;
-
-const openPiece = ({ id }: ClosetPiece) => router.push(`/pieces/${id}`);
 
 function PieceCarousel({ items }: { items: { piece: ClosetPiece; caption: string }[] }) {
   if (items.length === 0) return null;
@@ -26,7 +24,7 @@ function PieceCarousel({ items }: { items: { piece: ClosetPiece; caption: string
           label={`${piece.name}, ${caption}`}
           caption={caption}
           style={styles.tile}
-          onPress={() => openPiece(piece)}
+          onPress={() => openPiece(piece.id)}
         />
       ))}
     </ChipRow>
@@ -36,7 +34,6 @@ function PieceCarousel({ items }: { items: { piece: ClosetPiece; caption: string
 export function PieceRankings({ insights }: { insights: ClosetInsights }) {
   const { mostWornPieces, neverWornPieces, lowestCostsPerWear } = insights;
   const { currency } = useAccount();
-  const openCloset = useOpenCloset();
   const hasWears = mostWornPieces.length > 0;
   const neverWornCount = neverWornPieces.length;
 
@@ -69,7 +66,7 @@ export function PieceRankings({ insights }: { insights: ClosetInsights }) {
             value: piece.wearCount,
             valueLabel: formatCount(piece.wearCount, 'wear'),
             piece,
-            onPress: () => openPiece(piece),
+            onPress: () => openPiece(piece.id),
           }))}
         />
       </InsightSection>

@@ -7,7 +7,7 @@ import { formatCount, formatNumber } from '../../format/numbers';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { useOpenCloset } from '../closet/useOpenCloset';
+import { openCloset } from '../closet/openCloset';
 import { formatShare, type ClosetInsights } from './closetInsights';
 import { InsightSection } from './InsightSection';
 
@@ -48,7 +48,6 @@ function ShareRing({ count, totalCount }: { count: number; totalCount: number })
 }
 
 export function WearChart({ insights: { countsByWearPeriod, pieceCount, wearCount } }: { insights: ClosetInsights }) {
-  const openCloset = useOpenCloset();
   const summary =
     wearCount > 0 ? 'The share of your closet that you’ve worn.' : 'Mark pieces as worn to fill these rings.';
   return (

@@ -1,5 +1,5 @@
 import type { ImageMatch } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GridSkeleton } from '../../../components/GridSkeleton';
@@ -30,7 +30,6 @@ function renderMatchCard({ entry, similarityScore, compatiblePieceCount }: Image
 }
 
 function EmptyResults({ source, query }: { source: MatchSource; query: ReturnType<typeof useImageMatches> }) {
-  const router = useRouter();
   const isOnline = useIsOnline();
   const retryMatch = () => query.refetch();
   if (query.data) {

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Photo } from '../../../components/ui/Photo';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { Typography } from '../../../components/ui/Typography';
-import { openProfile, openPublicPiece } from '../../navigation/memberNavigation';
+import { openProfile, openPublicPiece } from '../../navigation/openScreens';
 import { layout } from '../../styles/layout';
 import { PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';

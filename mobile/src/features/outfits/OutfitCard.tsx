@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { OutfitPreview } from '../../../components/OutfitPreview';
 import { STATUS_BADGES } from '../../../components/statusBadges';
@@ -8,6 +7,7 @@ import { PressableScale } from '../../../components/ui/PressableScale';
 import { formatRelativeDay } from '../../format/dates';
 import { joinAccessibleName, joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
+import { openOutfit } from '../../navigation/openScreens';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
 import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
@@ -43,7 +43,7 @@ export function OutfitCard({ outfit, onOpenMenu }: OutfitCardProps) {
     <View>
       <PressableScale
         aria-label={joinAccessibleName(outfit.name, details, badge?.label, isPrivate && 'private')}
-        onPress={() => router.push(`/outfits/${outfit.id}`)}
+        onPress={() => openOutfit(outfit.id)}
       >
         <OutfitPreview pieces={pieces} name={outfit.name} details={details} captionStyle={styles.caption}>
           <View style={styles.badges}>

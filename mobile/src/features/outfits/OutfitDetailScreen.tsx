@@ -12,7 +12,8 @@ import { StatRow } from '../../../components/ui/StatRow';
 import { Typography } from '../../../components/ui/Typography';
 import { useRunAction } from '../../../components/ui/useRunAction';
 import { joinDetails } from '../../format/labels';
-import { useGoBack } from '../../navigation/useGoBack';
+import { goBack } from '../../navigation/goBack';
+import { openPiece } from '../../navigation/openScreens';
 import { spacing } from '../../styles/tokens';
 import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions, useOutfit } from '../../sync/useCloset';
@@ -41,7 +42,6 @@ function WearButton({ pieces }: { pieces: ClosetPiece[] }) {
 }
 
 function OutfitDetails({ outfit }: { outfit: ClosetOutfit }) {
-  const goBack = useGoBack();
   const { updateOutfit } = useClosetActions();
   const runAction = useRunAction();
   const pieces = useOutfitPieces(outfit.pieceIds);
@@ -71,7 +71,7 @@ function OutfitDetails({ outfit }: { outfit: ClosetOutfit }) {
       {!isComplete && (
         <Notice tone="warning" message="Needs another piece. Until it has two, only you can see this outfit." />
       )}
-      <OutfitCollage pieces={pieces} onPiecePress={(pieceId) => router.push(`/pieces/${pieceId}`)} />
+      <OutfitCollage pieces={pieces} onPiecePress={openPiece} />
       <View style={styles.summary}>
         {overline !== '' && (
           <Typography variant="overline" colour="accent">

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { useRunAction } from '../../../components/ui/useRunAction';
+import { openPiece } from '../../navigation/openScreens';
 import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions, usePieces } from '../../sync/useCloset';
 import { OutfitPieceRow } from './OutfitPieceRow';
@@ -37,7 +37,7 @@ export function OutfitPieceList({ outfit, pieces }: { outfit: ClosetOutfit; piec
         <OutfitPieceRow
           key={piece.id}
           piece={piece}
-          onPress={() => router.push(`/pieces/${piece.id}`)}
+          onPress={() => openPiece(piece.id)}
           trailing={
             isOutfitComplete(pieces) && (
               <IconButton

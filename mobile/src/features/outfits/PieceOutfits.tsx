@@ -8,6 +8,7 @@ import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { Typography } from '../../../components/ui/Typography';
 import { joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
+import { openOutfit } from '../../navigation/openScreens';
 import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
 import { useOutfits } from '../../sync/useCloset';
 import { isOutfitComplete } from './outfitRules';
@@ -30,7 +31,7 @@ function OutfitRow({ outfit }: { outfit: ClosetOutfit }) {
           ? joinDetails(formatCount(pieces.length, 'piece'), outfit.occasion)
           : 'Needs another piece'
       }
-      onPress={() => router.push(`/outfits/${outfit.id}`)}
+      onPress={() => openOutfit(outfit.id)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/ui/Chip';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -11,11 +11,10 @@ import { formatPrice } from '../../format/numbers';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { useOpenCloset } from '../closet/useOpenCloset';
+import { openCloset } from '../closet/openCloset';
 
 /** Each chip opens My Closet filtered by its value. */
 function AttributeChips({ piece }: { piece: ClosetPiece }) {
-  const openCloset = useOpenCloset();
   const chips = [
     ...piece.colours.map((value) => ({ group: 'colour', value, label: COLOUR_LABELS[value] })),
     ...piece.season.map((value) => ({ group: 'season', value, label: SEASON_LABELS[value] })),
@@ -37,7 +36,6 @@ function AttributeChips({ piece }: { piece: ClosetPiece }) {
 }
 
 function ArchiveEntryRow({ piece: { archiveEntryId, isContributionQueued } }: { piece: ClosetPiece }) {
-  const router = useRouter();
   if (isContributionQueued) {
     return <ListRow icon="library-outline" title="Going into the archive" subtitle="Published when this piece syncs" />;
   }

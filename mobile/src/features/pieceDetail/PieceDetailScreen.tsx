@@ -1,15 +1,13 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { ClosetRecordStatusScreen } from '../../../components/ClosetRecordStatusScreen';
 import { PhotoHeaderScreen } from '../../../components/PhotoHeaderScreen';
 import { IconButton } from '../../../components/ui/IconButton';
-import { useGoBack } from '../../navigation/useGoBack';
+import { goBack } from '../../navigation/goBack';
 import { usePiece } from '../../sync/useCloset';
 import { usePieceEdits } from '../closet/usePieceEdits';
 import { PieceDetails } from './PieceDetails';
 
 export function PieceDetailScreen({ pieceId }: { pieceId: string }) {
-  const router = useRouter();
-  const goBack = useGoBack();
   const piece = usePiece(pieceId);
   const { confirmDeletion, deletePieces } = usePieceEdits();
   if (!piece) return <ClosetRecordStatusScreen recordType="piece" />;

@@ -3,7 +3,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useApi } from '../../api/useApi';
-import type { FollowDirection } from '../../navigation/memberNavigation';
+import type { FollowDirection } from '../../navigation/openScreens';
 import { queryKeys } from '../../query/queryKeys';
 import { usePagedQuery } from '../../query/usePagedQuery';
 import { MemberRow } from '../social/MemberRow';

@@ -8,7 +8,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useAccount } from '../../auth/useAccount';
-import { openProfile } from '../../navigation/memberNavigation';
+import { openProfile } from '../../navigation/openScreens';
 import { layout } from '../../styles/layout';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetSelector } from '../../sync/useCloset';

@@ -4,7 +4,7 @@ import { Avatar } from '../../../components/ui/Avatar';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { StatRow } from '../../../components/ui/StatRow';
 import { Typography } from '../../../components/ui/Typography';
-import { openFollowList } from '../../navigation/memberNavigation';
+import { openFollowList } from '../../navigation/openScreens';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
 import { useIsTextLarge } from '../../styles/useIsTextLarge';

@@ -10,7 +10,7 @@ import { PieceCard } from '../../../components/PieceCard';
 import { QueryView } from '../../../components/ui/QueryView';
 import { TabStrip } from '../../../components/ui/TabStrip';
 import { CATEGORY_LABELS } from '../../format/labels';
-import { openPublicPiece } from '../../navigation/memberNavigation';
+import { openPublicPiece } from '../../navigation/openScreens';
 import { queryKeys } from '../../query/queryKeys';
 import { useRefetchOnFocus } from '../../query/useRefetchOnFocus';
 import { useRefreshOnNotFound } from '../../query/useRefreshOnNotFound';

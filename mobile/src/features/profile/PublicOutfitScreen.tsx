@@ -10,7 +10,7 @@ import type { ApiClient } from '../../api/apiClient';
 import { useApi } from '../../api/useApi';
 import { CATEGORY_LABELS, joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
-import { openPublicPiece } from '../../navigation/memberNavigation';
+import { openPublicPiece } from '../../navigation/openScreens';
 import { MemberMenuButton } from '../social/MemberMenuButton';
 import { OwnerCard } from './OwnerCard';
 import { usePublicItem } from './usePublicItem';

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -16,7 +16,6 @@ import { VisibilityOptions } from './VisibilityOptions';
 
 /** Saving sets the account's handle, which makes the root navigator open My Closet. */
 export function ProfileSetupScreen() {
-  const router = useRouter();
   const account = useAccount();
   const { signOut } = useSession();
   const form = useProfileForm();

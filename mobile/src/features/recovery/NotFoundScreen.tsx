@@ -1,9 +1,8 @@
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { StatusView } from '../../../components/ui/StatusView';
-import { useGoBack } from '../../navigation/useGoBack';
+import { goBack } from '../../navigation/goBack';
 
 export function NotFoundScreen() {
-  const goBack = useGoBack();
   return (
     <ScrollScreen leading="none">
       <StatusView

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useRouter, type ErrorBoundaryProps } from 'expo-router';
+import { router, type ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { createRetryAction } from '../../../components/ui/createRetryAction';
@@ -10,7 +10,6 @@ import { queryKeys } from '../../query/queryKeys';
 
 /** The fallback of an error boundary. It reports `error` to the crash reporter. */
 export function RecoveryScreen({ error, retry }: ErrorBoundaryProps) {
-  const router = useRouter();
   const queryClient = useQueryClient();
   const { crashReporter } = usePlatformServices();
 

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { Platform, Pressable, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -7,6 +6,7 @@ import { PressableScale } from '../../../components/ui/PressableScale';
 import { Typography } from '../../../components/ui/Typography';
 import { formatRelativeDay } from '../../format/dates';
 import { CATEGORY_LABELS, joinDetails } from '../../format/labels';
+import { openPiece } from '../../navigation/openScreens';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
@@ -25,17 +25,12 @@ interface RotationRowProps {
 
 export function RotationRow({ piece, isDragging, onDragStart, onMenuOpen }: RotationRowProps) {
   const styles = useStyles();
-  const router = useRouter();
   const hasFailed = piece.syncState === 'failed';
   const lastWorn = piece.lastWornAt ? `worn ${formatRelativeDay(piece.lastWornAt)}` : 'unworn';
   const subtitle = hasFailed ? 'Failed to sync' : joinDetails(piece.brand ?? CATEGORY_LABELS[piece.category], lastWorn);
   return (
     <View style={[styles.row, isDragging && styles.draggedRow]}>
-      <PressableScale
-        aria-label={`${piece.name}, ${subtitle}`}
-        style={styles.link}
-        onPress={() => router.push(`/pieces/${piece.id}`)}
-      >
+      <PressableScale aria-label={`${piece.name}, ${subtitle}`} style={styles.link} onPress={() => openPiece(piece.id)}>
         <Photo url={piece.thumbnailUrl} thumbhash={piece.thumbhash} style={styles.photo} />
         <View style={layout.fill}>
           <Typography variant="strong" numberOfLines={1}>

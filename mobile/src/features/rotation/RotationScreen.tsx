@@ -1,5 +1,5 @@
 import { MAX_ROTATION_SIZE } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ClosetLoadState } from '../../../components/ClosetLoadState';
@@ -21,7 +21,6 @@ import { listRotationCandidates } from './rotationRules';
 import { RotationSuggestions } from './RotationSuggestions';
 
 function EmptyRotation({ hasCandidates, onChoose }: { hasCandidates: boolean; onChoose: () => void }) {
-  const router = useRouter();
   const contentStyle = useScrollContentStyle(false);
   const action = hasCandidates
     ? { label: 'Choose pieces', onPress: onChoose }

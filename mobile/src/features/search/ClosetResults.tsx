@@ -1,10 +1,10 @@
 import { searchGarments } from '@hemlore/contract';
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { ClosetLoadState } from '../../../components/ClosetLoadState';
 import { GridSkeleton } from '../../../components/GridSkeleton';
 import { RecyclingList } from '../../../components/RecyclingList';
 import { StatusView } from '../../../components/ui/StatusView';
+import { openPiece } from '../../navigation/openScreens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { usePieces } from '../../sync/useCloset';
 import { ClosetPieceCard } from '../closet/ClosetPieceCard';
@@ -12,7 +12,6 @@ import { CorrectionNote } from './CorrectionNote';
 import { getNoResultsState } from './searchScopes';
 import { useScrollReset } from './useScrollReset';
 
-const openPiece = (pieceId: string) => router.push(`/pieces/${pieceId}`);
 const renderPieceCard = (piece: ClosetPiece) => <ClosetPieceCard piece={piece} onPress={openPiece} />;
 
 /** Searches the closet on the device, which also covers unsynced pieces and works offline. */

@@ -1,8 +1,7 @@
 import type { SearchScope } from '@hemlore/contract';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { IconButton } from '../../../components/ui/IconButton';
 
 export function SearchButton({ scope }: { scope: SearchScope }) {
-  const router = useRouter();
   return <IconButton icon="search" label="Search" onPress={() => router.push(`/search?scope=${scope}`)} />;
 }

@@ -7,7 +7,7 @@ import { OfflineNotice, OfflineStatus } from '../../../components/ui/OfflineStat
 import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { TabStrip } from '../../../components/ui/TabStrip';
-import { useGoBack } from '../../navigation/useGoBack';
+import { goBack } from '../../navigation/goBack';
 import { useAppDispatch } from '../../store/hooks';
 import { searchRecorded } from '../../store/recentSearchesSlice';
 import { layout } from '../../styles/layout';
@@ -28,7 +28,6 @@ const RESULTS_BY_SCOPE = { closet: ClosetResults, archive: ArchiveResults, peopl
 export function SearchScreen({ initialScope, initialText }: { initialScope: SearchScope; initialText: string }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const goBack = useGoBack();
   const isOnline = useIsOnline();
   const [scope, setScope] = useState(initialScope);
   const [text, setText] = useState(initialText);

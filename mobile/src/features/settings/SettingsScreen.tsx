@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Deferred } from '../../../components/ui/Deferred';
@@ -18,7 +18,6 @@ import { ExportRow } from './ExportRow';
 import { ThemePicker } from './ThemePicker';
 
 export function SettingsScreen() {
-  const router = useRouter();
   const account = useAccount();
   const { runAction: signOut } = useAsyncAction(useConfirmedSignOut());
 

@@ -2,7 +2,7 @@ import type { MemberSummary } from '@hemlore/contract';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../components/ui/Avatar';
 import { ListRow } from '../../../components/ui/ListRow';
-import { openProfile } from '../../navigation/memberNavigation';
+import { openProfile } from '../../navigation/openScreens';
 import { useIsTextLarge } from '../../styles/useIsTextLarge';
 
 interface MemberLinkProps {

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useAccount } from '../../auth/useAccount';
-import { useGoBack } from '../../navigation/useGoBack';
+import { goBack } from '../../navigation/goBack';
 import { MemberMenu, type MemberMenuSubject } from './MemberMenu';
 
 /** The header menu of a screen that shows another member's content. Blocking the member leaves the screen. */
 export function MemberMenuButton({ member, content }: MemberMenuSubject) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const goBack = useGoBack();
   if (useAccount().id === member?.id) return null;
 
   return (

@@ -4,7 +4,7 @@ import { Badge } from '../../../components/ui/Badge';
 import { Photo } from '../../../components/ui/Photo';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { formatCount, formatNumber } from '../../format/numbers';
-import { openProfile, openPublicPiece } from '../../navigation/memberNavigation';
+import { openProfile, openPublicPiece } from '../../navigation/openScreens';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';

@@ -3,7 +3,7 @@ import { OutfitPreview } from '../../../components/OutfitPreview';
 import { PressableScale } from '../../../components/ui/PressableScale';
 import { joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
-import { openPublicOutfit } from '../../navigation/memberNavigation';
+import { openPublicOutfit } from '../../navigation/openScreens';
 
 interface PublicOutfitCardProps {
   ownerHandle: string;

@@ -5,7 +5,7 @@ import { PressableScale } from '../../../components/ui/PressableScale';
 import { Surface } from '../../../components/ui/Surface';
 import { Typography } from '../../../components/ui/Typography';
 import { CATEGORY_LABELS } from '../../format/labels';
-import { openPublicPiece } from '../../navigation/memberNavigation';
+import { openPublicPiece } from '../../navigation/openScreens';
 import { PHOTO_ASPECT_RATIO, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 

@@ -1,5 +1,4 @@
 import { MIN_OUTFIT_PIECE_COUNT, selectStylistSource, type StylistBody, type SuggestedOutfit } from '@hemlore/contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { OutfitCollage } from '../../../components/OutfitCollage';
@@ -7,6 +6,7 @@ import { Button } from '../../../components/ui/Button';
 import { Surface } from '../../../components/ui/Surface';
 import { useToast } from '../../../components/ui/ToastProvider';
 import { Typography } from '../../../components/ui/Typography';
+import { openOutfit } from '../../navigation/openScreens';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 import { layout } from '../../styles/layout';
 import type { ClosetPiece } from '../../sync/closetTypes';
@@ -54,7 +54,7 @@ export function SuggestionCard({ suggestion, request }: { suggestion: OutfitSugg
     });
     showToast({
       message: 'Saved to your outfits.',
-      action: { label: 'View', onPress: () => router.push(`/outfits/${outfit.id}`) },
+      action: { label: 'View', onPress: () => openOutfit(outfit.id) },
     });
   }
 

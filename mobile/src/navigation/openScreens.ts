@@ -2,6 +2,14 @@ import { router } from 'expo-router';
 
 export type FollowDirection = 'followers' | 'following';
 
+export function openPiece(pieceId: string): void {
+  router.push(`/pieces/${pieceId}`);
+}
+
+export function openOutfit(outfitId: string): void {
+  router.push(`/outfits/${outfitId}`);
+}
+
 export function openProfile(handle: string): void {
   router.push(`/members/${handle}`);
 }
