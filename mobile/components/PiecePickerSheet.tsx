@@ -7,11 +7,9 @@ import type { ClosetPiece } from '../src/sync/closetTypes';
 import { PiecePickerGrid } from './PiecePickerGrid';
 import { Button } from './ui/Button';
 import { Notice } from './ui/Notice';
-import { Sheet } from './ui/Sheet';
+import { Sheet, type SheetVisibilityProps } from './ui/Sheet';
 
-interface PiecePickerSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface PiecePickerSheetProps extends SheetVisibilityProps {
   title: string;
   pieces: readonly ClosetPiece[];
   /** Receives the ids in the order of selection. */

@@ -12,9 +12,9 @@ import { Typography } from '../ui/Typography';
 interface SyncFailureCardProps {
   failure: SyncFailure;
   title: string;
-  onEdit(route: string): void;
+  onEdit: (route: string) => void;
   /** Called after Discard has removed a record that existed only on this device. */
-  onRecordRemoved?(): void;
+  onRecordRemoved?: () => void;
 }
 
 export function SyncFailureCard({ failure, title, onEdit, onRecordRemoved }: SyncFailureCardProps) {

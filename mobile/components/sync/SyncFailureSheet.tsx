@@ -1,26 +1,24 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { SyncFailure } from '../../src/sync/syncStatus';
-import { Sheet } from '../ui/Sheet';
+import { Sheet, type SheetVisibilityProps } from '../ui/Sheet';
 import { SyncFailureCard } from './SyncFailureCard';
 
-interface SyncFailureSheetProps {
+interface SyncFailureSheetProps extends SheetVisibilityProps {
   failures: SyncFailure[];
-  isVisible: boolean;
-  onClose(): void;
 }
 
 export function SyncFailureSheet({ failures, isVisible, onClose }: SyncFailureSheetProps) {
-  const editRoute = useRef<string>(undefined);
+  const editRouteRef = useRef<string>(undefined);
 
   function closeForEdit(route: string): void {
-    editRoute.current = route;
+    editRouteRef.current = route;
     onClose();
   }
 
   function openEditRoute(): void {
-    if (editRoute.current) router.push(editRoute.current);
-    editRoute.current = undefined;
+    if (editRouteRef.current) router.push(editRouteRef.current);
+    editRouteRef.current = undefined;
   }
 
   return (

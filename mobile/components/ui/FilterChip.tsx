@@ -12,8 +12,8 @@ export function FilterChip<Value extends OptionValue>({
   isMultiple = true,
   ...listProps
 }: FilterChipProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
-  const openSheet = useCallback(() => setIsOpen(true), []);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const openSheet = useCallback(() => setIsSheetVisible(true), []);
   const [firstValue, ...otherValues] = listProps.selectedValues;
   const isActive = firstValue !== undefined;
   const options = isActive ? resolveOptions(listProps.options) : [];
@@ -33,8 +33,8 @@ export function FilterChip<Value extends OptionValue>({
         title={label}
         isMultiple={isMultiple}
         isClearable
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

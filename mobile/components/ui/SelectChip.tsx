@@ -19,8 +19,8 @@ export function SelectChip<Value extends OptionValue>({
   onChange,
   icon,
 }: SelectChipProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
-  const openSheet = useCallback(() => setIsOpen(true), []);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const openSheet = useCallback(() => setIsSheetVisible(true), []);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? label;
   return (
     <>
@@ -36,8 +36,8 @@ export function SelectChip<Value extends OptionValue>({
         options={options}
         selectedValues={[value]}
         onChange={([selectedValue = value]) => onChange(selectedValue)}
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

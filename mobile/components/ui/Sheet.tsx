@@ -16,6 +16,8 @@ const MAX_HEIGHT_FRACTION = 0.88;
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 
+export type SheetVisibilityProps = Pick<DialogControlProps, 'isVisible' | 'onClose'>;
+
 export interface SheetProps extends DialogControlProps {
   title: string;
   children?: ReactNode;

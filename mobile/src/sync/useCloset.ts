@@ -50,6 +50,6 @@ export function useClosetActions(): ClosetActions {
 }
 
 /** Returns a function that sends the queued changes and pulls the server's. It never rejects. */
-export function useRefreshCloset(): () => Promise<void> {
+export function useSyncCloset(): () => Promise<void> {
   return useUserClient().engine.synchronize;
 }

@@ -8,14 +8,14 @@ import { hasErrorCode } from '../../api/apiError';
 import { useApi } from '../../api/useApi';
 import { goBack } from '../../navigation/goBack';
 import { queryKeys } from '../../query/queryKeys';
-import { useRefreshCloset } from '../../sync/useCloset';
+import { useSyncCloset } from '../../sync/useCloset';
 
 export function EntryOwnerActions({ entry }: { entry: ArchiveEntry }) {
   const api = useApi();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const queryClient = useQueryClient();
-  const refreshCloset = useRefreshCloset();
+  const syncCloset = useSyncCloset();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
 
@@ -35,7 +35,7 @@ export function EntryOwnerActions({ entry }: { entry: ArchiveEntry }) {
     if (navigation.isFocused()) goBack();
     showToast({ message: 'Entry deleted.' });
     void queryClient.invalidateQueries({ queryKey: queryKeys.community });
-    void refreshCloset();
+    void syncCloset();
   }
 
   return (

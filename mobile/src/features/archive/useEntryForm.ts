@@ -12,7 +12,7 @@ import { pickChangedFields } from '../../collections/pickChangedFields';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 import { queryKeys } from '../../query/queryKeys';
-import { createGarmentFormValues, garmentFormSchema } from '../pieceForm/garmentForm';
+import { createGarmentFormValues, garmentFormSchema } from '../pieceForm/garmentFormValues';
 
 const entryFormSchema = garmentFormSchema.extend({ brand: archiveEntryFieldsSchema.shape.brand });
 
@@ -35,7 +35,7 @@ export function useEntryForm({ entry, initialMakers }: EntryFormOptions) {
     resolver: zodResolver(entryFormSchema),
     defaultValues: { ...createGarmentFormValues(entry), ...initialMakers },
   });
-  const leave = useUnsavedChangesGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
   async function saveEntry({ photo, ...fields }: z.output<typeof entryFormSchema>): Promise<ArchiveEntry> {
     const photoKey = 'localPhoto' in photo ? (await api.uploadPhoto(photo.localPhoto)).photoKey : undefined;
@@ -58,7 +58,7 @@ export function useEntryForm({ entry, initialMakers }: EntryFormOptions) {
     }
     void queryClient.invalidateQueries({ queryKey: queryKeys.community });
     showToast({ message: initialEntry ? 'Changes saved.' : 'Published to the archive.' });
-    leave(initialEntry ? undefined : () => router.replace(`/entries/${id}`));
+    leaveScreen(initialEntry ? undefined : () => router.replace(`/entries/${id}`));
   });
 
   return { form, submitForm };

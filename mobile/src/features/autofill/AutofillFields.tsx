@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { ERROR_MESSAGES } from '../../api/errorMessages';
 import { useIsOnline } from '../../sync/useIsOnline';
 import { PhotoField } from '../pieceForm/PhotoField';
-import { SuggestedValuesContext } from '../pieceForm/suggestedValues';
+import { SuggestedValuesContext } from '../pieceForm/SuggestedValuesContext';
 import { useAutofill, type AutofillStatus } from './useAutofill';
 
 export const AUTOFILL_FAILURE_NOTE = 'Autofill unavailable, fill in manually.';

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 import type { LocalPhoto } from '../../platform/platformServices';
-import type { FormPhoto } from '../pieceForm/garmentForm';
+import type { FormPhoto } from '../pieceForm/garmentFormValues';
 import type { PieceFormValues } from '../pieceForm/pieceFormValues';
 import {
   selectApplicableSuggestions,
@@ -30,9 +30,9 @@ export function useAutofill(storedPhotoKey?: string | null) {
   const suggestPieceDetails = usePieceSuggester();
   const [suggestedValues, setSuggestedValues] = useState<SuggestedValues>({});
   const [status, setStatus] = useState<AutofillStatus>('idle');
-  const abortController = useRef<AbortController>(undefined);
+  const abortControllerRef = useRef<AbortController>(undefined);
   const photoUri = photo?.uri;
-  useEffect(() => () => abortController.current?.abort(), [photoUri]);
+  useEffect(() => () => abortControllerRef.current?.abort(), [photoUri]);
 
   /** Reads the form when the reply arrives, so text typed during the request is kept. */
   function applySuggestion(suggestion: PieceSuggestion): AutofillStatus {
@@ -65,9 +65,9 @@ export function useAutofill(storedPhotoKey?: string | null) {
 
   function startAutofill(): void {
     if (!photo) return;
-    abortController.current?.abort();
-    abortController.current = new AbortController();
-    const { signal } = abortController.current;
+    abortControllerRef.current?.abort();
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     signal.addEventListener('abort', () => setStatus('idle'));
     setStatus('pending');
     requestSuggestion(photo, signal).then((finalStatus) => {

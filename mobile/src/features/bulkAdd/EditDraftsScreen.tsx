@@ -17,7 +17,7 @@ import { useClosetVocabulary } from '../closet/useClosetVocabulary';
 import { CategoryField, ColoursField, SeasonField } from '../pieceForm/ChoiceFields';
 import { ClosetMakerField } from '../pieceForm/ClosetMakerField';
 import { GarmentTextField } from '../pieceForm/GarmentTextField';
-import { SuggestedValuesContext } from '../pieceForm/suggestedValues';
+import { SuggestedValuesContext } from '../pieceForm/SuggestedValuesContext';
 import { TagsField } from '../pieceForm/TagsField';
 import { getDefaultName, type PieceDraft } from './draftRules';
 import { useDraftForm } from './useDraftForm';

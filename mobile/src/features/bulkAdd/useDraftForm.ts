@@ -49,7 +49,7 @@ export function useDraftForm(drafts: readonly PieceDraft[]) {
     // `isDirty` compares keys, so the optional fields must be present.
     defaultValues: { category: undefined, visibility: undefined, ...defaultValues },
   });
-  const leave = useUnsavedChangesGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
   const submitForm = form.handleSubmit(async ({ tags, ...fields }) => {
     const edit: DraftEdit = {
@@ -73,7 +73,7 @@ export function useDraftForm(drafts: readonly PieceDraft[]) {
       if (edit.category && drafts.length > 1)
         await dispatchDurably(draftsCategorized({ ids, category: edit.category }));
       await dispatchDurably(draftsEdited({ ids, edit }));
-      leave(() => router.dismissTo('/pieces/bulk-add'));
+      leaveScreen(() => router.dismissTo('/pieces/bulk-add'));
     }
   });
 

@@ -72,23 +72,23 @@ export const ClosetShortcuts = memo(function ClosetShortcuts() {
   );
 });
 
-const useStyles = createThemedStyles((theme) => ({
+const useStyles = createThemedStyles(({ radii, surfaces }) => ({
   rotationStrip: {
-    ...theme.surfaces.recessed,
+    ...surfaces.recessed,
     ...layout.row,
     flex: 1,
-    borderRadius: theme.radii.lg,
+    borderRadius: radii.lg,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
   },
   tile: {
-    ...theme.surfaces.recessed,
+    ...surfaces.recessed,
     ...layout.centre,
     alignSelf: 'stretch',
     gap: 2,
     minWidth: 66,
     paddingHorizontal: spacing.xs,
-    borderRadius: theme.radii.lg,
+    borderRadius: radii.lg,
   },
   labels: { flexShrink: 1 },
   // Thumbnails that do not fit wrap to a second line, which the fixed height clips.
@@ -101,5 +101,5 @@ const useStyles = createThemedStyles((theme) => ({
     height: THUMBNAIL_HEIGHT,
     overflow: 'hidden',
   },
-  thumbnail: { width: THUMBNAIL_HEIGHT * PHOTO_ASPECT_RATIO, height: THUMBNAIL_HEIGHT, borderRadius: theme.radii.sm },
+  thumbnail: { width: THUMBNAIL_HEIGHT * PHOTO_ASPECT_RATIO, height: THUMBNAIL_HEIGHT, borderRadius: radii.sm },
 }));

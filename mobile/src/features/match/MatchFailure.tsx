@@ -21,11 +21,11 @@ export function MatchFailure({ onRetry }: { onRetry: () => unknown }) {
     refetchInterval: ({ state }) => state.data?.state === 'loading' && STATUS_POLL_INTERVAL_MS,
   });
   const isModelLoading = status?.state === 'loading';
-  const wasModelLoading = useRef(false);
+  const wasModelLoadingRef = useRef(false);
   const retryMatch = useEffectEvent(onRetry);
   useEffect(() => {
-    if (wasModelLoading.current && !isModelLoading) retryMatch();
-    wasModelLoading.current = isModelLoading;
+    if (wasModelLoadingRef.current && !isModelLoading) retryMatch();
+    wasModelLoadingRef.current = isModelLoading;
   }, [isModelLoading]);
 
   return isModelLoading ? (

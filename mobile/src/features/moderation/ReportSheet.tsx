@@ -14,17 +14,15 @@ import { Button } from '../../../components/ui/Button';
 import { ChoiceChips } from '../../../components/ui/ChoiceChips';
 import { Field } from '../../../components/ui/Field';
 import { FormTextField } from '../../../components/ui/FormTextField';
-import { Sheet } from '../../../components/ui/Sheet';
+import { Sheet, type SheetVisibilityProps } from '../../../components/ui/Sheet';
 import { useToast } from '../../../components/ui/ToastProvider';
 import { Typography } from '../../../components/ui/Typography';
 import { useApi } from '../../api/useApi';
 import { layout } from '../../styles/layout';
 import { REPORT_REASON_LABELS } from './reportLabels';
 
-interface ReportFormSheetProps {
+interface ReportFormSheetProps extends SheetVisibilityProps {
   target: ReportTarget;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 function ReportFormSheet({ target, isVisible, onClose }: ReportFormSheetProps) {

@@ -59,12 +59,12 @@ export function ReportTargetPreview({ group }: { group: ReportGroup }) {
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({
+const useStyles = createThemedStyles(({ colours, radii }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  thumbnail: { width: THUMBNAIL_WIDTH, aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: theme.radii.md },
+  thumbnail: { width: THUMBNAIL_WIDTH, aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.md },
   unavailableThumbnail: {
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: theme.colours.surfaceRecessed,
+    backgroundColor: colours.surfaceRecessed,
   },
 }));

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { ActionMenu, type MenuAction } from '../../../components/ui/ActionMenu';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
-import type { SheetProps } from '../../../components/ui/Sheet';
+import type { SheetVisibilityProps } from '../../../components/ui/Sheet';
 import { useRunAction } from '../../../components/ui/useRunAction';
 import type { ClosetOutfit } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
@@ -11,7 +11,7 @@ import { RenameOutfitSheet } from './RenameOutfitSheet';
 import { useOutfitPieces } from './useOutfitPieces';
 import { useOutfitWear } from './useOutfitWear';
 
-interface OutfitMenuProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
+interface OutfitMenuProps extends SheetVisibilityProps {
   outfit: ClosetOutfit;
   /** Runs before the outfit is deleted. */
   onDeletionConfirmed?: () => void;

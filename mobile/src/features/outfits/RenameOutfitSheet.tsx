@@ -2,14 +2,14 @@ import { MAX_OUTFIT_NAME_LENGTH, outfitFieldsSchema } from '@hemlore/contract';
 import { useRef, useState } from 'react';
 import { Button } from '../../../components/ui/Button';
 import type { InputHandle } from '../../../components/ui/InputBox';
-import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
+import { Sheet, type SheetVisibilityProps } from '../../../components/ui/Sheet';
 import { TextField } from '../../../components/ui/TextField';
 import { useRunAction } from '../../../components/ui/useRunAction';
 import { pickChangedFields } from '../../collections/pickChangedFields';
 import type { ClosetOutfit } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
 
-interface RenameOutfitSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
+interface RenameOutfitSheetProps extends SheetVisibilityProps {
   outfit: ClosetOutfit;
 }
 

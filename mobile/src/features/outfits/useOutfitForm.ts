@@ -30,7 +30,7 @@ export function useOutfitForm(outfit: ClosetOutfit | undefined, initialPieceId: 
   const { control, formState, handleSubmit } = useForm({ resolver: zodResolver(outfitFormSchema), defaultValues });
   const pieceIdsField = useController({ control, name: 'pieceIds' }).field;
   const pieces = useOutfitPieces(pieceIdsField.value);
-  const leave = useUnsavedChangesGuard(formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async (values) => {
     const fields = { ...values, pieceIds: pieces.map((piece) => piece.id) };
@@ -39,7 +39,7 @@ export function useOutfitForm(outfit: ClosetOutfit | undefined, initialPieceId: 
         ? updateOutfit(id, clearStaleRationale(outfit, pickChangedFields(defaultValues, fields)))
         : createOutfit({ ...fields, id });
     if (await runAction(storeOutfit, { message: outfit ? 'Changes saved.' : 'Saved to your outfits.' })) {
-      leave(outfit ? undefined : () => router.replace(`/outfits/${id}`));
+      leaveScreen(outfit ? undefined : () => router.replace(`/outfits/${id}`));
     }
   });
 

@@ -1,10 +1,9 @@
 import { ActionMenu } from '../../../components/ui/ActionMenu';
+import type { SheetVisibilityProps } from '../../../components/ui/Sheet';
 import { PHOTO_SOURCES } from './photoSources';
 import type { PhotoSource } from './selectPhotos';
 
-interface PhotoSourceMenuProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface PhotoSourceMenuProps extends SheetVisibilityProps {
   onSelect: (source: PhotoSource) => void;
 }
 

@@ -14,22 +14,22 @@ const IDLE_STATE: PhotoPickerState = { isPreparing: false, error: null };
 /** Selects one photo, validates and resizes it, and passes it to `onPhoto`. Only the latest selection is reported. */
 export function usePhotoPicker(onPhoto: (photo: LocalPhoto) => void) {
   const [state, setState] = useState(IDLE_STATE);
-  const latestSelection = useRef<SelectedPhoto>(undefined);
+  const latestSelectionRef = useRef<SelectedPhoto>(undefined);
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
     let selection: SelectedPhoto | undefined;
     try {
       [selection] = await selectPhotos(source);
       if (!selection) return;
-      latestSelection.current = selection;
+      latestSelectionRef.current = selection;
       setState({ isPreparing: true, error: null });
       const photo = await preparePhoto(selection);
-      if (latestSelection.current !== selection) return;
+      if (latestSelectionRef.current !== selection) return;
       onPhoto(photo);
       setState(IDLE_STATE);
     } catch (error) {
       if (!(error instanceof PhotoError)) throw error;
-      if (!selection || latestSelection.current === selection) setState({ isPreparing: false, error });
+      if (!selection || latestSelectionRef.current === selection) setState({ isPreparing: false, error });
     }
   }
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useClosetVocabulary } from '../closet/useClosetVocabulary';
 import { GarmentTextField } from './GarmentTextField';
+import { matchSuggestions } from './matchSuggestions';
 import type { PieceFormValues } from './pieceFormValues';
-import { matchSuggestions } from './suggestions';
 
 type MakerFieldName = 'brand' | 'designer';
 

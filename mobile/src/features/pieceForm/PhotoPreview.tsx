@@ -3,7 +3,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Photo } from '../../../components/ui/Photo';
 import { Typography } from '../../../components/ui/Typography';
 import { spacing } from '../../styles/tokens';
-import type { FormPhoto } from './garmentForm';
+import type { FormPhoto } from './garmentFormValues';
 
 /** The content of a form's photo tile. */
 export function PhotoPreview({ photo }: { photo: FormPhoto | undefined }) {

@@ -5,8 +5,8 @@ import { Chip } from '../../../components/ui/Chip';
 import { Field, type FieldProps } from '../../../components/ui/Field';
 import { InputBox, type InputBoxProps } from '../../../components/ui/InputBox';
 import { layout } from '../../styles/layout';
+import { matchSuggestions } from './matchSuggestions';
 import { SuggestionChips } from './SuggestionChips';
-import { matchSuggestions } from './suggestions';
 
 /** Commas in any script, semicolons, line breaks, and the space between two hashtags. */
 const TAG_SEPARATOR_PATTERN = /[,，、،;\n]|\s(?=#)/;

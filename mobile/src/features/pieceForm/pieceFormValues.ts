@@ -1,7 +1,7 @@
 import { archiveEntryFieldsSchema, pieceFieldsSchema, type Visibility } from '@hemlore/contract';
 import { z } from 'zod';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { createGarmentFormValues, garmentFormSchema } from './garmentForm';
+import { createGarmentFormValues, garmentFormSchema } from './garmentFormValues';
 
 export const pieceFormSchema = pieceFieldsSchema
   .omit({ photoKey: true })

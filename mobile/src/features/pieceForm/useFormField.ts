@@ -2,7 +2,7 @@ import { use } from 'react';
 import { useController, type FieldError } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 import type { PieceFormValues } from './pieceFormValues';
-import { SuggestedValuesContext } from './suggestedValues';
+import { SuggestedValuesContext } from './SuggestedValuesContext';
 
 /** The error of a list field is a sparse array when its items are invalid. */
 function getFirstMessage(error: FieldError | FieldError[] | undefined): string | undefined {

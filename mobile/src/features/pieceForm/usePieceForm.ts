@@ -37,7 +37,7 @@ export function usePieceForm(piece: ClosetPiece | undefined) {
   const [pieceId] = useState(() => piece?.id ?? createUuid());
   const [defaultValues] = useState(() => createPieceFormValues(piece, defaultVisibility));
   const form = useForm<PieceFormValues, unknown, PieceFormOutput>({ resolver: resolvePieceForm, defaultValues });
-  const leave = useUnsavedChangesGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
   async function storePiece({ photo, shouldContribute, ...values }: PieceFormOutput) {
     const fields = applyLifecycleRule(values);
@@ -60,7 +60,7 @@ export function usePieceForm(piece: ClosetPiece | undefined) {
     // The grid keeps its filters, sort and scroll offset, any of which can put a new piece out of view.
     const viewAction = { label: 'View', onPress: () => router.navigate(`/pieces/${pieceId}`) };
     showToast(initialPiece ? { message: 'Changes saved.' } : { message: 'Added to your closet.', action: viewAction });
-    leave();
+    leaveScreen();
   });
 
   return { form, submitForm };

@@ -1,4 +1,4 @@
-import { endpoints, type MemberListItem } from '@hemlore/contract';
+import { endpoints } from '@hemlore/contract';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
@@ -6,7 +6,7 @@ import { useApi } from '../../api/useApi';
 import type { FollowDirection } from '../../navigation/openScreens';
 import { queryKeys } from '../../query/queryKeys';
 import { usePagedQuery } from '../../query/usePagedQuery';
-import { MemberRow } from '../social/MemberRow';
+import { renderMemberRow } from '../social/MemberRow';
 
 const LIST_DEFINITIONS = {
   followers: {
@@ -23,8 +23,6 @@ const LIST_DEFINITIONS = {
   },
 };
 
-const renderMember = (member: MemberListItem) => <MemberRow member={member} />;
-
 export function FollowListScreen({ handle, direction }: { handle: string; direction: FollowDirection }) {
   const api = useApi();
   const { endpoint, title, emptyTitle, getEmptyMessage } = LIST_DEFINITIONS[direction];
@@ -39,7 +37,7 @@ export function FollowListScreen({ handle, direction }: { handle: string; direct
       <ScreenHeader title={title} subtitle={`@${handle}`} />
       <PagedList
         query={query}
-        renderItem={renderMember}
+        renderItem={renderMemberRow}
         empty={{ icon: 'people-outline', title: emptyTitle, message: getEmptyMessage(handle) }}
       />
     </Screen>

@@ -11,10 +11,10 @@ import { queryKeys } from '../../query/queryKeys';
 interface ProfileFilterChipsProps {
   handle: string;
   filters: ProfilePieceFilters;
-  onChange: (filters: ProfilePieceFilters) => void;
+  onFiltersChange: (filters: ProfilePieceFilters) => void;
 }
 
-export function ProfileFilterChips({ handle, filters, onChange }: ProfileFilterChipsProps) {
+export function ProfileFilterChips({ handle, filters, onFiltersChange }: ProfileFilterChipsProps) {
   const api = useApi();
   const { data, error } = useQuery({
     queryKey: [...queryKeys.profile(handle), 'facets'],
@@ -33,7 +33,7 @@ export function ProfileFilterChips({ handle, filters, onChange }: ProfileFilterC
     return {
       options,
       selectedValues: filters[field] ?? [],
-      onChange: (selectedValues: string[]) => onChange({ ...filters, [field]: selectedValues }),
+      onChange: (selectedValues: string[]) => onFiltersChange({ ...filters, [field]: selectedValues }),
       emptyMessage: data ? `None of these pieces has a ${field}.` : unavailableMessage,
     };
   }

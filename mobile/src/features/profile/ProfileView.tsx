@@ -102,7 +102,7 @@ export function ProfileView({ handle, mode, fallbackProfile, renderActions }: Pr
               {renderActions(profile)}
               <TabStrip tabs={TABS} value={tab} onChange={setTab} />
               {tab === 'pieces' && (profile.publicPieceCount > 1 || isFiltered) && (
-                <ProfileFilterChips handle={handle} filters={filters} onChange={setFilters} />
+                <ProfileFilterChips handle={handle} filters={filters} onFiltersChange={setFilters} />
               )}
             </View>
           }

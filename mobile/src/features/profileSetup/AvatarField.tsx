@@ -11,7 +11,7 @@ import type { ProfileForm } from './useProfileForm';
 
 export function AvatarField({ form: { control, avatarUrl, avatarPicker, removeAvatar } }: { form: ProfileForm }) {
   const displayName = useWatch({ control, name: 'displayName' });
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   return (
     <>
       <View style={styles.row}>
@@ -22,7 +22,7 @@ export function AvatarField({ form: { control, avatarUrl, avatarPicker, removeAv
             icon="camera-outline"
             variant="tonal"
             isBusy={avatarPicker.isPreparing}
-            onPress={() => setIsMenuOpen(true)}
+            onPress={() => setIsMenuVisible(true)}
           />
           {avatarUrl ? (
             <Button label="Remove photo" variant="text" size="small" onPress={removeAvatar} />
@@ -34,7 +34,11 @@ export function AvatarField({ form: { control, avatarUrl, avatarPicker, removeAv
         </View>
       </View>
       <PhotoErrorNotice error={avatarPicker.error} />
-      <PhotoSourceMenu isVisible={isMenuOpen} onClose={() => setIsMenuOpen(false)} onSelect={avatarPicker.pickPhoto} />
+      <PhotoSourceMenu
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        onSelect={avatarPicker.pickPhoto}
+      />
     </>
   );
 }

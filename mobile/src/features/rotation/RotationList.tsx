@@ -52,7 +52,7 @@ export function RotationList({ rotation }: { rotation: ClosetPiece[] }) {
         piece={item}
         isDragging={isActive}
         onDragStart={drag}
-        onMenuOpen={(pieceId) => setMenu({ pieceId, isVisible: true })}
+        onOpenMenu={(pieceId) => setMenu({ pieceId, isVisible: true })}
       />
     ),
     [],

@@ -20,10 +20,10 @@ interface RotationRowProps {
   piece: ClosetPiece;
   isDragging: boolean;
   onDragStart: () => void;
-  onMenuOpen: (pieceId: string) => void;
+  onOpenMenu: (pieceId: string) => void;
 }
 
-export function RotationRow({ piece, isDragging, onDragStart, onMenuOpen }: RotationRowProps) {
+export function RotationRow({ piece, isDragging, onDragStart, onOpenMenu }: RotationRowProps) {
   const styles = useStyles();
   const hasFailed = piece.syncState === 'failed';
   const lastWorn = piece.lastWornAt ? `worn ${formatRelativeDay(piece.lastWornAt)}` : 'unworn';
@@ -46,7 +46,7 @@ export function RotationRow({ piece, isDragging, onDragStart, onMenuOpen }: Rota
         label={`Move or remove ${piece.name}`}
         variant="plain"
         colour="textSubtle"
-        onPress={() => onMenuOpen(piece.id)}
+        onPress={() => onOpenMenu(piece.id)}
       />
       {/* Keyboard and screen reader users reorder through the menu. */}
       <Pressable

@@ -1,13 +1,12 @@
 import { ActionMenu, type MenuAction } from '../../../components/ui/ActionMenu';
+import type { SheetVisibilityProps } from '../../../components/ui/Sheet';
 import { useRunAction } from '../../../components/ui/useRunAction';
 import { useClosetActions, useRotation } from '../../sync/useCloset';
 import { usePieceEdits } from '../closet/usePieceEdits';
 import { movePieceId } from './rotationRules';
 
-interface RotationRowMenuProps {
+interface RotationRowMenuProps extends SheetVisibilityProps {
   pieceId: string | undefined;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 export function RotationRowMenu({ pieceId, ...menuProps }: RotationRowMenuProps) {

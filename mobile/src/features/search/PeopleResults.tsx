@@ -1,11 +1,9 @@
 import type { MemberListItem } from '@hemlore/contract';
 import { PagedList } from '../../../components/PagedList';
-import { MemberRow } from '../social/MemberRow';
+import { renderMemberRow } from '../social/MemberRow';
 import { getNoResultsState } from './searchScopes';
 import { useScrollReset } from './useScrollReset';
 import { useSearchResults } from './useSearchResults';
-
-const renderMemberRow = (member: MemberListItem) => <MemberRow member={member} />;
 
 export function PeopleResults({ query }: { query: string }) {
   const results = useSearchResults({ scope: 'people', q: query });

@@ -14,7 +14,7 @@ export function CurrencyRow() {
   const account = useAccount();
   const { mutateAsync: updateAccount, isPending, variables } = useUpdateAccount();
   const showErrorToast = useErrorToast();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const displayedCurrency = (isPending && variables.currency) || account.currency;
   return (
     <>
@@ -23,15 +23,15 @@ export function CurrencyRow() {
         title="Currency"
         subtitle="For prices and cost per wear"
         value={displayedCurrency}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <OptionsSheet
         title="Currency"
         options={CURRENCY_OPTIONS}
         selectedValues={[displayedCurrency]}
         onChange={([currency]) => updateAccount({ currency }).catch(showErrorToast)}
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { useToast } from '../../../components/ui/ToastProvider';
 import { Toggle } from '../../../components/ui/Toggle';
 import { useAsyncAction } from '../../../components/ui/useAsyncAction';
 import { useAccount, useUpdateAccount } from '../../auth/useAccount';
-import { useOutfits, usePieces, useRefreshCloset } from '../../sync/useCloset';
+import { useOutfits, usePieces, useSyncCloset } from '../../sync/useCloset';
 import { VISIBILITY_ICONS, VisibilityOptions } from '../profileSetup/VisibilityOptions';
 import { buildVisibilityConfirmation } from './visibilityConfirmation';
 
@@ -20,7 +20,7 @@ export function DefaultVisibilityRow() {
   const { mutateAsync: updateAccount, isPending } = useUpdateAccount();
   const { pieces } = usePieces();
   const { outfits } = useOutfits();
-  const refreshCloset = useRefreshCloset();
+  const syncCloset = useSyncCloset();
   const confirm = useConfirm();
   const showToast = useToast();
   const [sheetState, setSheetState] = useState<'open' | 'dismissed' | 'submitted'>('dismissed');
@@ -32,7 +32,7 @@ export function DefaultVisibilityRow() {
     setShouldApplyToAll(false);
     setSheetState('open');
     // The confirmation counts cached pieces, which must include those added on other devices.
-    void refreshCloset();
+    void syncCloset();
   }
 
   const { runAction: saveSubmission } = useAsyncAction(async () => {

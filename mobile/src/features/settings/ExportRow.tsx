@@ -8,7 +8,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { useApi } from '../../api/useApi';
 import { formatCount } from '../../format/numbers';
 import { selectUnsentRecordCount } from '../../sync/syncStatus';
-import { useRefreshCloset } from '../../sync/useCloset';
+import { useSyncCloset } from '../../sync/useCloset';
 import { useDataClient } from '../../sync/useDataClient';
 import { useIsOnline } from '../../sync/useIsOnline';
 import { getLocalDate } from '../../time/localDate';
@@ -18,7 +18,7 @@ const BUSY_MESSAGE = 'Preparing your export…';
 export function ExportRow() {
   const api = useApi();
   const { store } = useDataClient();
-  const refreshCloset = useRefreshCloset();
+  const syncCloset = useSyncCloset();
   const idleMessage = useIsOnline()
     ? 'A ZIP of your photos, a spreadsheet and your data'
     : 'Available when you’re back online';
@@ -30,7 +30,7 @@ export function ExportRow() {
   } = useMutation({
     async mutationFn() {
       // The server builds the export, so queued changes are sent first.
-      await refreshCloset();
+      await syncCloset();
       const unsentCount = selectUnsentRecordCount(store.getState());
       await api.shareDownload(endpoints.exportAccount, `hemlore-closet-${getLocalDate()}.zip`);
       return unsentCount;

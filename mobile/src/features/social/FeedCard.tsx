@@ -23,7 +23,7 @@ function FeedCardContent({ item }: { item: FeedItem }) {
   );
 }
 
-export function FeedCard({ item, onMenuPress }: { item: FeedItem; onMenuPress: () => void }) {
+export function FeedCard({ item, onOpenMenu }: { item: FeedItem; onOpenMenu: () => void }) {
   const activity = item.type === 'outfit' ? 'shared an outfit' : `added ${formatCount(item.pieceCount, 'piece')}`;
   return (
     <View role="article">
@@ -35,7 +35,7 @@ export function FeedCard({ item, onMenuPress }: { item: FeedItem; onMenuPress: (
             icon="ellipsis-horizontal"
             variant="plain"
             label={`Options for ${item.owner.displayName}`}
-            onPress={onMenuPress}
+            onPress={onOpenMenu}
           />
         }
       />

@@ -46,7 +46,7 @@ export function FeedList() {
     fetchPage: ({ cursor, signal }) => api.request(endpoints.listFeedItems, { query: { cursor } }, { signal }),
   });
   const renderCard = useCallback(
-    (item: FeedItem) => <FeedCard item={item} onMenuPress={() => setMenu({ item, isVisible: true })} />,
+    (item: FeedItem) => <FeedCard item={item} onOpenMenu={() => setMenu({ item, isVisible: true })} />,
     [],
   );
 

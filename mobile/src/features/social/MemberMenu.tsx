@@ -1,6 +1,7 @@
 import type { MemberSummary, ReportTarget } from '@hemlore/contract';
 import { useState } from 'react';
 import { ActionMenu, type MenuAction } from '../../../components/ui/ActionMenu';
+import type { SheetVisibilityProps } from '../../../components/ui/Sheet';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { useBlockActions } from './useBlockActions';
 
@@ -11,11 +12,9 @@ export interface MemberMenuSubject {
   content?: ReportTarget;
 }
 
-interface MemberMenuProps extends MemberMenuSubject {
+interface MemberMenuProps extends MemberMenuSubject, SheetVisibilityProps {
   /** Shown above Report and Block. */
   leadingActions?: MenuAction[];
-  isVisible: boolean;
-  onClose: () => void;
   onBlocked?: () => void;
 }
 

@@ -9,3 +9,5 @@ export function MemberRow({ member, subtitle }: { member: MemberListItem; subtit
   const trailing = isSelf ? undefined : <FollowButton member={member} isCompact />;
   return <MemberLink member={member} subtitle={subtitle} trailing={trailing} />;
 }
+
+export const renderMemberRow = (member: MemberListItem) => <MemberRow member={member} />;

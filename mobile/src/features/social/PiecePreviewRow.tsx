@@ -46,8 +46,8 @@ export function PiecePreviewRow({ ownerHandle, pieces, totalCount, columnCount }
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({
-  photo: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: theme.radii.md },
+const useStyles = createThemedStyles(({ radii }) => ({
+  photo: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.md },
   remainingCount: {
     position: 'absolute',
     right: 0,

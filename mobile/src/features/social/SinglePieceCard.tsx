@@ -33,8 +33,8 @@ export function SinglePieceCard({ ownerHandle, piece }: { ownerHandle: string; p
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({
+const useStyles = createThemedStyles(({ radii }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  photo: { width: '44%', aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: theme.radii.md },
+  photo: { width: '44%', aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.md },
   caption: { flex: 1, gap: spacing.xs },
 }));

@@ -6,7 +6,7 @@ import { useApi } from '../../api/useApi';
 import { useAccount, useUpdateAccount } from '../../auth/useAccount';
 import { usePlatformServices } from '../../platform/usePlatformServices';
 import { queryKeys } from '../../query/queryKeys';
-import { useRefreshCloset } from '../../sync/useCloset';
+import { useSyncCloset } from '../../sync/useCloset';
 import { getDeviceTimeZone } from '../../time/timeZone';
 import type { OutfitSuggestion } from './SuggestionCard';
 
@@ -27,7 +27,7 @@ export function useStylistStatus() {
 export function useStylist() {
   const api = useApi();
   const queryClient = useQueryClient();
-  const refreshCloset = useRefreshCloset();
+  const syncCloset = useSyncCloset();
   const account = useAccount();
   const updateAccount = useUpdateAccount();
   const navigation = useNavigation();
@@ -39,7 +39,7 @@ export function useStylist() {
       // The account's time zone determines the season and the reset time of the daily limit.
       const timeZone = getDeviceTimeZone();
       if (timeZone && timeZone !== account.timeZone) await updateAccount.mutateAsync({ timeZone });
-      await refreshCloset();
+      await syncCloset();
       return api.request(endpoints.suggestOutfits, { body }, { timeoutMs: REQUEST_TIMEOUT_MS });
     },
     onSuccess: ({ outfits }, request) => {

@@ -76,7 +76,7 @@ export function SelectionBar({ pieces, onDeleted }: { pieces: ClosetPiece[]; onD
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({
+const useStyles = createThemedStyles(({ colours }) => ({
   bar: {
     position: 'absolute',
     left: 0,
@@ -86,8 +86,8 @@ const useStyles = createThemedStyles((theme) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderTopWidth: BORDER_WIDTH,
-    borderColor: theme.colours.outline,
-    backgroundColor: theme.colours.surface,
+    borderColor: colours.outline,
+    backgroundColor: colours.surface,
   },
   action: { flex: 1, maxWidth: 88, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
   disabledAction: { opacity: DISABLED_OPACITY },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../../../components/ui/Button';
 import { ChoiceChips } from '../../../../components/ui/ChoiceChips';
 import { Field } from '../../../../components/ui/Field';
-import { Sheet } from '../../../../components/ui/Sheet';
+import { Sheet, type SheetVisibilityProps } from '../../../../components/ui/Sheet';
 import { toggleItem } from '../../../collections/toggleItem';
 import { layout } from '../../../styles/layout';
 import type { ClosetPiece } from '../../../sync/closetTypes';
@@ -13,9 +13,7 @@ import { getClosetVocabulary } from '../closetVocabulary';
 import { useClosetVocabulary } from '../useClosetVocabulary';
 import { describePieces, usePieceEdits } from '../usePieceEdits';
 
-export interface SelectionSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
+export interface SelectionSheetProps extends SheetVisibilityProps {
   pieces: ClosetPiece[];
 }
 
