@@ -65,7 +65,7 @@ export function DeleteAccountScreen() {
   return (
     <ScrollScreen title="Delete account" footer={footer}>
       <Typography colour="textSubtle">
-        This takes effect at once, signs you out on every device and can’t be undone.
+        This takes effect at once, signs you out on every phone and can’t be undone.
       </Typography>
       <DeletionSummary />
       <View>

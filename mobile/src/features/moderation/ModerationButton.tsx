@@ -9,17 +9,17 @@ const ACTION_DEFINITIONS = {
   hide: {
     endpoint: endpoints.hideReportTarget,
     buttonProps: { label: 'Hide', icon: 'eye-off-outline', variant: 'danger' },
-    successMessage: 'Hidden from other members',
+    successMessage: 'Hidden from other members.',
   },
   dismiss: {
     endpoint: endpoints.dismissReports,
     buttonProps: { label: 'Dismiss', icon: 'checkmark', variant: 'recessed' },
-    successMessage: 'Dismissed',
+    successMessage: 'Dismissed.',
   },
   restore: {
     endpoint: endpoints.restoreReportTarget,
     buttonProps: { label: 'Restore', icon: 'eye-outline', variant: 'tonal' },
-    successMessage: 'Restored',
+    successMessage: 'Restored.',
   },
 } as const;
 

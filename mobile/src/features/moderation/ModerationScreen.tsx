@@ -74,7 +74,7 @@ export function ModerationScreen() {
         <StatusView
           icon="shield-outline"
           title="For moderators only"
-          message="If something breaks the community rules, report it from its menu."
+          message="If something breaks the Community Rules, report it from its menu."
         />
       )}
     </Screen>

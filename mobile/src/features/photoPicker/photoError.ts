@@ -5,7 +5,7 @@ const PICKER_ERROR_MESSAGES = {
     'Hemlore needs the camera to take a photo. Allow camera access in Settings, or choose a photo from your library.',
   library_denied: 'Hemlore needs access to your photos so that you can choose one. Allow photo access in Settings.',
   camera_failed: 'The camera couldn’t be opened. Choose a photo from your library instead.',
-  library_failed: 'That couldn’t be opened. Choose a JPEG, PNG or HEIC photo that is saved on this device.',
+  library_failed: 'That couldn’t be opened. Choose a JPEG, PNG or HEIC photo that is saved on this phone.',
 };
 type PickerErrorCode = keyof typeof PICKER_ERROR_MESSAGES;
 

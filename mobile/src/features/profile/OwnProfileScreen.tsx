@@ -24,7 +24,7 @@ function renderOwnerActions(profile: Profile) {
           tone="warning"
           icon="eye-off-outline"
           message="A moderator has hidden your profile. Other members can’t see it or anything you share."
-          action={{ label: 'Community rules', onPress: () => router.push('/legal/rules') }}
+          action={{ label: 'Community Rules', onPress: () => router.push('/legal/rules') }}
         />
       )}
       <View style={layout.row}>

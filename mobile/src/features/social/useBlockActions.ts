@@ -13,7 +13,7 @@ export function useBlockActions() {
 
   async function setBlocked(member: MemberSummary, isBlocked: boolean): Promise<boolean> {
     await api.request(isBlocked ? endpoints.blockMember : endpoints.unblockMember, { params: { userId: member.id } });
-    showToast({ message: `${isBlocked ? 'Blocked' : 'Unblocked'} @${member.handle}` });
+    showToast({ message: `${isBlocked ? 'Blocked' : 'Unblocked'} @${member.handle}.` });
     void refreshCommunity();
     return true;
   }

@@ -50,7 +50,7 @@ export function useSetFollowing(): (change: FollowChange) => void {
       applyFollowChange(queryClient, { member, isFollowing });
       if (isFollowing) return;
       const action = { label: 'Undo', onPress: () => mutate({ member, isFollowing: true }) };
-      showToast({ message: `Unfollowed @${member.handle}`, tone: 'info', action });
+      showToast({ message: `Unfollowed @${member.handle}.`, tone: 'info', action });
     },
     onError: (error, { member, isFollowing }) => {
       applyFollowChange(queryClient, { member, isFollowing: !isFollowing });
