@@ -1,8 +1,7 @@
 import type { ButtonAction } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
-import { OFFLINE_TITLE } from '../../../components/ui/QueryStatus';
 import { hasErrorCode } from '../../api/apiError';
-import { getErrorMessage } from '../../api/errorMessages';
+import { ERROR_MESSAGES, getErrorMessage } from '../../api/errorMessages';
 import { useIsOnline } from '../../sync/useIsOnline';
 import type { Stylist } from './useStylist';
 
@@ -15,7 +14,7 @@ interface StylistNoticeProps {
 }
 
 function getFailureMessage(error: Error | null, isOnline: boolean): string | undefined {
-  if (!isOnline) return OFFLINE_TITLE;
+  if (!isOnline) return ERROR_MESSAGES.offline;
   if (hasErrorCode(error, 'ai_unavailable', 'offline')) {
     return 'The stylist couldn’t put an outfit together. Please try again.';
   }
