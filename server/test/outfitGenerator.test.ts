@@ -159,8 +159,12 @@ describe('built-in generator', () => {
   });
 
   test('heels complete an everyday outfit when they are the only shoes, but not a workout', async () => {
-    const pieces = [tee, buildPiece('Leggings', 'bottom'), buildPiece('Heels', 'shoes')];
-    expect(await generateOutfitNames(pieces)).toEqual([['White tee', 'Leggings', 'Heels']]);
+    const pieces = [
+      tee,
+      buildPiece('Leggings', 'bottom'),
+      buildPiece('Heels', 'shoes', [], { tags: ['strappy'], season: ['summer'] }),
+    ];
+    expect(await generateOutfitNames(pieces, { season: 'winter' })).toEqual([['White tee', 'Leggings', 'Heels']]);
     expect(await generateOutfitNames(pieces, { occasion: 'Workout' })).toEqual([['White tee', 'Leggings']]);
   });
 

@@ -25,7 +25,7 @@ const REPEATED_BASE_PENALTY = 0.25;
 const SPECIAL_PURPOSE_SHOE_TYPES: GarmentType[] = ['slides', 'slippers', 'outdoor boots'];
 /** An occasion up to this formality, such as a workout or a walk, rules out smarter shoes. */
 const MAX_ACTIVEWEAR_FORMALITY = 0.3;
-const FALLBACK_SHOE_TOLERANCE = { warmth: 0.65, score: 0.2 };
+const MAX_FALLBACK_SHOE_SCORE_GAP = 0.2;
 
 type Combination = ScoredPiece[];
 
@@ -113,12 +113,11 @@ function selectShoes(pieces: ScoredPiece[], target: StyleTarget): ScoredPiece[] 
   if (shoes.some(({ isSuitable }) => isSuitable)) return shoes.filter(({ isSuitable }) => isSuitable);
   return shoes
     .filter(
-      ({ garmentType, formality, warmth }) =>
+      ({ garmentType, formality }) =>
         !SPECIAL_PURPOSE_SHOE_TYPES.some((type) => type === garmentType) &&
-        (target.occasion.formality > MAX_ACTIVEWEAR_FORMALITY || formality < MAX_ACTIVEWEAR_FORMALITY) &&
-        Math.abs(warmth - target.warmth) <= FALLBACK_SHOE_TOLERANCE.warmth,
+        (target.occasion.formality > MAX_ACTIVEWEAR_FORMALITY || formality < MAX_ACTIVEWEAR_FORMALITY),
     )
-    .filter(({ score }, _index, [best]) => best && best.score - score <= FALLBACK_SHOE_TOLERANCE.score);
+    .filter(({ score }, _index, [best]) => best && best.score - score <= MAX_FALLBACK_SHOE_SCORE_GAP);
 }
 
 function listCombinations(pieces: ScoredPiece[], target: StyleTarget, scope: SearchScope): Combination[] {
