@@ -2,8 +2,7 @@ import { AUTOFILL_TIMEOUT_MS } from '@hemlore/contract';
 import type { Page } from '@playwright/test';
 import { ModelUnavailableError } from '../server/src/ai/visionProvider.ts';
 import { choosePhoto, getPieceCards, listServerPieces } from './support/closet.ts';
-import { choosePhotos, expect, expectNoAxeViolations, getButton } from './support/index.ts';
-import { test } from './support/vision.ts';
+import { choosePhotos, expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 const getNameField = (page: Page) => page.getByRole('textbox', { name: 'Name', exact: true });
 const getSuggestionMarks = (page: Page) => page.getByRole('img', { name: /suggested/i });

@@ -3,8 +3,7 @@ import type { Page } from '@playwright/test';
 import { ModelUnavailableError } from '../server/src/ai/visionProvider.ts';
 import { generatePhoto } from '../server/test/support/photos.ts';
 import { listServerPieces, pressSheetButton } from './support/closet.ts';
-import { choosePhotos, createTapCounter, expect, expectNoAxeViolations, getButton } from './support/index.ts';
-import { test } from './support/vision.ts';
+import { choosePhotos, createTapCounter, expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 async function createPhotoFiles(fileCount: number) {
   const buffer: Buffer = await generatePhoto();

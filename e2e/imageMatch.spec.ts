@@ -1,7 +1,6 @@
 import { endpoints } from '@hemlore/contract';
 import { choosePhoto, pressSheetButton } from './support/closet.ts';
-import { expect, expectNoAxeViolations, getButton } from './support/index.ts';
-import { test } from './support/vision.ts';
+import { expect, expectNoAxeViolations, getButton, test } from './support/index.ts';
 
 test('Find match lists similar archive pieces, which can be saved to the wishlist', async ({
   page,

@@ -33,7 +33,6 @@ test('following a suggested member fills the feed and leads to their closet', as
     visibility: 'public',
     pieceIds: pieces.slice(0, 2).map(({ id }) => id),
   });
-  // Other tests share the database, and three followers rank this member first in Discover.
   for (const follower of await Promise.all([createMember(), createMember(), createMember()])) {
     await follower.request(endpoints.followMember, { body: { followeeId: owner.user.id } });
   }

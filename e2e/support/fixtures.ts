@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createMember, type Member, type MemberOptions } from '../../dev/api/member.ts';
 import type { DemoMembers } from '../../dev/demoData/members.ts';
+import type { AiProvider } from '../../server/src/ai/createAiProvider.ts';
 import type { TemporaryServer } from '../../server/test/support/temporaryServer.ts';
 import { startApiServer } from './apiServer.ts';
 import { setUpDevice, type Device } from './device.ts';
@@ -19,6 +20,7 @@ interface TestFixtures {
   createDevice(): Promise<Device>;
   createMember(options?: MemberOptions): Promise<Member>;
   readSignInCode(email: string): Promise<string>;
+  overrideAiProvider(methods: Partial<AiProvider>): void;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -63,6 +65,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     for (const device of devices) device.expectNoConsoleErrors();
   },
   createMember: ({ server }, use) => use((options) => createMember(server, options)),
+  overrideAiProvider: ({ server }, use) => use((methods) => Object.assign(server.dependencies.aiProvider, methods)),
   readSignInCode: ({ server }, use) =>
     use(async (email) => {
       await expect(() => server.smtp.getLatestCode(email)).toPass({ timeout: 20_000 });

@@ -1,5 +1,4 @@
 import { MAX_ROTATION_SIZE } from '@hemlore/contract';
-import type pg from 'pg';
 import type { Database } from '../../database/pool.ts';
 import { queryRows } from '../../database/queries.ts';
 import { ApiError } from '../../http/apiError.ts';
