@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode, type Ref } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { useBottomInset } from '../src/navigation/useBottomInset';
 import { layout } from '../src/styles/layout';
 import { gridStyles, useGridColumnCount } from './gridLayout';
@@ -65,7 +65,8 @@ export function RecyclingList<Item extends object>({
     ({ item }) => <View style={cellStyle}>{renderItem(item)}</View>,
     [cellStyle, renderItem],
   );
-  const renderSection = (content: ReactNode) => (content ? <View style={cellStyle}>{content}</View> : null);
+  const renderSection = (content: ReactNode, style?: ViewStyle) =>
+    content ? <View style={[cellStyle, style]}>{content}</View> : null;
 
   return (
     <FlashList
@@ -75,7 +76,7 @@ export function RecyclingList<Item extends object>({
       keyExtractor={keyExtractor}
       numColumns={isGrid ? (columnCount ?? defaultColumnCount) : 1}
       ListHeaderComponent={renderSection(header)}
-      ListEmptyComponent={<View style={[cellStyle, layout.grow]}>{empty}</View>}
+      ListEmptyComponent={renderSection(empty, layout.grow)}
       ListFooterComponent={renderSection(footer)}
       contentContainerStyle={contentStyle}
       refreshControl={refreshControl}

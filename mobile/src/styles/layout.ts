@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 import { GUTTER, MAX_CONTENT_WIDTH, spacing } from './tokens';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  // Without `minWidth`, text in a browser stays as wide as its longest word.
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   centre: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   /** A chip's touch target extends 2 dp above and below it, so the visible gap is 8 dp on both axes. */

@@ -66,6 +66,7 @@ export function BulkAddScreen() {
         onToggleSelection={toggleSelection}
       />
     );
+  const emptyState = !hasBatch && <BulkAddEmptyState onSelectSource={addPhotos} />;
 
   return (
     <Screen>
@@ -111,7 +112,8 @@ export function BulkAddScreen() {
         renderItem={renderItem}
         getItemType={(item) => ('message' in item ? 'failure' : 'draft')}
         gap={spacing.sm}
-        footer={!hasBatch && <BulkAddEmptyState onSelectSource={addPhotos} />}
+        empty={emptyState}
+        footer={items.length > 0 && emptyState}
       />
       {hasBatch && (
         <ScreenFooter>
