@@ -10,6 +10,7 @@ import { useAnnouncement } from './useAnnouncement';
 const TONES = {
   info: { icon: 'information-circle-outline', colour: 'textSubtle' },
   warning: { icon: 'warning-outline', colour: 'warning' },
+  hidden: { icon: 'eye-off-outline', colour: 'warning' },
   error: { icon: 'alert-circle-outline', colour: 'error' },
 } as const;
 

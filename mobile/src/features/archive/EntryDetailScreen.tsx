@@ -83,8 +83,7 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
     <PhotoHeaderScreen title={entry.name} photo={entry} actions={actions}>
       {entry.status === 'hidden' && (
         <Notice
-          tone="warning"
-          icon="eye-off-outline"
+          tone="hidden"
           message="A moderator has hidden this entry. Only its contributor and moderators can see it."
         />
       )}

@@ -19,8 +19,7 @@ function RestrictionNotice({ reason, pieces }: NonNullable<ReturnType<typeof fin
   };
   return (
     <Notice
-      tone="warning"
-      icon="eye-off-outline"
+      tone="hidden"
       message={`No one else can see this outfit while ${subject} ${REASON_LABELS[reason]}.`}
       action={reason === 'private' ? publishAction : undefined}
     />

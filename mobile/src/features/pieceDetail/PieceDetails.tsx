@@ -30,8 +30,7 @@ export function PieceDetails({ piece }: { piece: ClosetPiece }) {
       <SyncFailureNotice recordId={id} />
       {piece.isHidden && (
         <Notice
-          tone="warning"
-          icon="eye-off-outline"
+          tone="hidden"
           message="A moderator has hidden this piece, so other members can’t see it. It stays in your closet."
         />
       )}

@@ -13,11 +13,7 @@ function renderVisitorActions(profile: Profile) {
   return (
     <>
       {profile.isHidden && (
-        <Notice
-          tone="warning"
-          icon="eye-off-outline"
-          message="Hidden. Only its owner and moderators can see this profile."
-        />
+        <Notice tone="hidden" message="Hidden. Only its owner and moderators can see this profile." />
       )}
       <FollowButton member={profile} />
     </>

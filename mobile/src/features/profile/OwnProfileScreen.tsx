@@ -21,8 +21,7 @@ function renderOwnerActions(profile: Profile) {
     <>
       {profile.isHidden && (
         <Notice
-          tone="warning"
-          icon="eye-off-outline"
+          tone="hidden"
           message="A moderator has hidden your profile. Other members can’t see it or anything you share."
           action={{ label: 'Community Rules', onPress: () => router.push('/legal/rules') }}
         />

@@ -29,13 +29,7 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
       photo={piece}
       actions={owner && <MemberMenuButton member={owner} content={{ targetType: 'piece', targetId: piece.id }} />}
     >
-      {piece.isHidden && (
-        <Notice
-          tone="warning"
-          icon="eye-off-outline"
-          message="Hidden. Only its owner and moderators can see this piece."
-        />
-      )}
+      {piece.isHidden && <Notice tone="hidden" message="Hidden. Only its owner and moderators can see this piece." />}
       <PieceTitle piece={piece} />
       <View>
         <ColoursAttributeRow colours={piece.colours} />
