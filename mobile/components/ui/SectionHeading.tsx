@@ -7,7 +7,14 @@ import { Typography } from './Typography';
 export function SectionHeading({ title, action }: { title: string; action?: ButtonAction }) {
   return (
     <View style={layout.row}>
-      <Typography role="heading" aria-level={2} variant="overline" colour="textSubtle" style={layout.fill}>
+      <Typography
+        role="heading"
+        aria-level={2}
+        variant="overline"
+        colour="textSubtle"
+        numberOfLines={2}
+        style={layout.fill}
+      >
         {title}
       </Typography>
       {action && <Button {...action} variant="text" size="small" style={styles.action} />}
