@@ -36,6 +36,7 @@ test('deleting an account asks first, wipes the device and leaves its entries to
   const { id, email } = member.user;
   await expect.poll(readDeviceStorage).not.toMatch(new RegExp([id, email, 'Heirloom coat'].join('|')));
 
+  await expect(page).toHaveURL('/sign-in');
   await device.openApp(await createMember(), `/entries/${entry.id}`);
   await expect(page.getByText(/former member/i).first()).toBeVisible();
 });

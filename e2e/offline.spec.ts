@@ -123,6 +123,7 @@ test('a full device keeps the form, and signing out asks before it erases', asyn
   await getButton(page, /^Save/).click();
   await expect(getPieceCards(page)).toHaveCount(2);
 
+  await expect(page).toHaveURL('/');
   await page.goto('/settings');
   await getButton(page, /^Sign out/).click();
   await expect(page.getByRole('dialog')).toContainText('1 change is only on this phone');

@@ -63,6 +63,8 @@ test('an outfit that lost a piece is completed from Piece Detail, then renamed a
   await getButton(page, 'Save outfit').click();
   await expect.poll(() => listServerOutfits(member)).toMatchObject([{ pieceIds: [shirt.id, skirt.id] }]);
 
+  // The app goes back asynchronously, which would abort a page load that starts first.
+  await expect(page).toHaveURL(/\/outfits\/[\w-]+$/);
   await page.goto('/stylist');
   await getButton(page, 'Outfits').click();
   await expect(getButton(page, 'Friday, 2 pieces, private')).toBeVisible();

@@ -18,6 +18,7 @@ test('acceptance check 11: themes', async ({ page, device, createMember }) => {
   await expect(page.getByRole('heading', { name: 'My Closet' })).toHaveCSS('color', 'rgb(255, 255, 255)');
   await expect(page.getByRole('main')).toHaveCSS('background-color', DARK_BACKGROUND);
 
+  await expect(page).toHaveURL('/');
   await device.goOffline();
   await page.reload();
   await expect(page.getByRole('main')).toHaveCSS('background-color', DARK_BACKGROUND);
