@@ -31,7 +31,7 @@ test('deleting an account asks first, wipes the device and leaves its entries to
   await device.goOnline();
   await deleteButton.click();
   await dialog.getByRole('button', { name: 'Delete for good' }).click();
-  await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
   await expect(member.request(endpoints.getAccount)).rejects.toThrow('401');
   const { id, email } = member.user;
   await expect.poll(readDeviceStorage).not.toMatch(new RegExp([id, email, 'Heirloom coat'].join('|')));
@@ -39,6 +39,31 @@ test('deleting an account asks first, wipes the device and leaves its entries to
   await expect(page).toHaveURL('/sign-in');
   await device.openApp(await createMember(), `/entries/${entry.id}`);
   await expect(page.getByText(/former member/i).first()).toBeVisible();
+});
+
+test('a deletion whose response is lost is reported and wipes the device on reconnect', async ({
+  page,
+  device,
+  createMember,
+}) => {
+  const member = await createMember();
+  await device.openApp(member, '/settings/delete-account');
+  await page.route(/\/account\?shouldDeleteEntries/, async (route) => {
+    await route.fetch();
+    await device.goOffline();
+    await route.abort('connectionreset');
+  });
+
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await expect(page.getByRole('alert')).toContainText('We couldn’t confirm the deletion.');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Delete my account' })).toBeVisible();
+  await device.goOnline();
+
+  await expect(page.getByText('Your account has been deleted.')).toBeInViewport();
+  await expect(page.getByText(/sign-in has expired/)).toBeHidden();
+  expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain(member.user.id);
 });
 
 test('an account can be deleted together with its archive entries', async ({ page, device, createMember }) => {

@@ -13,6 +13,7 @@ export const ERROR_STATUS_BY_CODE = {
 
   code_invalid: 401,
   refresh_token_invalid: 401,
+  account_not_found: 401,
   profile_incomplete: 403,
   handle_taken: 409,
   mail_unavailable: 503,

@@ -18,7 +18,7 @@ test('edits queued when a sign-in expires wait for the same user and stay hidden
   await device.addPiece({ name: 'Queued' });
   await server.anonymous.post('/auth/sign-out', { refreshToken: getStoredTokens(device).refreshToken }).expect(204);
   await device.goOnline();
-  await vi.waitUntil(() => device.state.session.hasExpired, WAIT_OPTIONS);
+  await vi.waitUntil(() => device.state.session.endReason === 'expired', WAIT_OPTIONS);
 
   // A screen can dispatch while it closes.
   device.client.store.dispatch(searchRecorded('wedding dress'));

@@ -92,7 +92,8 @@ test('every token stops working at once, and the address and handle start a new 
 
   for (const device of [member, secondDevice]) {
     await device.get('/pieces').expect(401);
-    await server.anonymous.post('/auth/refresh', { refreshToken: device.refreshToken }).expect(401);
+    const { body } = await server.anonymous.post('/auth/refresh', { refreshToken: device.refreshToken }).expect(401);
+    expect(body.error.code).toBe('account_not_found');
   }
   const newAccount = await server.signIn(member.email);
   expect(newAccount.id).not.toBe(member.id);

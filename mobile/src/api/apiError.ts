@@ -1,6 +1,13 @@
 import type { ErrorCode } from '@hemlore/contract';
 
-type DeviceErrorCode = 'offline' | 'timeout' | 'cancelled' | 'device_storage_failed' | 'photo_missing' | 'app_outdated';
+type DeviceErrorCode =
+  | 'offline'
+  | 'timeout'
+  | 'cancelled'
+  | 'device_storage_failed'
+  | 'photo_missing'
+  | 'app_outdated'
+  | 'deletion_unconfirmed';
 export type ApiErrorCode = ErrorCode | DeviceErrorCode;
 
 interface ApiErrorDetails {

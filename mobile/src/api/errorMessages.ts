@@ -10,6 +10,8 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   device_storage_failed: 'This couldn’t be saved on your phone. Free up some space and try again.',
   photo_missing: 'That photo is no longer on this phone. Choose it again.',
   app_outdated: 'Update Hemlore to open your closet on this phone.',
+  deletion_unconfirmed:
+    'We couldn’t confirm the deletion. If it went through, you’ll be signed out when Hemlore reconnects. Otherwise, try again.',
 
   validation_failed: 'Some details need another look.',
   unauthenticated: SIGN_IN_EXPIRED_MESSAGE,
@@ -22,6 +24,7 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
 
   code_invalid: 'That code is wrong or has expired.',
   refresh_token_invalid: SIGN_IN_EXPIRED_MESSAGE,
+  account_not_found: SIGN_IN_EXPIRED_MESSAGE,
   profile_incomplete: 'Finish setting up your profile first.',
   handle_taken: 'That handle is taken.',
   mail_unavailable: 'We couldn’t send the e-mail. Try again shortly.',

@@ -1,5 +1,5 @@
 import { endpoints, type Account, type Session } from '@hemlore/contract';
-import { sessionEnded, sessionStarted } from '../store/sessionSlice';
+import { sessionEnded, sessionStarted, type SessionEndReason } from '../store/sessionSlice';
 import { eraseCachedData, eraseUserData } from '../store/userStorage';
 import type { AppContext } from '../sync/syncContext';
 import { selectUnsentChangeCount } from '../sync/syncStatus';
@@ -29,11 +29,11 @@ export function createSessionController(context: AppContext, tokens: TokenManage
     await userClient?.stop();
   }
 
-  async function endSession(hasExpired: boolean): Promise<void> {
+  async function endSession(reason: SessionEndReason | null): Promise<void> {
     await tokens.clearTokens();
     queryClient.clear();
     crashReporter.setUserId(null);
-    store.dispatch(sessionEnded({ hasExpired }));
+    store.dispatch(sessionEnded(reason));
   }
 
   /** Ends the session but keeps its unsent changes, which sync when the same user signs in again. */
@@ -42,19 +42,34 @@ export function createSessionController(context: AppContext, tokens: TokenManage
     await stopUserClient();
     const eraseData = selectUnsentChangeCount(store.getState()) > 0 ? eraseCachedData : eraseUserData;
     await eraseData(platformServices, userClient.userId).catch(crashReporter.recordError);
-    await endSession(true);
+    await endSession('expired');
+  }
+
+  async function eraseDeletedAccount(userId: string): Promise<void> {
+    // The response to a slow deletion can arrive after another user has signed in.
+    const isCurrentUser = tokens.getTokens()?.userId === userId;
+    if (isCurrentUser) {
+      await tokens.markDeletionConfirmed();
+      await stopUserClient();
+    }
+    await eraseUserData(platformServices, userId).catch(crashReporter.recordError);
+    if (isCurrentUser) await endSession('accountDeleted');
   }
 
   return {
     getUserClient: () => userClient,
     expireSession: () => transitionQueue.run(suspendSession),
+    eraseDeletedAccount: (userId: string) => transitionQueue.run(() => eraseDeletedAccount(userId)),
+    /** Resolves after the transitions that have already been requested. */
+    getEndReason: () => transitionQueue.run(async () => store.getState().session.endReason),
     stop: () => transitionQueue.run(stopUserClient),
 
     restoreSession: () =>
       transitionQueue.run(async () => {
         try {
-          const userId = (await tokens.loadTokens())?.userId;
+          const { userId, deletionStatus } = (await tokens.loadTokens()) ?? {};
           if (userId) {
+            if (deletionStatus === 'confirmed') return await eraseDeletedAccount(userId);
             if (await startSession(userId)) return;
             // Tokens without a state remain after an interrupted sign-out, and in the iOS keychain after a reinstall.
             await eraseUserData(platformServices, userId);
@@ -63,7 +78,7 @@ export function createSessionController(context: AppContext, tokens: TokenManage
         } catch (error) {
           crashReporter.recordError(error);
         }
-        store.dispatch(sessionEnded({ hasExpired: false }));
+        store.dispatch(sessionEnded(null));
       }),
 
     signIn: (session: Session) =>
@@ -73,7 +88,7 @@ export function createSessionController(context: AppContext, tokens: TokenManage
         await startSession(session.user.id, session.user);
       }),
 
-    /** Erases the user from the device, unsent changes included. Works offline and after account deletion. */
+    /** Erases the user from the device, unsent changes included. Works offline. */
     signOut: () =>
       transitionQueue.run(async () => {
         if (!userClient) return;
@@ -81,7 +96,8 @@ export function createSessionController(context: AppContext, tokens: TokenManage
         const refreshToken = tokens.getTokens()?.refreshToken;
         if (refreshToken) api.request(endpoints.signOut, { body: { refreshToken } }).catch(ignoreError);
         await eraseUserData(platformServices, userClient.userId).catch(crashReporter.recordError);
-        await endSession(false);
+        await endSession(null);
       }),
   };
 }
+export type SessionController = ReturnType<typeof createSessionController>;

@@ -7,18 +7,25 @@ import { createTaskQueue } from '../sync/tasks';
 
 const REFRESH_TIMEOUT_MS = 15_000;
 
-const sessionTokensSchema = z.object({ userId: z.string(), accessToken: z.string(), refreshToken: z.string() });
+const sessionTokensSchema = z.object({
+  userId: z.string(),
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  /** Set on the token pair that requests the account's deletion. A later refresh proves that it failed, and unsets it. */
+  deletionStatus: z.enum(['requested', 'confirmed']).optional(),
+});
 type SessionTokens = z.infer<typeof sessionTokensSchema>;
+type DeletionStatus = SessionTokens['deletionStatus'];
 
 export function getSessionTokens({ user, accessToken, refreshToken }: Session): SessionTokens {
   return { userId: user.id, accessToken, refreshToken };
 }
 
-/** Holds the session's tokens. Calls `onExpired` only when the server rejects the refresh token. */
+/** Holds the session's tokens. Calls `onRejected` only when the server rejects the refresh token. */
 export function createTokenManager(
   transport: HttpTransport,
   { tokenStore, crashReporter }: PlatformServices,
-  onExpired: () => void,
+  onRejected: (rejection: { userId: string; isAccountDeleted: boolean }) => void,
 ) {
   const writeQueue = createTaskQueue();
   let tokens: SessionTokens | null = null;
@@ -32,9 +39,11 @@ export function createTokenManager(
       .catch(crashReporter.recordError);
   }
 
-  const saveSession = (session: Session) => setTokens(getSessionTokens(session));
-
-  async function requestTokens(expiredTokens: SessionTokens, signal: AbortSignal): Promise<void> {
+  async function requestTokens(
+    expiredTokens: SessionTokens,
+    deletionStatus: DeletionStatus,
+    signal: AbortSignal,
+  ): Promise<void> {
     try {
       const session = await transport.sendRequest<Session>({
         method: endpoints.refreshSession.method,
@@ -43,9 +52,13 @@ export function createTokenManager(
         timeout: REFRESH_TIMEOUT_MS,
         signal,
       });
-      if (tokens === expiredTokens) await saveSession(session);
+      if (tokens === expiredTokens) await setTokens({ ...getSessionTokens(session), deletionStatus });
     } catch (error) {
-      if (tokens === expiredTokens && hasErrorCode(error, 'refresh_token_invalid')) onExpired();
+      if (tokens === expiredTokens && hasErrorCode(error, 'refresh_token_invalid', 'account_not_found')) {
+        // A server on an empty or outdated database also lacks the account, so its response alone proves no deletion.
+        const isAccountDeleted = hasErrorCode(error, 'account_not_found') && tokens.deletionStatus !== undefined;
+        onRejected({ userId: tokens.userId, isAccountDeleted });
+      }
       throw error;
     } finally {
       activeRefresh = undefined;
@@ -55,9 +68,11 @@ export function createTokenManager(
   return {
     getTokens: () => tokens,
     getHeaders: (): Record<string, string> => (tokens ? { Authorization: `Bearer ${tokens.accessToken}` } : {}),
-    saveSession,
+    saveSession: (session: Session) => setTokens(getSessionTokens(session)),
+    markDeletionConfirmed: () => setTokens(tokens && { ...tokens, deletionStatus: 'confirmed' }),
     clearTokens: () => setTokens(null),
     cancelRefresh: () => activeRefresh?.controller.abort(),
+    waitUntilRefreshed: () => activeRefresh?.promise,
 
     async loadTokens(): Promise<SessionTokens | null> {
       const storedValue = await tokenStore.read();
@@ -66,11 +81,11 @@ export function createTokenManager(
     },
 
     /** Replaces `expiredTokens`, unless that has happened already. Concurrent callers share one request. */
-    async refreshTokens(expiredTokens: SessionTokens): Promise<void> {
+    async refreshTokens(expiredTokens: SessionTokens, deletionStatus?: DeletionStatus): Promise<void> {
       if (tokens !== expiredTokens) return;
       if (!activeRefresh) {
         const controller = new AbortController();
-        activeRefresh = { controller, promise: requestTokens(expiredTokens, controller.signal) };
+        activeRefresh = { controller, promise: requestTokens(expiredTokens, deletionStatus, controller.signal) };
       }
       await activeRefresh.promise;
     },

@@ -3,7 +3,14 @@ import { useDataClient } from '../sync/useDataClient';
 
 export function useSession() {
   const { signIn, signOut } = useDataClient().session;
-  const { status, hasExpired } = useAppSelector((state) => state.session);
+  const { status, endReason } = useAppSelector((state) => state.session);
   const account = useAppSelector((state) => state.account);
-  return { status, hasExpired, account, signIn, signOut };
+  return {
+    status,
+    hasExpired: endReason === 'expired',
+    isAccountDeleted: endReason === 'accountDeleted',
+    account,
+    signIn,
+    signOut,
+  };
 }

@@ -1,21 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+export type SessionEndReason = 'expired' | 'accountDeleted';
+
 interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
-  /** True when the server, not the user, ended the last session. */
-  hasExpired: boolean;
+  /** Why the last session ended, unless the user signed out. */
+  endReason: SessionEndReason | null;
 }
 
-const initialState: SessionState = { status: 'restoring', hasExpired: false };
+const initialState: SessionState = { status: 'restoring', endReason: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted: (): SessionState => ({ status: 'signedIn', hasExpired: false }),
-    sessionEnded: (_session, action: PayloadAction<{ hasExpired: boolean }>): SessionState => ({
+    sessionStarted: (): SessionState => ({ status: 'signedIn', endReason: null }),
+    sessionEnded: (_session, { payload: endReason }: PayloadAction<SessionEndReason | null>): SessionState => ({
       status: 'signedOut',
-      ...action.payload,
+      endReason,
     }),
   },
 });

@@ -1,6 +1,7 @@
 import { createApiClient } from '../api/apiClient';
 import { createHttpTransport } from '../api/httpTransport';
 import { createServerClock } from '../api/serverClock';
+import { deleteAccount, type DeletionOptions } from '../auth/deleteAccount';
 import { createSessionController } from '../auth/sessionController';
 import { createTokenManager } from '../auth/tokenManager';
 import type { PlatformServices } from '../platform/platformServices';
@@ -27,7 +28,9 @@ export function createDataClient({ platformServices, apiUrl, getDeviceTime = () 
     clock,
     onSettled: (hasResponse) => connectivity.recordRequestResult(hasResponse),
   });
-  const tokens = createTokenManager(transport, platformServices, () => void session.expireSession());
+  const tokens = createTokenManager(transport, platformServices, ({ userId, isAccountDeleted }) => {
+    void (isAccountDeleted ? session.eraseDeletedAccount(userId) : session.expireSession());
+  });
   const api = createApiClient(transport, tokens, platformServices);
   const context: AppContext = { platformServices, store, queryClient, api, clock, closetView };
   const session = createSessionController(context, tokens);
@@ -41,6 +44,7 @@ export function createDataClient({ platformServices, apiUrl, getDeviceTime = () 
     ...context,
     session,
     startSync,
+    deleteAccount: (options: DeletionOptions) => deleteAccount({ api, tokens, session }, options),
 
     start(): Promise<void> {
       connectivity.start();

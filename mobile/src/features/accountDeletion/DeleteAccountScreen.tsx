@@ -1,4 +1,3 @@
-import { endpoints } from '@hemlore/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -7,35 +6,20 @@ import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { Notice } from '../../../components/ui/Notice';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
-import { useToast } from '../../../components/ui/ToastProvider';
 import { Toggle } from '../../../components/ui/Toggle';
 import { Typography } from '../../../components/ui/Typography';
 import { getErrorMessage } from '../../api/errorMessages';
-import { useApi } from '../../api/useApi';
 import { useAccount } from '../../auth/useAccount';
-import { useSession } from '../../auth/useSession';
 import { layout } from '../../styles/layout';
+import { useDataClient } from '../../sync/useDataClient';
 import { ExportRow } from '../settings/ExportRow';
 import { DeletionSummary } from './DeletionSummary';
 
-const DELETION_TIMEOUT_MS = 60_000;
-
 export function DeleteAccountScreen() {
-  const api = useApi();
   const { handle } = useAccount();
-  const { signOut } = useSession();
   const confirm = useConfirm();
-  const showToast = useToast();
   const [shouldDeleteEntries, setShouldDeleteEntries] = useState(false);
-
-  const deletion = useMutation({
-    async mutationFn() {
-      const query = { shouldDeleteEntries: String(shouldDeleteEntries) };
-      await api.request(endpoints.deleteAccount, { query }, { timeoutMs: DELETION_TIMEOUT_MS });
-      await signOut();
-      showToast({ message: 'Your account has been deleted.' });
-    },
-  });
+  const deletion = useMutation({ mutationFn: useDataClient().deleteAccount });
 
   async function confirmDeletion() {
     const deletedContent = shouldDeleteEntries ? 'closet, photos and archive entries' : 'closet and photos';
@@ -46,7 +30,7 @@ export function DeleteAccountScreen() {
       cancelLabel: 'Keep my account',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deletion.mutate({ shouldDeleteEntries });
   }
 
   const footer = (

@@ -21,7 +21,7 @@ import { SignInHero } from './SignInHero';
 const CARET_CLEARANCE = 132;
 
 export function SignInScreen() {
-  const { hasExpired } = useSession();
+  const { hasExpired, isAccountDeleted } = useSession();
   const paddingBottom = useBottomInset();
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -53,6 +53,7 @@ export function SignInScreen() {
               : 'Catalogue what you own, wear more of it, and share the pieces that matter.'}
           </Typography>
         </View>
+        {isAccountDeleted && <Notice message="Your account has been deleted." />}
         {hasExpired && (
           <Notice tone="warning" message="Your sign-in has expired. Sign in again to sync your changes." />
         )}
