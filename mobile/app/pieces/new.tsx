@@ -1,5 +1,10 @@
+import { PhotoPurposeContext } from '../../src/features/photoPicker/PhotoPurposeContext';
 import { PieceForm } from '../../src/features/pieceForm/PieceForm';
 
 export default function AddPieceRoute() {
-  return <PieceForm />;
+  return (
+    <PhotoPurposeContext value="newPiece">
+      <PieceForm />
+    </PhotoPurposeContext>
+  );
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSession } from '../auth/useSession';
+import { usePhotoRecovery } from '../features/bulkAdd/usePhotoRecovery';
 import { NavigatorThemeProvider } from '../theme/NavigatorThemeProvider';
 import { useBundledFonts } from '../theme/useBundledFonts';
 import { renderScreenLayout } from './renderScreenLayout';
@@ -35,6 +36,7 @@ export function RootNavigator() {
   const isReady = useBundledFonts() && status !== 'restoring';
   const isSignedIn = status === 'signedIn';
   const hasProfile = Boolean(account?.handle);
+  usePhotoRecovery();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -7,7 +7,14 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { documentFileStore } from './documentFileStore';
 import { createNetInfoMonitor } from './netInfoMonitor';
-import type { CrashReporter, FileDownload, LocalPhoto, PlatformServices, TokenStore } from './platformServices';
+import {
+  PICKER_DIRECTORY_NAME,
+  type CrashReporter,
+  type FileDownload,
+  type LocalPhoto,
+  type PlatformServices,
+  type TokenStore,
+} from './platformServices';
 
 const TOKEN_KEY = 'session';
 /** Tokens can be refreshed while the screen is locked, and are never restored onto another device. */
@@ -15,7 +22,7 @@ const TOKEN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_
 
 const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
 /** The last two are where expo-image-picker and expo-image-manipulator write their results. */
-const CACHE_DIRECTORY_NAMES = [DOWNLOAD_DIRECTORY_NAME, 'ImagePicker', 'ImageManipulator'];
+const CACHE_DIRECTORY_NAMES = [DOWNLOAD_DIRECTORY_NAME, PICKER_DIRECTORY_NAME, 'ImageManipulator'];
 /** expo-asset keeps the app's fonts in the cache directory, and iOS reads a registered font from its file on demand. */
 const ASSET_FILE_PREFIX = 'ExponentAsset-';
 

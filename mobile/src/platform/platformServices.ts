@@ -1,3 +1,6 @@
+/** The subdirectory of the cache directory in which expo-image-picker stores photos. */
+export const PICKER_DIRECTORY_NAME = 'ImagePicker';
+
 /** A photo file on this device. */
 export interface LocalPhoto {
   uri: string;

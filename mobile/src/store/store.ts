@@ -1,5 +1,6 @@
 import { combineReducers, configureStore, createAction, type Action } from '@reduxjs/toolkit';
 import { bulkAddSlice } from '../features/bulkAdd/bulkAddSlice';
+import { photoRequestSlice } from '../features/photoPicker/photoRequestSlice';
 import { accountSlice } from './accountSlice';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
@@ -13,6 +14,7 @@ const persistedReducers = {
   account: accountSlice.reducer,
   bulkAdd: bulkAddSlice.reducer,
   clock: clockSlice.reducer,
+  photoRequest: photoRequestSlice.reducer,
   queue: queueSlice.reducer,
   recentSearches: recentSearchesSlice.reducer,
   theme: themeSlice.reducer,

@@ -64,7 +64,9 @@ export function createUserClient(appContext: AppContext, userId: string) {
       if (!account && !state.account) return false;
       await queryPersistence.restoreCache();
       if (state.clock) clock.restoreCalibration(state.clock);
-      store.dispatch(stateRestored({ ...state, clock: clock.getCalibration() }));
+      // Before a new sign-in, another user can have used the picker.
+      const photoRequest = account ? null : state.photoRequest;
+      store.dispatch(stateRestored({ ...state, photoRequest, clock: clock.getCalibration() }));
       statePersistence.start();
       if (account) {
         store.dispatch(accountReceived(account));

@@ -7,6 +7,7 @@ import { renderApp } from '../support/renderApp';
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: true }),
   launchCameraAsync: jest.fn(),
+  getPendingResultAsync: async () => null,
 }));
 
 const CAPTURE = { uri: new File(Paths.cache, 'capture.jpg').uri, width: 300, height: 400 };

@@ -20,6 +20,12 @@ jest.mock('expo-image-picker', () => ({
   getMediaLibraryPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: async () => null,
+}));
+// Storage that refuses the photo request must not block the picker.
+jest.mock('../../src/store/hooks', () => ({
+  useAppDispatch: () => jest.fn(),
+  useDurableDispatch: () => () => Promise.reject(new Error('storage refused the write')),
 }));
 
 /** Minimal complete containers, as Latin-1 text. */

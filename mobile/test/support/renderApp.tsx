@@ -19,12 +19,17 @@ interface RenderAppOptions {
   account?: Account | null;
   /** Screens to add to the real route tree, by context key, such as `./example.tsx`. */
   extraRoutes?: Record<string, ComponentType>;
+  memory?: ReturnType<typeof createDeviceMemory>;
 }
 
 /** Renders the real providers and route tree on in-memory platform services, and returns the device's memory. */
-export async function renderApp({ url = '/', account = ACCOUNT, extraRoutes = {} }: RenderAppOptions = {}) {
+export async function renderApp({
+  url = '/',
+  account = ACCOUNT,
+  extraRoutes = {},
+  memory = createDeviceMemory(),
+}: RenderAppOptions = {}) {
   installFakeApi(account);
-  const memory = createDeviceMemory();
   const platformServices = createMemoryPlatformServices(memory);
   if (account) await storeSession(platformServices, { accessToken: 'access', refreshToken: 'refresh', user: account });
 

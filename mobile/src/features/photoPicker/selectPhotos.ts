@@ -1,7 +1,8 @@
 import * as ImagePicker from 'expo-image-picker';
 import { PhotoError } from './photoError';
+import type { PhotoRequest } from './photoRequestSlice';
 
-export type PhotoSource = 'camera' | 'library';
+export type PhotoSource = PhotoRequest['source'];
 export type SelectedPhoto = Pick<
   ImagePicker.ImagePickerAsset,
   'uri' | 'width' | 'height' | 'file' | 'fileName' | 'fileSize'

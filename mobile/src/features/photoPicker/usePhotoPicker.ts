@@ -1,8 +1,10 @@
-import { useRef, useState } from 'react';
+import { use, useRef, useState } from 'react';
 import type { LocalPhoto } from '../../platform/platformServices';
 import { PhotoError } from './photoError';
+import { PhotoPurposeContext } from './PhotoPurposeContext';
 import { preparePhoto } from './preparePhoto';
-import { selectPhotos, type PhotoSource, type SelectedPhoto } from './selectPhotos';
+import type { PhotoSource, SelectedPhoto } from './selectPhotos';
+import { useSelectPhotos } from './useSelectPhotos';
 
 interface PhotoPickerState {
   isPreparing: boolean;
@@ -13,6 +15,7 @@ const IDLE_STATE: PhotoPickerState = { isPreparing: false, error: null };
 
 /** Selects one photo, validates and resizes it, and passes it to `onPhoto`. Only the latest selection is reported. */
 export function usePhotoPicker(onPhoto: (photo: LocalPhoto) => void) {
+  const selectPhotos = useSelectPhotos(use(PhotoPurposeContext));
   const [state, setState] = useState(IDLE_STATE);
   const latestSelectionRef = useRef<SelectedPhoto>(undefined);
 
