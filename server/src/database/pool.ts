@@ -1,22 +1,12 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createTypeParsers } from './typeParsers.ts';
 
 /** A pool or a transaction's client. */
 export type Database = Pick<pg.Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
-
-function createTypeParsers(): pg.CustomTypesConfig {
-  const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
-  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
-  const parsers = new pg.TypeOverrides();
-  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
-  parsers.setTypeParser(DATE, String);
-  parsers.setTypeParser(INT8, Number);
-  parsers.setTypeParser(NUMERIC, Number);
-  return parsers;
-}
 
 /** Creates a pool that logs and replaces broken connections; without the listeners they would end the process. */
 export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
@@ -26,7 +16,7 @@ export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
   return pool;
 }
 
-/** Creates the pool for requests. It returns `timestamptz` as ISO text, `date` as text and `bigint` as a number. */
+/** Creates the pool for requests, which parses values with `createTypeParsers`. */
 export function createRequestPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
   return createPool(
     {
@@ -37,8 +27,8 @@ export function createRequestPool(databaseUrl: string, poolSize: number, logger:
       // Ends the wait when the network drops packets, in which case the server's timeout never arrives.
       query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
       idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
-      // JIT compilation takes longer than any of the API's queries.
-      options: '-c jit=off',
+      // JIT compilation takes longer than any of the API's queries. UTC timestamps are the fastest to parse.
+      options: '-c jit=off -c timezone=UTC',
       types: createTypeParsers(),
     },
     logger,

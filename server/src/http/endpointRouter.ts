@@ -2,6 +2,7 @@ import type { Endpoint, EndpointRequest, EndpointResponse } from '@hemlore/contr
 import { urlencoded, type IRouter, type Request, type Response } from 'express';
 import type { z } from 'zod';
 import { ApiError, createValidationError } from './apiError.ts';
+import { SerializedJson } from './listSerializer.ts';
 import { getBearerToken, type Viewer } from './viewer.ts';
 
 export type EndpointContext<Definition extends Endpoint> = EndpointRequest<Definition> & {
@@ -13,7 +14,7 @@ export type EndpointContext<Definition extends Endpoint> = EndpointRequest<Defin
 export type EndpointHandler<Definition extends Endpoint> = (
   context: EndpointContext<Definition>,
 ) => Definition extends { response: z.ZodType }
-  ? EndpointResponse<Definition> | Promise<EndpointResponse<Definition>>
+  ? EndpointResponse<Definition> | Promise<EndpointResponse<Definition> | SerializedJson<EndpointResponse<Definition>>>
   : unknown;
 
 export interface EndpointRouter {
@@ -70,8 +71,10 @@ export function createEndpointRouter(expressRouter: IRouter, findViewer: FindVie
         };
         const result = await handler(context as EndpointContext<Definition>);
         if (endpoint.responseContentType || response.headersSent) return;
-        if (endpoint.response) response.status(endpoint.successStatus ?? 200).json(result);
-        else response.status(204).end();
+        response.status(endpoint.response ? (endpoint.successStatus ?? 200) : 204);
+        if (result instanceof SerializedJson) response.type('json').send(result.content);
+        else if (endpoint.response) response.json(result);
+        else response.end();
       });
     },
   };

@@ -1,9 +1,10 @@
 import { applyLifecycleRule, summarizeWears, tokenizeGarment, type Piece, type PieceFields } from '@hemlore/contract';
 import type { Database } from '../../database/pool.ts';
 import type { ColumnValues } from '../../database/rowWrites.ts';
+import { buildPhotoReference } from '../media/photoUrls.ts';
 import { requireOwnPhoto } from '../media/service.ts';
 import { createRecordStore } from '../sync/recordStore.ts';
-import { buildSharedPieceColumns, toPublicPiece } from './publicPiece.ts';
+import { buildSharedPieceColumns } from './publicPiece.ts';
 import { reserveRotationOrder } from './rotationRepository.ts';
 
 export type PieceRow = Omit<Piece, 'photoUrl' | 'thumbnailUrl' | 'wearCount' | 'lastWornAt'>;
@@ -50,19 +51,40 @@ export const pieceStore = createRecordStore<PieceFields, PieceRow>({
   buildColumnValues,
 });
 
+/** One object literal is several times faster than extending the result of `toPublicPiece`. */
 export function toPiece(publicUrl: string, row: PieceRow): Piece {
-  return Object.assign(toPublicPiece(publicUrl, row), summarizeWears(row.wearDates), {
-    photoKey: row.photoKey,
+  const { photoUrl, thumbnailUrl, thumbhash } = buildPhotoReference(publicUrl, row.photoKey, row.thumbhash);
+  const { wearDates, wearCount, lastWornAt } = summarizeWears(row.wearDates);
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    name: row.name,
+    category: row.category,
+    brand: row.brand,
+    designer: row.designer,
+    yearOrSeason: row.yearOrSeason,
+    colours: row.colours,
+    tags: row.tags,
+    season: row.season,
     size: row.size,
     notes: row.notes,
     purchasePrice: row.purchasePrice,
     lifecycleStatus: row.lifecycleStatus,
     visibility: row.visibility,
+    isHidden: row.isHidden,
     inRotation: row.inRotation,
     rotationOrder: row.rotationOrder,
     archiveEntryId: row.archiveEntryId,
+    photoKey: row.photoKey,
+    photoUrl,
+    thumbnailUrl,
+    thumbhash,
+    wearDates,
+    wearCount,
+    lastWornAt,
+    createdAt: row.createdAt,
     updatedAt: row.updatedAt,
-  });
+  };
 }
 
 /** Returns `false` when the wear already exists. */

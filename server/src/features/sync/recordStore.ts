@@ -6,10 +6,12 @@ import {
   type VersionedFields,
   type Visibility,
 } from '@hemlore/contract';
+import type pg from 'pg';
 import type { Database } from '../../database/pool.ts';
-import { prepareStatement, queryOptionalRow, queryRow, queryRows } from '../../database/queries.ts';
+import { prepareStatement, queryOptionalRow, queryRow, queryRows, visitRows } from '../../database/queries.ts';
 import { insertRow, updateRow, type ColumnValues } from '../../database/rowWrites.ts';
 import { ApiError, createFieldError } from '../../http/apiError.ts';
+import { createListSerializer, type SerializedJson } from '../../http/listSerializer.ts';
 import {
   allocateChangeSequences,
   claimMutation,
@@ -36,6 +38,12 @@ interface RecordDefinition<Fields, Row> {
   columns: string;
   /** Checks `fields` against the type's rules and maps them to columns. `currentRow` is absent for a create. */
   buildColumnValues(client: Database, ownerId: string, fields: Fields, currentRow?: Row): Promise<ColumnValues>;
+}
+
+interface ChangeColumns {
+  changeSequence: number;
+  /** Set for a tombstone, whose record columns are NULL. */
+  deletedId: string | null;
 }
 
 interface WriteState {
@@ -67,14 +75,18 @@ export function createRecordStore<Fields extends { visibility: Visibility }, Row
     r.created_at AS "createdAt", r.updated_at AS "updatedAt"`;
   const findStatement = prepareStatement(`SELECT ${selectList} FROM ${tableName} r WHERE owner_id = $1 AND id = $2`);
   // One statement reads records and tombstones from the same snapshot. Their sequences never coincide.
+  // Both come in index order, so the plan has no sort and rows are processed while later ones are being read.
   const listChangesStatement = prepareStatement(`
-    SELECT *
-    FROM (SELECT r.change_sequence AS "changeSequence", ${selectList} FROM ${tableName} r
-          WHERE owner_id = $1 AND change_sequence > $2 ORDER BY 1 LIMIT $3) changed
-    FULL JOIN (SELECT change_sequence AS "changeSequence", record_id AS "deletedId" FROM tombstones
-               WHERE owner_id = $1 AND record_type = '${recordType}' AND change_sequence > $2
-               ORDER BY 1 LIMIT $3) deleted USING ("changeSequence")
-    ORDER BY "changeSequence" LIMIT $3`);
+    SELECT change.change_sequence AS "changeSequence", change.deleted_id AS "deletedId", ${selectList}
+    FROM (
+      (SELECT change_sequence, ctid AS row_id, NULL::uuid AS deleted_id FROM ${tableName}
+       WHERE owner_id = $1 AND change_sequence > $2 ORDER BY 1 LIMIT (SELECT $3::integer))
+      UNION ALL
+      (SELECT change_sequence, NULL, record_id FROM tombstones
+       WHERE owner_id = $1 AND record_type = '${recordType}' AND change_sequence > $2 ORDER BY 1 LIMIT (SELECT $3))
+      ORDER BY 1 LIMIT (SELECT $3)
+    ) change LEFT JOIN ${tableName} r ON r.ctid = change.row_id
+    ORDER BY 1`);
 
   const findRow = (database: Database, ownerId: string, id: string) =>
     queryOptionalRow<Row>(database, findStatement, [ownerId, id]);
@@ -115,25 +127,29 @@ export function createRecordStore<Fields extends { visibility: Visibility }, Row
     },
 
     async listChanges<Item>(
-      database: Database,
+      pool: pg.Pool,
       ownerId: string,
       { cursor, limit }: DeltaQuery,
       toItem: (row: Row) => Item,
-    ): Promise<Delta<Item>> {
-      const { startSequence, isReset, formatCursor } = await resolveDeltaCursor(database, cursor);
-      const rows = await queryRows<Row & { changeSequence: number; deletedId: string | null }>(
-        database,
-        listChangesStatement,
-        [ownerId, startSequence, limit + 1],
-      );
-      const pageRows = rows.slice(0, limit);
-      return {
-        items: pageRows.filter((row) => row.deletedId === null).map(toItem),
-        deletedIds: pageRows.flatMap((row) => row.deletedId ?? []),
-        nextCursor: formatCursor(pageRows.at(-1)?.changeSequence ?? startSequence),
-        hasMore: rows.length > limit,
+    ): Promise<SerializedJson<Delta<Item>>> {
+      const { startSequence, isReset, formatCursor } = await resolveDeltaCursor(pool, cursor);
+      const serializer = createListSerializer<Item>();
+      const deletedIds: string[] = [];
+      let lastSequence = startSequence;
+      let rowCount = 0;
+      await visitRows<Row & ChangeColumns>(pool, listChangesStatement, [ownerId, startSequence, limit + 1], (row) => {
+        rowCount += 1;
+        if (rowCount > limit) return;
+        lastSequence = row.changeSequence;
+        if (row.deletedId === null) serializer.addItem(toItem(row));
+        else deletedIds.push(row.deletedId);
+      });
+      return serializer.finishList({
+        deletedIds,
+        nextCursor: formatCursor(lastSequence),
+        hasMore: rowCount > limit,
         isReset: isReset || undefined,
-      };
+      });
     },
 
     async createRecord(client: Database, owner: LockedOwner, id: string, fields: Fields, updatedAt: string) {
