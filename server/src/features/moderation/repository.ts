@@ -3,8 +3,9 @@ import type { Database } from '../../database/pool.ts';
 import { queryOptionalRow, queryRows } from '../../database/queries.ts';
 import { TARGET_DEFINITIONS } from './targetRepository.ts';
 
-export const REPORT_COLUMNS = `r.id, r.reporter_id AS "reporterId", r.target_type AS "targetType",
+export const REPORT_DETAIL_COLUMNS = `r.reporter_id AS "reporterId", r.target_type AS "targetType",
   r.target_id AS "targetId", r.reason, r.note, r.status, r.created_at AS "createdAt"`;
+const REPORT_COLUMNS = `r.id, ${REPORT_DETAIL_COLUMNS}`;
 
 /** Updates the reporter's open report on the same target, if any. Returns `undefined` if the target was deleted. */
 export function upsertReport(database: Database, reporterId: string, body: CreateReportBody) {

@@ -19,7 +19,7 @@ export function registerModerationRoutes(router: EndpointRouter, { config, pool,
     return createPage(
       await listReportGroupRows(pool, viewer.id, query.status, query.limit + 1, cursor),
       query.limit,
-      (row) => [row.cursorTime, row.id],
+      (row) => [row.cursorTime, row.reportId],
       (row) => toReportGroup(config.publicUrl, row),
     );
   });

@@ -10,7 +10,9 @@ import { queryOptionalRow } from '../../database/queries.ts';
 /** SQL fragments in which `target` is the alias of `table` and `$1` is the viewer's id. */
 interface TargetDefinition {
   table: string;
-  ownerId: string;
+  /** Joins the owner's row of `users` as `ownerAlias`, unless `target` is that row. */
+  ownerJoin: string;
+  ownerAlias: string;
   accessCondition: string;
   /** Title, description, photo key and thumbhash, in that order. */
   previewColumns: string;
@@ -23,19 +25,22 @@ const GARMENT_PREVIEW_COLUMNS = `target.name,
 export const TARGET_DEFINITIONS: Record<ReportTargetType, TargetDefinition> = {
   entry: {
     table: 'archive_entries',
-    ownerId: 'target.contributor_id',
-    accessCondition: buildEntryAccessCondition('target', '$1'),
+    ownerJoin: 'LEFT JOIN users owner ON owner.id = target.contributor_id',
+    ownerAlias: 'owner',
+    accessCondition: buildEntryAccessCondition('target', '$1', 'owner'),
     previewColumns: GARMENT_PREVIEW_COLUMNS,
   },
   piece: {
     table: 'pieces',
-    ownerId: 'target.owner_id',
-    accessCondition: buildPieceAccessCondition('target', '$1'),
+    ownerJoin: 'JOIN users owner ON owner.id = target.owner_id',
+    ownerAlias: 'owner',
+    accessCondition: buildPieceAccessCondition('target', '$1', 'owner'),
     previewColumns: GARMENT_PREVIEW_COLUMNS,
   },
   profile: {
     table: 'users',
-    ownerId: 'target.id',
+    ownerJoin: '',
+    ownerAlias: 'target',
     accessCondition: buildProfileAccessCondition('target', '$1'),
     previewColumns: `target.display_name, target.bio, target.avatar_key,
       (SELECT thumbhash FROM photos WHERE key = target.avatar_key)`,
@@ -43,10 +48,11 @@ export const TARGET_DEFINITIONS: Record<ReportTargetType, TargetDefinition> = {
 };
 
 export function findTarget(database: Database, viewerId: string, { targetType, targetId }: ReportTarget) {
-  const { table, ownerId, accessCondition } = TARGET_DEFINITIONS[targetType];
+  const { table, ownerJoin, ownerAlias, accessCondition } = TARGET_DEFINITIONS[targetType];
   return queryOptionalRow<{ ownerId: string | null; isVisible: boolean }>(
     database,
-    `SELECT ${ownerId} AS "ownerId", ${accessCondition} AS "isVisible" FROM ${table} target WHERE target.id = $2`,
+    `SELECT ${ownerAlias}.id AS "ownerId", ${accessCondition} AS "isVisible"
+     FROM ${table} target ${ownerJoin} WHERE target.id = $2`,
     [viewerId, targetId],
   );
 }
