@@ -1,6 +1,7 @@
 /** Must equal the divisor in archive_entries_search_index. */
 const BUCKET_SIZE = 8192;
-const RECENT_BUCKET_COUNT = 8;
+/** A sixth of the buckets, which cost half as much as one scan of the whole index. The newest can be nearly empty. */
+const RECENT_BUCKET_COUNT = 'greatest(2, least(8, newest_bucket / 6))';
 const SPARSE_MATCH_LIMIT = 1000;
 
 const PAGING_COLUMNS = 'sequence_number, contributor_id, is_hidden, is_listed';
