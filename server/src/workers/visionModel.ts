@@ -10,8 +10,8 @@ import { visionSettingsSchema } from '../ai/vision/settings.ts';
 
 /** The share of the reported progress that loading the model files takes. Encoding the prompts takes the rest. */
 const FILE_PROGRESS_SHARE = 0.7;
-/** Gives the API about three times the CPU share of inference, without starving Autofill on a busy machine. */
-const NICENESS = 5;
+/** Gives the API about nine times the CPU share of inference, without starving Autofill on a busy machine. */
+const NICENESS = 10;
 
 // Inference threads inherit this niceness. Lowering it would need privileges, hence the maximum.
 setPriority(Math.max(getPriority(), NICENESS));

@@ -8,6 +8,8 @@ import { inspectPhoto, throwCorruptPhotoError, type PhotoProperties } from './ph
 /** Leaves two of libuv's four threads for file reads and compression. */
 const SHARP_CONCURRENCY = 2;
 const HEIC_CONCURRENCY = 2;
+/** Requests and the vision model take priority over decoding. */
+const HEIC_WORKER_NICENESS = 15;
 const HEIC_WORKER_IDLE_TIMEOUT_MS = 5000;
 /** Photos above this pixel count are processed one at a time, which bounds peak memory. */
 const LARGE_PHOTO_PIXEL_COUNT = 13_000_000;
@@ -28,8 +30,8 @@ export function createPhotoProcessor(): PhotoProcessor {
     minThreads: 0,
     maxThreads: HEIC_CONCURRENCY,
     idleTimeout: HEIC_WORKER_IDLE_TIMEOUT_MS,
-    // Requests take priority over decoding. Only Linux applies a nice value to a single thread.
-    niceIncrement: process.platform === 'linux' ? 10 : 0,
+    // Only Linux applies a nice value to a single thread.
+    niceIncrement: process.platform === 'linux' ? HEIC_WORKER_NICENESS : 0,
   });
   const limitSharpConcurrency = pLimit(SHARP_CONCURRENCY);
   const limitHeicConcurrency = pLimit(HEIC_CONCURRENCY);
