@@ -60,3 +60,11 @@ test('12-megapixel photos decode two at a time', async () => {
   await encodedPhotos;
   expect(decodeCounts.peak).toBe(2);
 });
+
+test('the decoded pixels of a HEIC photo are released before its result is returned', async () => {
+  const { processor, resume } = await createPausedProcessor();
+  resume();
+  await processor.process(LARGE_HEIC_FIXTURE);
+  const { width, data } = await vi.mocked(Piscina.prototype.run).mock.results[0]?.value;
+  expect({ width, byteLength: data.byteLength }).toEqual({ width: 4400, byteLength: 0 });
+});

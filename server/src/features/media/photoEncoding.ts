@@ -19,7 +19,7 @@ export interface EncodedPhoto extends PhotoFiles {
 export interface RgbaImage {
   width: number;
   height: number;
-  data: Uint8ClampedArray;
+  data: Uint8ClampedArray<ArrayBuffer>;
 }
 
 function fitInside(dimension: number): ResizeOptions {

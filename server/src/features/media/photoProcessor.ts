@@ -1,3 +1,4 @@
+import { MessageChannel } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { resolveWorker } from '../../runtimePaths.ts';
@@ -18,6 +19,16 @@ export interface PhotoProcessor {
   /** Throws an `ApiError` whose code names the reason for refusing `content`. */
   process(content: Buffer): Promise<EncodedPhoto>;
   close(): Promise<void>;
+}
+
+/**
+ * Frees the pixels by transferring them to a port that then closes. The garbage collector would let several images of
+ * 48 MB or more accumulate first.
+ */
+function freePixels({ data }: RgbaImage): void {
+  const { port1, port2 } = new MessageChannel();
+  port1.postMessage(null, [data.buffer]);
+  port2.close();
 }
 
 export function createPhotoProcessor(): PhotoProcessor {
@@ -43,7 +54,10 @@ export function createPhotoProcessor(): PhotoProcessor {
     return limitHeicConcurrency(async () => {
       const image = (await heicWorkerPool.run({ content, pixelCount })) ?? throwCorruptPhotoError();
       return limitSharpConcurrency(() =>
-        convertToPng(image, iccProfile).then(encodePhoto).catch(throwCorruptPhotoError),
+        convertToPng(image, iccProfile)
+          .finally(() => freePixels(image))
+          .then(encodePhoto)
+          .catch(throwCorruptPhotoError),
       );
     });
   }
