@@ -17,8 +17,10 @@ const MAX_RELATED_MAKER_COUNT = 50;
 
 const makerCursorSchema = z.tuple([z.int32(), z.string().overwrite(createMakerKey)]);
 
-function toMaker({ photoKey, thumbhash, rank, ...fields }: MakerRow, publicUrl: string): Maker {
-  return { ...fields, cover: buildPhotoReference(publicUrl, photoKey, thumbhash) };
+function toMaker(row: MakerRow, publicUrl: string): Maker {
+  const { kind, key, name, entryCount, firstYear, lastYear } = row;
+  const cover = buildPhotoReference(publicUrl, row.photoKey, row.thumbhash);
+  return { kind, key, name, entryCount, firstYear, lastYear, cover };
 }
 
 export async function getMakerPage(
