@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { formatRelativeDay, formatRelativeTime } from '../src/format/dates';
 import { formatCount, formatPrice, formatShortPrice } from '../src/format/numbers';
 
-const NOW = new Date(2027, 2, 1, 0, 30);
+const CURRENT_TIME = new Date(2027, 2, 1, 0, 30).getTime();
 
 test.each([
   ['2027-03-02', 'today'],
@@ -14,7 +14,7 @@ test.each([
   ['2026-03-02', '11 months ago'],
   ['2026-03-01', '1 year ago'],
 ])('formatRelativeDay formats %s as "%s"', (localDate, expectedText) => {
-  expect(formatRelativeDay(localDate, NOW)).toBe(expectedText);
+  expect(formatRelativeDay(localDate, '2027-03-01')).toBe(expectedText);
 });
 
 test.each([
@@ -25,7 +25,7 @@ test.each([
   ['2027-01-04T12:00', '4 Jan'],
   ['2026-12-31T12:00', '31 Dec 2026'],
 ])('formatRelativeTime formats %s as "%s"', (timestamp, expectedText) => {
-  expect(formatRelativeTime(timestamp, NOW)).toBe(expectedText);
+  expect(formatRelativeTime(timestamp, CURRENT_TIME)).toBe(expectedText);
 });
 
 test('formatCount groups digits and selects the plural', () => {

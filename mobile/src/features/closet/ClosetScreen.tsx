@@ -12,7 +12,7 @@ import { layout } from '../../styles/layout';
 import { GUTTER, spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { usePieces } from '../../sync/useCloset';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../time/useClock';
 import { ClosetEmptyState } from './ClosetEmptyState';
 import { ClosetFilterChips } from './ClosetFilterChips';
 import { ClosetHeader } from './ClosetHeader';

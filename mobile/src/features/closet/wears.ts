@@ -7,9 +7,9 @@ export function getCostPerWear(piece: Pick<ClosetPiece, 'purchasePrice' | 'wearC
   return piece.purchasePrice === null || piece.wearCount === 0 ? null : piece.purchasePrice / piece.wearCount;
 }
 
-export function listWearStats({ wearCount, lastWornAt }: Pick<ClosetPiece, 'wearCount' | 'lastWornAt'>) {
+export function listWearStats({ wearCount, lastWornAt }: Pick<ClosetPiece, 'wearCount' | 'lastWornAt'>, today: string) {
   return [
     { label: wearCount === 1 ? 'Wear' : 'Wears', value: wearCount },
-    { label: 'Last worn', value: lastWornAt ? capitalizeText(formatRelativeDay(lastWornAt)) : 'Never' },
+    { label: 'Last worn', value: lastWornAt ? capitalizeText(formatRelativeDay(lastWornAt, today)) : 'Never' },
   ];
 }

@@ -2,10 +2,10 @@ import { CATEGORY_PLURAL_LABELS } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
 import { openCloset } from '../closet/openCloset';
 import { BarChart } from './BarChart';
-import { formatShare, type ClosetInsights } from './closetInsights';
+import { formatShare, type ClosetRankings } from './closetInsights';
 import { InsightSection } from './InsightSection';
 
-export function CategoryChart({ insights: { categories, pieceCount } }: { insights: ClosetInsights }) {
+export function CategoryChart({ rankings: { categories, pieceCount } }: { rankings: ClosetRankings }) {
   return (
     <InsightSection title="Category mix" summary="What your closet is made of.">
       <BarChart

@@ -11,12 +11,24 @@ import { useAccount } from '../../auth/useAccount';
 import { formatShortPrice } from '../../format/numbers';
 import { layout } from '../../styles/layout';
 import { usePieces } from '../../sync/useCloset';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../time/useClock';
 import { CategoryChart } from './CategoryChart';
-import { computeInsights, type ClosetInsights } from './closetInsights';
+import { computeInsights, computeRankings, type ClosetInsights } from './closetInsights';
 import { PaletteChart } from './PaletteChart';
 import { PieceRankings } from './PieceRankings';
 import { WearChart } from './WearChart';
+
+function RankingCharts() {
+  const { pieces } = usePieces();
+  const today = useToday();
+  const rankings = computeRankings(pieces, today);
+  return (
+    <>
+      <CategoryChart rankings={rankings} />
+      <PieceRankings rankings={rankings} />
+    </>
+  );
+}
 
 function InsightCharts({ insights }: { insights: ClosetInsights }) {
   const { currency } = useAccount();
@@ -33,8 +45,7 @@ function InsightCharts({ insights }: { insights: ClosetInsights }) {
       <PaletteChart insights={insights} />
       <WearChart insights={insights} />
       <Deferred>
-        <CategoryChart insights={insights} />
-        <PieceRankings insights={insights} />
+        <RankingCharts />
       </Deferred>
     </>
   );

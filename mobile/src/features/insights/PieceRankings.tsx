@@ -8,7 +8,7 @@ import { openPiece } from '../../navigation/openScreens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { openCloset } from '../closet/openCloset';
 import { BarChart } from './BarChart';
-import type { ClosetInsights } from './closetInsights';
+import type { ClosetRankings } from './closetInsights';
 import { InsightSection } from './InsightSection';
 
 const NEVER_WORN_PREVIEW_COUNT = 10;
@@ -31,8 +31,8 @@ function PieceCarousel({ items }: { items: { piece: ClosetPiece; caption: string
   );
 }
 
-export function PieceRankings({ insights }: { insights: ClosetInsights }) {
-  const { mostWornPieces, neverWornPieces, lowestCostsPerWear } = insights;
+export function PieceRankings({ rankings }: { rankings: ClosetRankings }) {
+  const { mostWornPieces, neverWornPieces, lowestCostsPerWear } = rankings;
   const { currency } = useAccount();
   const hasWears = mostWornPieces.length > 0;
   const neverWornCount = neverWornPieces.length;

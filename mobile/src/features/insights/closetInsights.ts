@@ -17,25 +17,38 @@ export function formatShare(count: number, totalCount: number): string {
 }
 
 /** Counts with My Closet's own filters, so that each figure equals the number of pieces that its chart opens. */
+function rankValues<Value extends string>(
+  pieces: readonly ClosetPiece[],
+  group: FilterGroup,
+  values: readonly Value[],
+  today: string,
+) {
+  const counts = countFilterValues(pieces, NO_FILTERS, group, today);
+  return values
+    .map((value) => ({ value, count: counts.get(value) ?? 0 }))
+    .filter(({ count }) => count > 0)
+    .sort((left, right) => right.count - left.count);
+}
+
+/** The figures of the first screenful, none of which needs a sort. */
 export function computeInsights(closetPieces: readonly ClosetPiece[], today: string) {
-  const pieces = sortPieces(filterPieces(closetPieces, NO_FILTERS, today), 'mostWorn');
+  const pieces = filterPieces(closetPieces, NO_FILTERS, today);
   const prices = pieces.map(({ purchasePrice }) => purchasePrice).filter((price) => price !== null);
-
-  function rankValues<Value extends string>(group: FilterGroup, values: readonly Value[]) {
-    const counts = countFilterValues(pieces, NO_FILTERS, group, today);
-    return values
-      .map((value) => ({ value, count: counts.get(value) ?? 0 }))
-      .filter(({ count }) => count > 0)
-      .sort((left, right) => right.count - left.count);
-  }
-
   return {
     pieceCount: pieces.length,
     wearCount: sumValues(pieces.map(({ wearCount }) => wearCount)),
     totalPrice: prices.length > 0 ? sumValues(prices) : null,
-    countsByWearPeriod: countFilterValues(pieces, NO_FILTERS, 'wear', today),
-    colours: rankValues('colour', COLOURS),
-    categories: rankValues('category', CATEGORIES).map((entry) => ({
+    countsByWearPeriod: countFilterValues(closetPieces, NO_FILTERS, 'wear', today),
+    colours: rankValues(closetPieces, 'colour', COLOURS, today),
+  };
+}
+export type ClosetInsights = ReturnType<typeof computeInsights>;
+
+export function computeRankings(closetPieces: readonly ClosetPiece[], today: string) {
+  const pieces = sortPieces(filterPieces(closetPieces, NO_FILTERS, today), 'mostWorn');
+  return {
+    pieceCount: pieces.length,
+    categories: rankValues(closetPieces, 'category', CATEGORIES, today).map((entry) => ({
       ...entry,
       mostWornPiece: pieces.find(({ category }) => category === entry.value),
     })),
@@ -51,4 +64,4 @@ export function computeInsights(closetPieces: readonly ClosetPiece[], today: str
       .slice(0, RANKING_LENGTH),
   };
 }
-export type ClosetInsights = ReturnType<typeof computeInsights>;
+export type ClosetRankings = ReturnType<typeof computeRankings>;

@@ -8,6 +8,7 @@ import { formatRelativeTime } from '../../format/dates';
 import { joinDetails } from '../../format/labels';
 import { formatCount, formatNumber } from '../../format/numbers';
 import { layout } from '../../styles/layout';
+import { useCurrentTime } from '../../time/useClock';
 import { ModerationButton } from './ModerationButton';
 import { REPORT_REASON_LABELS } from './reportLabels';
 import { ReportTargetPreview } from './ReportTargetPreview';
@@ -23,6 +24,7 @@ function formatHandle(handle: string | null): string {
 }
 
 export function ReportGroupCard({ group }: { group: ReportGroup }) {
+  const currentTime = useCurrentTime();
   const { lastAction, reasonCounts } = group;
   const isOwnContent = useAccount().id === group.owner?.id;
   const actions: ModerationAction[] = group.status === 'open' ? ['dismiss', 'hide'] : ['restore'];
@@ -52,13 +54,13 @@ export function ReportGroupCard({ group }: { group: ReportGroup }) {
       )}
       <View>
         <Typography variant="caption" colour="textSubtle">
-          {joinDetails(formatCount(group.reportCount, 'report'), formatRelativeTime(group.createdAt))}
+          {joinDetails(formatCount(group.reportCount, 'report'), formatRelativeTime(group.createdAt, currentTime))}
         </Typography>
         {lastAction && (
           <Typography variant="caption" colour="textSubtle">
             {joinDetails(
               `${PAST_ACTION_LABELS[lastAction.action]} by ${formatHandle(lastAction.moderatorHandle)}`,
-              formatRelativeTime(lastAction.createdAt),
+              formatRelativeTime(lastAction.createdAt, currentTime),
             )}
           </Typography>
         )}

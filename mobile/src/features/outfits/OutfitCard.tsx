@@ -11,6 +11,7 @@ import { openOutfit } from '../../navigation/openScreens';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
 import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
+import { useToday } from '../../time/useClock';
 import { findVisibilityRestriction, isOutfitComplete, summarizeOutfitWears } from './outfitRules';
 import { useOutfitPieces } from './useOutfitPieces';
 
@@ -30,13 +31,14 @@ interface OutfitCardProps {
 }
 
 export function OutfitCard({ outfit, onOpenMenu }: OutfitCardProps) {
+  const today = useToday();
   const pieces = useOutfitPieces(outfit.pieceIds);
   const badge = getStatusBadge(outfit, pieces);
   const isPrivate = outfit.visibility === 'private';
   const { lastWornAt } = summarizeOutfitWears(pieces);
   const details = joinDetails(
     outfit.occasion || formatCount(pieces.length, 'piece'),
-    lastWornAt && `worn ${formatRelativeDay(lastWornAt)}`,
+    lastWornAt && `worn ${formatRelativeDay(lastWornAt, today)}`,
   );
 
   return (

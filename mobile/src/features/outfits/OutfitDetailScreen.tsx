@@ -17,6 +17,7 @@ import { openPiece } from '../../navigation/openScreens';
 import { spacing } from '../../styles/tokens';
 import type { ClosetOutfit, ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions, useOutfit } from '../../sync/useCloset';
+import { useToday } from '../../time/useClock';
 import { listWearStats } from '../closet/wears';
 import { OutfitMenu } from './OutfitMenu';
 import { OutfitPieceList } from './OutfitPieceList';
@@ -43,6 +44,7 @@ function WearButton({ pieces }: { pieces: ClosetPiece[] }) {
 
 function OutfitDetails({ outfit }: { outfit: ClosetOutfit }) {
   const { updateOutfit } = useClosetActions();
+  const today = useToday();
   const runAction = useRunAction();
   const pieces = useOutfitPieces(outfit.pieceIds);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -83,7 +85,7 @@ function OutfitDetails({ outfit }: { outfit: ClosetOutfit }) {
         </Typography>
         {outfit.rationale !== '' && <Typography colour="textSubtle">{outfit.rationale}</Typography>}
       </View>
-      {isComplete && <StatRow stats={listWearStats(summarizeOutfitWears(pieces))} />}
+      {isComplete && <StatRow stats={listWearStats(summarizeOutfitWears(pieces), today)} />}
       <OutfitVisibility
         visibility={outfit.visibility}
         pieces={pieces}

@@ -17,7 +17,7 @@ import { toggleItem } from '../../collections/toggleItem';
 import { layout } from '../../styles/layout';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { usePieces } from '../../sync/useCloset';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../time/useClock';
 import { filterPieces } from '../closet/pieceFilters';
 import { isOutfitComplete } from './outfitRules';
 import { OutfitSlots } from './OutfitSlots';

@@ -2,7 +2,7 @@ import { useRunAction } from '../../../components/ui/useRunAction';
 import { formatCount } from '../../format/numbers';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { useClosetActions } from '../../sync/useCloset';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../time/useClock';
 
 /** Adds or removes today's wear for all of `pieces`. Undo keeps the wears that existed before. */
 export function useOutfitWear(pieces: readonly ClosetPiece[]) {

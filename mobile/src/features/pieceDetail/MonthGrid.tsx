@@ -14,7 +14,7 @@ import { layout } from '../../styles/layout';
 import { BORDER_WIDTH, DISABLED_OPACITY, MIN_TOUCH_TARGET } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getLocalDate } from '../../time/localDate';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../time/useClock';
 
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 /** Six weeks hold any month, and a constant height keeps the month buttons in one position. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../time/useClock';
 import { useWearToggle } from './useWearToggle';
 
 export function PieceActions({ piece }: { piece: ClosetPiece }) {

@@ -11,6 +11,7 @@ import { Typography } from '../../../components/ui/Typography';
 import { formatDate, formatRelativeDay } from '../../format/dates';
 import { joinDetails } from '../../format/labels';
 import type { ClosetPiece } from '../../sync/closetTypes';
+import { useToday } from '../../time/useClock';
 import { MonthGrid } from './MonthGrid';
 import { useWearToggle } from './useWearToggle';
 
@@ -18,6 +19,7 @@ const INITIAL_ROW_COUNT = 4;
 const ROW_COUNT_INCREMENT = 20;
 
 export function WearHistory({ piece }: { piece: ClosetPiece }) {
+  const today = useToday();
   const toggleWear = useWearToggle(piece);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -40,7 +42,7 @@ export function WearHistory({ piece }: { piece: ClosetPiece }) {
           key={date}
           icon="calendar-clear-outline"
           title={formatDate(date)}
-          subtitle={joinDetails(format(parseISO(date), 'EEEE'), formatRelativeDay(date))}
+          subtitle={joinDetails(format(parseISO(date), 'EEEE'), formatRelativeDay(date, today))}
           trailing={
             <IconButton
               icon="close"

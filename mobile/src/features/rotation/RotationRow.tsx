@@ -11,6 +11,7 @@ import { layout } from '../../styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/tokens';
 import type { ClosetPiece } from '../../sync/closetTypes';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useToday } from '../../time/useClock';
 
 /** In a browser, a touch on the handle would otherwise scroll the list, and `onPressIn` would wait 50 ms. */
 const BROWSER_HANDLE_STYLE: object | undefined = Platform.select({ web: { touchAction: 'none', cursor: 'grab' } });
@@ -24,9 +25,10 @@ interface RotationRowProps {
 }
 
 export function RotationRow({ piece, isDragging, onDragStart, onOpenMenu }: RotationRowProps) {
+  const today = useToday();
   const styles = useStyles();
   const hasFailed = piece.syncState === 'failed';
-  const lastWorn = piece.lastWornAt ? `worn ${formatRelativeDay(piece.lastWornAt)}` : 'unworn';
+  const lastWorn = piece.lastWornAt ? `worn ${formatRelativeDay(piece.lastWornAt, today)}` : 'unworn';
   const subtitle = hasFailed ? 'Failed to sync' : joinDetails(piece.brand ?? CATEGORY_LABELS[piece.category], lastWorn);
   return (
     <View style={[styles.row, isDragging && styles.draggedRow]}>

@@ -6,7 +6,7 @@ import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { formatRelativeDay } from '../../format/dates';
 import { spacing } from '../../styles/tokens';
 import { usePieces } from '../../sync/useCloset';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../time/useClock';
 import { usePieceEdits } from '../closet/usePieceEdits';
 import { suggestRotationPieces } from './rotationRules';
 
@@ -25,7 +25,7 @@ export function RotationSuggestions() {
             key={piece.id}
             piece={piece}
             label={`Add ${piece.name} to rotation`}
-            caption={piece.lastWornAt ? formatRelativeDay(piece.lastWornAt) : 'Never worn'}
+            caption={piece.lastWornAt ? formatRelativeDay(piece.lastWornAt, today) : 'Never worn'}
             actionIcon="add"
             style={styles.tile}
             onPress={() => setInRotation([piece], true)}

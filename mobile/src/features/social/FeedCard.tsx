@@ -4,6 +4,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { formatRelativeTime } from '../../format/dates';
 import { joinDetails } from '../../format/labels';
 import { formatCount } from '../../format/numbers';
+import { useCurrentTime } from '../../time/useClock';
 import { MemberLink } from './MemberLink';
 import { PiecePreviewRow } from './PiecePreviewRow';
 import { PublicOutfitCard } from './PublicOutfitCard';
@@ -24,12 +25,13 @@ function FeedCardContent({ item }: { item: FeedItem }) {
 }
 
 export function FeedCard({ item, onOpenMenu }: { item: FeedItem; onOpenMenu: () => void }) {
+  const currentTime = useCurrentTime();
   const activity = item.type === 'outfit' ? 'shared an outfit' : `added ${formatCount(item.pieceCount, 'piece')}`;
   return (
     <View role="article">
       <MemberLink
         member={item.owner}
-        subtitle={joinDetails(activity, formatRelativeTime(item.publishedAt))}
+        subtitle={joinDetails(activity, formatRelativeTime(item.publishedAt, currentTime))}
         trailing={
           <IconButton
             icon="ellipsis-horizontal"
