@@ -13,9 +13,12 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeModules.ts'],
-    // The preset omits `engine`, so Babel would apply the slower transforms for old engines, which Metro does not.
+    // Without Metro's last two caller options, Babel would transform for old engines and skip the React Compiler.
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }],
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true } },
+      ],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -29,12 +29,14 @@ export function PagedList<Item extends object>({
   empty,
   header,
   footer,
-  skeleton = variant === 'grid' ? <GridSkeleton /> : <ListSkeleton />,
-  onRefresh = query.refresh,
+  skeleton,
+  onRefresh,
   ...listProps
 }: PagedListProps<Item>) {
   const isOnline = useIsOnline();
   const { error, hasNextPage } = query;
+  const refreshList = onRefresh ?? query.refresh;
+  const defaultSkeleton = variant === 'grid' ? <GridSkeleton /> : <ListSkeleton />;
   const isAccessRevoked: boolean = hasErrorCode(error, 'not_found', 'forbidden');
   const items = isAccessRevoked ? [] : query.items;
   const hasItems = items.length > 0;
@@ -42,7 +44,7 @@ export function PagedList<Item extends object>({
 
   function renderEmptyState() {
     if (query.isLoading || query.isPlaceholder || error || !isOnline)
-      return <QueryStatus error={error} onRetry={onRefresh} skeleton={skeleton} />;
+      return <QueryStatus error={error} onRetry={refreshList} skeleton={skeleton ?? defaultSkeleton} />;
     return 'title' in empty ? <StatusView {...empty} /> : empty;
   }
 
@@ -54,7 +56,7 @@ export function PagedList<Item extends object>({
       <Notice
         tone="error"
         message={getErrorMessage(error)}
-        action={createRetryAction(hasNextPage ? query.fetchNextPage : onRefresh)}
+        action={createRetryAction(hasNextPage ? query.fetchNextPage : refreshList)}
       />
     );
   }
@@ -74,7 +76,7 @@ export function PagedList<Item extends object>({
       }
       empty={renderEmptyState()}
       footer={renderFooter()}
-      onRefresh={onRefresh}
+      onRefresh={refreshList}
       onEndReached={query.fetchNextPage}
     />
   );

@@ -28,7 +28,7 @@ export function PiecePickerSheet({
   maxCount = Infinity,
   isSingleChoice = false,
   confirmLabel = 'Choose',
-  limitMessage = `Choose at most ${formatCount(maxCount, 'piece')}.`,
+  limitMessage,
   emptyMessage = 'Add pieces to your closet first.',
   ...sheetProps
 }: PiecePickerSheetProps) {
@@ -50,7 +50,9 @@ export function PiecePickerSheet({
 
   const footer = (
     <View style={layout.stack}>
-      {draft?.isOverLimit && <Notice tone="error" message={limitMessage} />}
+      {draft?.isOverLimit && (
+        <Notice tone="error" message={limitMessage ?? `Choose at most ${formatCount(maxCount, 'piece')}.`} />
+      )}
       <Button
         label={selectedIds.length > 0 ? `${confirmLabel} (${selectedIds.length})` : confirmLabel}
         size="large"

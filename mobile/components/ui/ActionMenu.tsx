@@ -40,7 +40,7 @@ export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps) {
             isDestructive={action.isDestructive}
             hasChevron={false}
             onPress={() => {
-              selectedActionRef.current ??= action;
+              if (!selectedActionRef.current) selectedActionRef.current = action;
               sheetProps.onClose();
             }}
           />

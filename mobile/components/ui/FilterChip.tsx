@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Chip } from './Chip';
 import { OptionsSheet, resolveOptions, type OptionListProps, type OptionValue } from './OptionsSheet';
 
@@ -13,7 +13,6 @@ export function FilterChip<Value extends OptionValue>({
   ...listProps
 }: FilterChipProps<Value>) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const openSheet = useCallback(() => setIsSheetVisible(true), []);
   const [firstValue, ...otherValues] = listProps.selectedValues;
   const isActive = firstValue !== undefined;
   const options = isActive ? resolveOptions(listProps.options) : [];
@@ -26,7 +25,7 @@ export function FilterChip<Value extends OptionValue>({
         aria-label={isActive ? `${label}: ${summary}` : label}
         isSelected={isActive}
         trailingIcon={isActive ? undefined : 'chevron-down'}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
       />
       <OptionsSheet
         {...listProps}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
 import { OptionsSheet, type OptionValue, type SelectOption } from './OptionsSheet';
@@ -20,7 +20,6 @@ export function SelectChip<Value extends OptionValue>({
   icon,
 }: SelectChipProps<Value>) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const openSheet = useCallback(() => setIsSheetVisible(true), []);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? label;
   return (
     <>
@@ -29,7 +28,7 @@ export function SelectChip<Value extends OptionValue>({
         aria-label={`${label}: ${selectedLabel}`}
         icon={icon}
         trailingIcon={icon ? undefined : 'chevron-down'}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
       />
       <OptionsSheet
         title={label}

@@ -38,7 +38,7 @@ export function usePagedQuery<PageData extends Page<unknown>>({
     placeholderData: keepPreviousItems ? keepPreviousData : undefined,
   });
   const queryClient = useQueryClient();
-  const { data, hasNextPage, fetchNextPage } = query;
+  const { data, hasNextPage, fetchNextPage, refetch } = query;
 
   async function requestNextPage() {
     if (!hasNextPage) return;
@@ -59,6 +59,6 @@ export function usePagedQuery<PageData extends Page<unknown>>({
     hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
     fetchNextPage: requestNextPage,
-    refresh: () => query.refetch(),
+    refresh: () => refetch(),
   };
 }

@@ -35,7 +35,7 @@ interface DiscoverListProps {
   onRefresh?: () => Promise<unknown>;
 }
 
-export function DiscoverList({ header = <View />, onRefresh }: DiscoverListProps) {
+export function DiscoverList({ header, onRefresh }: DiscoverListProps) {
   const api = useApi();
   const query = usePagedQuery({
     queryKey: queryKeys.discover,
@@ -46,7 +46,7 @@ export function DiscoverList({ header = <View />, onRefresh }: DiscoverListProps
     <PagedList
       query={query}
       onRefresh={() => Promise.all([query.refresh(), onRefresh?.()])}
-      header={header}
+      header={header ?? <View />}
       renderItem={renderDiscoverCard}
       gap={spacing.md}
       skeleton={<FeedSkeleton columnCount={DISCOVER_PREVIEW_COUNT} />}

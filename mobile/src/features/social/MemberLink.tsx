@@ -13,13 +13,13 @@ interface MemberLinkProps {
 }
 
 /** A row that opens the member's profile. */
-export function MemberLink({ member, subtitle = `@${member.handle}`, trailing }: MemberLinkProps) {
+export function MemberLink({ member, subtitle, trailing }: MemberLinkProps) {
   const isTextLarge = useIsTextLarge();
   return (
     <ListRow
       leading={<Avatar name={member.displayName} url={member.avatarUrl} />}
       title={member.displayName}
-      subtitle={subtitle}
+      subtitle={subtitle ?? `@${member.handle}`}
       trailing={trailing}
       isTruncated={!isTextLarge}
       onPress={() => openProfile(member.handle)}
