@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinAccessibleName, NO_BREAK_SPACE } from '../src/format/labels';
-import { layout } from '../src/styles/layout';
 import { BORDER_WIDTH, MIN_TOUCH_TARGET, PHOTO_ASPECT_RATIO, spacing } from '../src/styles/tokens';
 import { createThemedStyles } from '../src/theme/createThemedStyles';
 import { Badge, type BadgeProps } from './ui/Badge';
@@ -30,6 +29,24 @@ export interface PieceCardProps {
   action?: ReactNode;
 }
 
+interface CardBadgesProps extends Pick<PieceCardProps, 'badge' | 'isPrivate' | 'isInRotation' | 'isSelected'> {
+  hasAction: boolean;
+}
+
+function CardBadges({ badge, isPrivate, isInRotation, isSelected, hasAction }: CardBadgesProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badges, hasAction && styles.badgesBesideAction]}>
+      {badge?.label ? <Badge {...badge} /> : null}
+      <View style={styles.statusIcons}>
+        {isSelected !== undefined && <SelectionMark shape="checkbox" isSelected={isSelected} />}
+        {isPrivate && <Badge icon="lock-closed" />}
+        {isInRotation && <Badge icon="repeat" />}
+      </View>
+    </View>
+  );
+}
+
 export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
   const { id, title, subtitle, onPress, onLongPress, badge, isPrivate, isInRotation, isSelected, action } = props;
   const styles = useStyles();
@@ -42,44 +59,42 @@ export const PieceCard = memo(function PieceCard(props: PieceCardProps) {
     isInRotation && 'in rotation',
   );
 
+  const card = (
+    <PressableScale
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-label={accessibleName}
+      aria-checked={isSelected}
+      onPress={() => onPress(id)}
+      onLongPress={onLongPress && (() => onLongPress(id))}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      <Photo url={props.photoUrl} thumbhash={props.thumbhash} recyclingKey={id} style={styles.photo} />
+      <View style={styles.caption}>
+        {props.caption ?? (
+          <>
+            <Typography variant="secondaryStrong" numberOfLines={1}>
+              {title}
+            </Typography>
+            <Typography variant="caption" colour="textSubtle" numberOfLines={1}>
+              {subtitle || NO_BREAK_SPACE}
+            </Typography>
+          </>
+        )}
+      </View>
+      <CardBadges
+        badge={badge}
+        isPrivate={isPrivate}
+        isInRotation={isInRotation}
+        isSelected={isSelected}
+        hasAction={Boolean(action)}
+      />
+    </PressableScale>
+  );
+  if (!action) return card;
   return (
     <View>
-      <PressableScale
-        role={isSelectable ? 'checkbox' : 'button'}
-        aria-label={accessibleName}
-        aria-checked={isSelected}
-        onPress={() => onPress(id)}
-        onLongPress={onLongPress && (() => onLongPress(id))}
-      >
-        <View style={[styles.card, isSelected && styles.selected]}>
-          <Photo url={props.photoUrl} thumbhash={props.thumbhash} recyclingKey={id} style={styles.photo} />
-          <View style={styles.caption}>
-            {props.caption ?? (
-              <>
-                <Typography variant="secondaryStrong" numberOfLines={1}>
-                  {title}
-                </Typography>
-                <Typography variant="caption" colour="textSubtle" numberOfLines={1}>
-                  {subtitle || NO_BREAK_SPACE}
-                </Typography>
-              </>
-            )}
-          </View>
-          <View style={[styles.badges, action ? styles.badgesBesideAction : null]}>
-            {badge?.label ? (
-              <View style={layout.fill}>
-                <Badge {...badge} />
-              </View>
-            ) : null}
-            <View style={styles.statusIcons}>
-              {isSelectable && <SelectionMark shape="checkbox" isSelected={isSelected} />}
-              {isPrivate && <Badge icon="lock-closed" />}
-              {isInRotation && <Badge icon="repeat" />}
-            </View>
-          </View>
-        </View>
-      </PressableScale>
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {card}
+      <View style={styles.action}>{action}</View>
     </View>
   );
 });
@@ -95,10 +110,9 @@ const useStyles = createThemedStyles(({ colours, radii, surfaces }) => ({
     left: spacing.sm,
     right: spacing.sm,
     flexDirection: 'row',
-    justifyContent: 'flex-end',
     gap: spacing.xs,
   },
   badgesBesideAction: { right: MIN_TOUCH_TARGET - spacing.xs },
-  statusIcons: { alignItems: 'center', gap: spacing.xs },
+  statusIcons: { alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
   action: { position: 'absolute', top: BORDER_WIDTH, right: BORDER_WIDTH },
 }));

@@ -1,5 +1,4 @@
-import { memo } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { layout } from '../../src/styles/layout';
 import type { ForegroundColour } from '../../src/styles/themes';
 import { spacing } from '../../src/styles/tokens';
@@ -14,45 +13,40 @@ export interface BadgeProps {
   icon?: IconName;
   colour?: ForegroundColour;
   variant?: 'surface' | 'tonal';
+  style?: StyleProp<ViewStyle>;
 }
 
-export const Badge = memo(function Badge({
-  label,
-  icon,
-  variant = 'surface',
-  colour = variant === 'tonal' ? 'accent' : 'textPrimary',
-}: BadgeProps) {
+export function Badge({ label, icon, variant = 'surface', colour, style }: BadgeProps) {
   const styles = useStyles();
+  const contentColour = colour ?? (variant === 'tonal' ? 'accent' : 'textPrimary');
   return (
-    <View style={styles.container}>
-      <View style={[styles.badge, styles[variant], label ? styles.labelled : null]}>
-        {icon && <Icon name={icon} size={16} colour={colour} />}
-        {label ? (
-          <Typography
-            variant="captionStrong"
-            colour={colour}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={layout.shrink}
-          >
-            {label}
-          </Typography>
-        ) : null}
-      </View>
+    <View style={[styles.badge, styles[variant], label ? styles.labelled : null, style]}>
+      {icon && <Icon name={icon} size={16} colour={contentColour} />}
+      {label ? (
+        <Typography
+          variant="captionStrong"
+          colour={contentColour}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={layout.shrink}
+        >
+          {label}
+        </Typography>
+      ) : null}
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colours, radii }) => ({
-  // The row container keeps the badge at its content width without overriding the parent's cross-axis alignment.
-  container: { flexDirection: 'row', flexShrink: 1 },
   badge: {
     flexDirection: 'row',
     flexShrink: 1,
+    alignSelf: 'flex-start',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: BADGE_SIZE,
+    maxWidth: '100%',
     minHeight: BADGE_SIZE,
     borderRadius: radii.md,
   },

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { layout } from '../../src/styles/layout';
 import type { ForegroundColour } from '../../src/styles/themes';
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET } from '../../src/styles/tokens';
@@ -17,34 +16,30 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  variant = 'recessed',
-  colour = variant === 'primary' ? 'onAccent' : 'textPrimary',
-  disabled,
-}: IconButtonProps) {
+export function IconButton({ icon, label, onPress, variant = 'recessed', colour, disabled }: IconButtonProps) {
   const styles = useStyles();
+  const iconColour = colour ?? (variant === 'primary' ? 'onAccent' : 'textPrimary');
+  const hasBackground = variant === 'recessed' || variant === 'primary';
   return (
     <PressableScale
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={disabled && styles.disabled}
+      style={[layout.centre, styles.target, hasBackground && styles[variant], disabled && styles.disabled]}
     >
-      <View
-        style={[layout.centre, styles.target, (variant === 'recessed' || variant === 'primary') && styles[variant]]}
-      >
-        {variant === 'badge' ? <Badge icon={icon} colour={colour} /> : <Icon name={icon} size={22} colour={colour} />}
-      </View>
+      {variant === 'badge' ? (
+        <Badge icon={icon} colour={iconColour} style={styles.badge} />
+      ) : (
+        <Icon name={icon} size={22} colour={iconColour} />
+      )}
     </PressableScale>
   );
 }
 
 const useStyles = createThemedStyles(({ colours, surfaces }) => ({
-  target: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, borderRadius: MIN_TOUCH_TARGET / 2 },
-  recessed: surfaces.recessed,
-  primary: { backgroundColor: colours.accent },
+  target: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
+  recessed: { ...surfaces.recessed, borderRadius: MIN_TOUCH_TARGET / 2 },
+  primary: { backgroundColor: colours.accent, borderRadius: MIN_TOUCH_TARGET / 2 },
+  badge: { alignSelf: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
 }));

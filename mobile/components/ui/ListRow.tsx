@@ -4,7 +4,7 @@ import { joinAccessibleName } from '../../src/format/labels';
 import { layout } from '../../src/styles/layout';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
-import { RowContent, type RowContentProps } from './RowContent';
+import { RowContent, rowStyle, type RowContentProps } from './RowContent';
 import { Typography } from './Typography';
 
 interface ListRowProps extends Omit<RowContentProps, 'children'> {
@@ -15,13 +15,7 @@ interface ListRowProps extends Omit<RowContentProps, 'children'> {
   hasChevron?: boolean;
 }
 
-export function ListRow({
-  onPress,
-  value,
-  trailing,
-  hasChevron = Boolean(onPress) && !trailing,
-  ...contentProps
-}: ListRowProps) {
+export function ListRow({ onPress, value, trailing, hasChevron, ...contentProps }: ListRowProps) {
   const content = (
     <RowContent {...contentProps}>
       {value ? (
@@ -29,22 +23,25 @@ export function ListRow({
           {value}
         </Typography>
       ) : null}
-      {hasChevron && <Icon name="chevron-forward" size={18} />}
+      {(hasChevron ?? (onPress && !trailing)) && <Icon name="chevron-forward" size={18} />}
     </RowContent>
   );
+  const style = [rowStyle, trailing !== undefined && layout.fill];
+  const row = onPress ? (
+    <PressableScale
+      aria-label={joinAccessibleName(contentProps.title, contentProps.subtitle, value)}
+      onPress={() => onPress()}
+      style={style}
+    >
+      {content}
+    </PressableScale>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (trailing === undefined) return row;
   return (
     <View style={layout.row}>
-      {onPress ? (
-        <PressableScale
-          aria-label={joinAccessibleName(contentProps.title, contentProps.subtitle, value)}
-          onPress={() => onPress()}
-          style={layout.fill}
-        >
-          {content}
-        </PressableScale>
-      ) : (
-        <View style={layout.fill}>{content}</View>
-      )}
+      {row}
       {trailing}
     </View>
   );

@@ -1,42 +1,65 @@
 import { useState } from 'react';
-import { Animated, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Animated, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { HAS_NATIVE_ANIMATION_DRIVER } from '../../src/styles/motion';
 import { durationsMs, PRESSED_SCALE } from '../../src/styles/tokens';
+import { createSpaceKeyProps } from './createSpaceKeyProps';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.7;
 
-interface PressableScaleProps extends Omit<PressableProps, 'style'> {
+interface PressableScaleProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
+  onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pressable that shrinks while pressed, or dims when the system's reduce-motion setting is on. */
-export function PressableScale({ style, onPressIn, onPressOut, ...pressableProps }: PressableScaleProps) {
+function NativeDriverPressable({ style, ...pressableProps }: PressableScaleProps) {
   const isMotionReduced = useReducedMotion();
   const [animatedValue] = useState(() => new Animated.Value(1));
-  // Most pressables are never pressed, and each animated style costs animated nodes and a paint layer.
+  // Most pressables are never pressed, and each animated style costs native animation nodes.
   const [hasBeenPressed, setHasBeenPressed] = useState(false);
   const feedbackStyle = isMotionReduced ? { opacity: animatedValue } : { transform: [{ scale: animatedValue }] };
 
   function animateValue(toValue: number, duration: number) {
-    Animated.timing(animatedValue, { toValue, duration, useNativeDriver: HAS_NATIVE_ANIMATION_DRIVER }).start();
+    Animated.timing(animatedValue, { toValue, duration, useNativeDriver: true }).start();
   }
 
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPressIn={(event) => {
+      onPressIn={() => {
         setHasBeenPressed(true);
         animateValue(isMotionReduced ? PRESSED_OPACITY : PRESSED_SCALE, durationsMs.pressIn);
-        onPressIn?.(event);
       }}
-      onPressOut={(event) => {
-        animateValue(1, isMotionReduced ? 0 : durationsMs.pressOut);
-        onPressOut?.(event);
-      }}
+      onPressOut={() => animateValue(1, isMotionReduced ? 0 : durationsMs.pressOut)}
       style={hasBeenPressed ? [feedbackStyle, style] : style}
     />
   );
 }
+
+/** Without the native driver, `Animated` renders on every frame. A CSS transition runs off the main thread. */
+function TransitionPressable({ style, ...pressableProps }: PressableScaleProps) {
+  const pressedStyle = useReducedMotion() ? styles.dimmed : styles.scaled;
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      {...createSpaceKeyProps(pressableProps)}
+      style={({ pressed }) => [pressed ? pressedStyle : styles.released, style]}
+    />
+  );
+}
+
+/** A pressable that shrinks while pressed, or dims when the system's reduce-motion setting is on. */
+export const PressableScale = HAS_NATIVE_ANIMATION_DRIVER ? NativeDriverPressable : TransitionPressable;
+
+function createTransitionStyle(durationMs: number): object {
+  return { transitionProperty: 'transform', transitionDuration: `${durationMs}ms` };
+}
+
+const styles = StyleSheet.create({
+  released: createTransitionStyle(durationsMs.pressOut),
+  scaled: { ...createTransitionStyle(durationsMs.pressIn), transform: [{ scale: PRESSED_SCALE }] },
+  dimmed: { opacity: PRESSED_OPACITY },
+});

@@ -17,11 +17,11 @@ export interface RowContentProps {
   children?: ReactNode;
 }
 
-/** The non-interactive layout that list rows, toggles and sheet options share. */
+/** The content that list rows, toggles and sheet options share. Its parent must have `rowStyle`. */
 export function RowContent({ title, subtitle, icon, leading, isDestructive, isTruncated, children }: RowContentProps) {
   const colour = isDestructive ? 'error' : 'textPrimary';
   return (
-    <View style={styles.row}>
+    <>
       {leading}
       {icon && <Icon name={icon} size={24} colour={colour} />}
       <View style={layout.fill}>
@@ -35,11 +35,11 @@ export function RowContent({ title, subtitle, icon, leading, isDestructive, isTr
         ) : null}
       </View>
       {children}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+export const rowStyle = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -47,4 +47,4 @@ const styles = StyleSheet.create({
     minHeight: FIELD_HEIGHT + spacing.xs,
     paddingVertical: spacing.sm,
   },
-});
+}).row;

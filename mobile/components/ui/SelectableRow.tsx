@@ -3,7 +3,7 @@ import { formatNumber } from '../../src/format/numbers';
 import { ColourSwatch } from './ColourSwatch';
 import type { IconName } from './Icon';
 import { PressableScale } from './PressableScale';
-import { RowContent } from './RowContent';
+import { RowContent, rowStyle } from './RowContent';
 import { SelectionMark } from './SelectionMark';
 import { Typography } from './Typography';
 
@@ -31,6 +31,7 @@ export function SelectableRow({ option, role, isSelected, onPress }: SelectableR
       aria-checked={isSelected}
       accessibilityHint={description}
       onPress={onPress}
+      style={rowStyle}
     >
       <RowContent
         title={label}

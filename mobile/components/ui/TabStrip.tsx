@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { BORDER_WIDTH, MIN_TOUCH_TARGET, spacing } from '../../src/styles/tokens';
 import { createThemedStyles } from '../../src/theme/createThemedStyles';
+import { createSpaceKeyProps } from './createSpaceKeyProps';
 import { Typography } from './Typography';
 
 interface TabStripProps<Value extends string> {
@@ -15,12 +16,13 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
     <View role="tablist" style={styles.strip}>
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
+        const controlProps = { role: 'tab', onPress: () => onChange(tab.value) } as const;
         return (
           <Pressable
             key={tab.value}
-            role="tab"
+            {...controlProps}
+            {...createSpaceKeyProps(controlProps)}
             aria-selected={isSelected}
-            onPress={() => onChange(tab.value)}
             style={({ pressed }) => [styles.tab, isSelected && styles.selected, pressed && styles.pressed]}
           >
             <Typography

@@ -3,7 +3,6 @@ import {
   use,
   useCallback,
   useEffect,
-  useId,
   useMemo,
   useState,
   type Dispatch,
@@ -25,13 +24,16 @@ type ErrorReporter = (error: unknown) => void;
 interface OutletState {
   toast: ToastOptions | null;
   dismissToast: () => void;
-  outletIds: string[];
-  setOutletIds: Dispatch<SetStateAction<string[]>>;
+  outletIds: number[];
+  setOutletIds: Dispatch<SetStateAction<number[]>>;
 }
 
 const ShowToastContext = createContext<ShowToast | null>(null);
 const ErrorReporterContext = createContext<ErrorReporter | undefined>(undefined);
 const OutletContext = createContext<OutletState | null>(null);
+
+let lastOutletId = 0;
+const createOutletId = () => ++lastOutletId;
 
 /** `onUnexpectedError` receives each error shown as a toast that is not an ApiError. */
 export function ToastProvider({
@@ -39,7 +41,7 @@ export function ToastProvider({
   children,
 }: PropsWithChildren<{ onUnexpectedError?: ErrorReporter }>) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const [outletIds, setOutletIds] = useState<number[]>([]);
 
   const showToast = useCallback<ShowToast>((options) => {
     setToast({ ...options });
@@ -72,18 +74,21 @@ export function ToastProvider({
 
 /** A native modal covers the root view, so each modal has an outlet. Only the most recently mounted one shows the toast. */
 export function ToastOutlet({ isRoot = false }: { isRoot?: boolean }) {
-  const outletId = useId();
+  const [outletId] = useState(() => (isRoot ? 0 : createOutletId()));
   const showErrorToast = useErrorToast();
   const state = use(OutletContext);
   if (!state) throw new Error('ToastOutlet requires a ToastProvider ancestor');
   const { toast, dismissToast, outletIds, setOutletIds } = state;
+  const hasToast = toast !== null;
 
+  // An outlet registers only while there is a toast, because React searches the whole app for the context's readers.
   useEffect(() => {
-    setOutletIds((ids) => (isRoot ? [outletId, ...ids] : [...ids, outletId]));
+    if (!hasToast) return;
+    setOutletIds((ids) => [...ids, outletId]);
     return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
-  }, [isRoot, outletId, setOutletIds]);
+  }, [hasToast, outletId, setOutletIds]);
 
-  if (!toast || outletIds.at(-1) !== outletId) return null;
+  if (!toast || Math.max(...outletIds) !== outletId) return null;
 
   function runAction() {
     dismissToast();

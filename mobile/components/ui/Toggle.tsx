@@ -3,8 +3,9 @@ import Animated from 'react-native-reanimated';
 import { useDurationMs } from '../../src/styles/motion';
 import { BORDER_WIDTH, DISABLED_OPACITY } from '../../src/styles/tokens';
 import { createThemedStyles } from '../../src/theme/createThemedStyles';
+import { createSpaceKeyProps } from './createSpaceKeyProps';
 import type { IconName } from './Icon';
-import { RowContent } from './RowContent';
+import { RowContent, rowStyle } from './RowContent';
 
 const TRACK_WIDTH = 48;
 const TRACK_HEIGHT = 30;
@@ -22,15 +23,15 @@ interface ToggleProps {
 export function Toggle({ label, value, onValueChange, description, icon, disabled }: ToggleProps) {
   const styles = useStyles();
   const transitionDuration = useDurationMs('selection');
+  const controlProps = { role: 'switch', disabled, onPress: () => onValueChange(!value) } as const;
   return (
     <Pressable
-      role="switch"
+      {...controlProps}
+      {...createSpaceKeyProps(controlProps)}
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
-      disabled={disabled}
-      onPress={() => onValueChange(!value)}
-      style={disabled && styles.disabled}
+      style={[rowStyle, disabled && styles.disabled]}
     >
       {({ pressed }) => (
         <RowContent title={label} subtitle={description} icon={icon}>

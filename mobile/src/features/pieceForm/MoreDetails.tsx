@@ -3,7 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { PressableScale } from '../../../components/ui/PressableScale';
-import { RowContent } from '../../../components/ui/RowContent';
+import { RowContent, rowStyle } from '../../../components/ui/RowContent';
 import { useAccount } from '../../auth/useAccount';
 import { spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -42,7 +42,7 @@ export function MoreDetails() {
       <PressableScale
         aria-label="More details"
         aria-expanded={isExpanded}
-        style={styles.disclosure}
+        style={[rowStyle, styles.disclosure]}
         onPress={toggleSection}
       >
         <RowContent title="More details" subtitle="Designer, year, price, status and notes">
