@@ -3,8 +3,10 @@ import { useCallback, useMemo, type ReactNode, type Ref } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { useBottomInset } from '../src/navigation/useBottomInset';
 import { layout } from '../src/styles/layout';
-import { gridStyles, useGridColumnCount } from './gridLayout';
+import { gridStyles, useGridColumnCount, useGridScreenfulCount } from './gridLayout';
+import { useDeferredItems } from './ui/Deferred';
 import { useRefreshControl } from './ui/useRefreshControl';
+import { useStagedItems } from './useStagedItems';
 
 /** By default FlashList follows the first visible item, which moves the scroll offset after a sort or an insertion. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
@@ -24,6 +26,8 @@ export interface RecyclingListProps<Item> {
   /** Defaults to the item's `id`, or to its index when it has none. */
   keyExtractor?: (item: Item, index: number) => string;
   getItemType?: (item: Item) => string;
+  /** The items of the first frame, for a screen that slides in. The others follow in a background render. */
+  initialCount?: number;
   header?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
@@ -45,15 +49,21 @@ export function RecyclingList<Item extends object>({
   columnCount,
   gap = 0,
   keyExtractor = getItemKey,
+  initialCount = Infinity,
   header,
   empty,
   footer,
   onRefresh,
+  onEndReached,
   ...listProps
 }: RecyclingListProps<Item>) {
   const isGrid = variant === 'grid';
   const isEmpty = items.length === 0;
   const defaultColumnCount = useGridColumnCount();
+  const screenfulCount = useGridScreenfulCount();
+  const stagedItems = useStagedItems(items, isGrid && !columnCount ? screenfulCount : Infinity, keyExtractor);
+  const renderedItems = useDeferredItems(stagedItems, initialCount);
+  const hasAllItems = renderedItems === items;
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const cellStyle = useMemo(() => (isGrid ? gridStyles.cell : [layout.column, { paddingBottom: gap }]), [isGrid, gap]);
@@ -71,7 +81,7 @@ export function RecyclingList<Item extends object>({
   return (
     <FlashList
       {...listProps}
-      data={items}
+      data={renderedItems}
       renderItem={renderCell}
       keyExtractor={keyExtractor}
       numColumns={isGrid ? (columnCount ?? defaultColumnCount) : 1}
@@ -82,6 +92,7 @@ export function RecyclingList<Item extends object>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       drawDistance={DRAW_DISTANCE}
+      onEndReached={hasAllItems ? onEndReached : undefined}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
       // A browser treats every scroll event as a drag, so new search results would blur the search field.

@@ -1,12 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { FloatingTabBar } from '../../components/FloatingTabBar';
-import { renderScreenLayout } from '../../src/navigation/renderScreenLayout';
+import { renderTabLayout } from '../../src/navigation/renderTabLayout';
 
 export default function TabLayout() {
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={renderTabLayout}
       tabBar={(props) => <FloatingTabBar {...props} />}
     />
   );

@@ -4,3 +4,11 @@ import { useDeferredValue, type ReactNode } from 'react';
 export function Deferred({ children }: { children: ReactNode }) {
   return useDeferredValue(true, false) ? children : null;
 }
+
+/** Returns the first `initialCount` of `items` on mount, and all of them from a background render onwards. */
+export function useDeferredItems<Items extends readonly unknown[]>(
+  items: Items,
+  initialCount: number,
+): Items | Items[number][] {
+  return useDeferredValue(true, items.length <= initialCount) ? items : items.slice(0, initialCount);
+}

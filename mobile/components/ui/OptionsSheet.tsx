@@ -5,6 +5,7 @@ import { toggleItem } from '../../src/collections/toggleItem';
 import { formatNumber } from '../../src/format/numbers';
 import { layout } from '../../src/styles/layout';
 import { Button } from './Button';
+import { useDeferredItems } from './Deferred';
 import { SearchField } from './SearchField';
 import { SelectableRow, type OptionContent } from './SelectableRow';
 import { Sheet, type SheetProps } from './Sheet';
@@ -12,6 +13,8 @@ import { Typography } from './Typography';
 
 const MAX_UNSEARCHABLE_OPTION_COUNT = 16;
 const MAX_RENDERED_OPTION_COUNT = 60;
+/** The rows that fill a sheet on a phone. */
+const INITIAL_OPTION_COUNT = 10;
 
 export type OptionValue = string | number;
 
@@ -51,10 +54,11 @@ function OptionList<Value extends OptionValue>({
   const [searchText, setSearchText] = useState('');
   const searchKey = compactText(searchText);
   const matchingOptions = searchKey ? options.filter(({ label }) => compactText(label).includes(searchKey)) : options;
-  const renderedOptions = matchingOptions.filter(
+  const listedOptions = matchingOptions.filter(
     ({ value }, index) => index < MAX_RENDERED_OPTION_COUNT || selectedValues.includes(value),
   );
-  const omittedCount = matchingOptions.length - renderedOptions.length;
+  const omittedCount = matchingOptions.length - listedOptions.length;
+  const renderedOptions = useDeferredItems(listedOptions, INITIAL_OPTION_COUNT);
 
   function selectValue(value: Value) {
     if (isMultiple) {

@@ -6,6 +6,7 @@ import { PhotoHeaderScreen } from '../../../components/PhotoHeaderScreen';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
+import { Deferred } from '../../../components/ui/Deferred';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
@@ -89,23 +90,25 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
       )}
       <EntryHeading entry={entry} />
       <EntryAttributes entry={entry} />
-      {entry.tags.length > 0 && (
-        <View style={layout.wrap}>
-          {entry.tags.map((tag) => (
-            <Chip
-              key={tag}
-              label={tag}
-              aria-label={`${tag}, search the archive`}
-              onPress={() => router.push({ pathname: '/search', params: { scope: 'archive', q: tag } })}
-            />
-          ))}
+      <Deferred>
+        {entry.tags.length > 0 && (
+          <View style={layout.wrap}>
+            {entry.tags.map((tag) => (
+              <Chip
+                key={tag}
+                label={tag}
+                aria-label={`${tag}, search the archive`}
+                onPress={() => router.push({ pathname: '/search', params: { scope: 'archive', q: tag } })}
+              />
+            ))}
+          </View>
+        )}
+        <View style={styles.contributor}>
+          <SectionHeading title="Contributed by" />
+          <ContributorRow entry={entry} />
         </View>
-      )}
-      <View style={styles.contributor}>
-        <SectionHeading title="Contributed by" />
-        <ContributorRow entry={entry} />
-      </View>
-      <RelatedEntries entry={entry} />
+        <RelatedEntries entry={entry} />
+      </Deferred>
     </PhotoHeaderScreen>
   );
 }

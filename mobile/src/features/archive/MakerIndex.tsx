@@ -62,6 +62,7 @@ export function MakerIndex({ kind, header, empty }: MakerIndexProps) {
       variant="grid"
       columnCount={1}
       query={{ ...makers, items }}
+      initialCount={4}
       renderItem={renderIndexRow}
       keyExtractor={getRowKey}
       getItemType={getGroupedItemType}
@@ -69,7 +70,7 @@ export function MakerIndex({ kind, header, empty }: MakerIndexProps) {
         <>
           {header}
           {hasLetterChips && (
-            <ChipRow>
+            <ChipRow initialCount={8}>
               {LETTERS.map((letter) => (
                 <Chip
                   key={letter}

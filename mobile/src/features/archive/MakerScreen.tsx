@@ -109,6 +109,7 @@ export function MakerScreen({ kind, name }: { kind: MakerKind; name: string }) {
         {(maker) => (
           <PagedList
             query={{ ...entries, items }}
+            initialCount={2}
             renderItem={renderRow}
             keyExtractor={getRowKey}
             getItemType={getGroupedItemType}

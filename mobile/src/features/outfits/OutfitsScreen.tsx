@@ -61,7 +61,14 @@ export function OutfitsScreen() {
       <View style={layout.column}>
         <SyncBanner style={styles.syncBanner} />
       </View>
-      <RecyclingList items={outfits} renderItem={renderItem} gap={spacing.md} empty={emptyState} onRefresh={refresh} />
+      <RecyclingList
+        items={outfits}
+        initialCount={2}
+        renderItem={renderItem}
+        gap={spacing.md}
+        empty={emptyState}
+        onRefresh={refresh}
+      />
       {menuOutfit && (
         <OutfitMenu
           outfit={menuOutfit}

@@ -92,7 +92,8 @@ export function ProfileView({ handle, mode, fallbackProfile, renderActions }: Pr
       {(profile) => (
         <PagedList
           variant="grid"
-          columnCount={tab === 'outfits' ? columnCount - 1 : columnCount}
+          columnCount={tab === 'outfits' ? columnCount - 1 : undefined}
+          initialCount={columnCount}
           query={{ ...contentQuery, items }}
           onRefresh={() => queryClient.invalidateQueries({ queryKey })}
           renderItem={renderCard}

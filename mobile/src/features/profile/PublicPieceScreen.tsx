@@ -4,6 +4,7 @@ import { AttributeRow, ColoursAttributeRow } from '../../../components/Attribute
 import { CommunityRecordStatusScreen } from '../../../components/CommunityRecordStatusScreen';
 import { PhotoHeaderScreen } from '../../../components/PhotoHeaderScreen';
 import { PieceTitle } from '../../../components/PieceTitle';
+import { Deferred } from '../../../components/ui/Deferred';
 import { Notice } from '../../../components/ui/Notice';
 import { useApi } from '../../api/useApi';
 import { SEASON_LABELS } from '../../format/labels';
@@ -38,7 +39,7 @@ export function PublicPieceScreen({ handle, pieceId }: { handle: string; pieceId
         )}
         {piece.tags.length > 0 && <AttributeRow label="Tags" value={piece.tags.join(', ')} />}
       </View>
-      {owner && <OwnerCard owner={owner} excludedPieceIds={[piece.id]} />}
+      <Deferred>{owner && <OwnerCard owner={owner} excludedPieceIds={[piece.id]} />}</Deferred>
     </PhotoHeaderScreen>
   );
 }
