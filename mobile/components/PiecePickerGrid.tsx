@@ -10,7 +10,6 @@ import { PieceTile } from './PieceTile';
 import { DRAW_DISTANCE } from './RecyclingList';
 import { Chip } from './ui/Chip';
 import { ChipRow } from './ui/ChipRow';
-import { useDeferredItems } from './ui/Deferred';
 import { SearchField } from './ui/SearchField';
 import { StatusView } from './ui/StatusView';
 
@@ -38,8 +37,6 @@ export function PiecePickerGrid(props: PiecePickerGridProps) {
     const candidates = pieces.filter((piece) => !selectedCategory || piece.category === selectedCategory);
     return searchGarments(candidates, deferredQuery).items;
   }, [pieces, selectedCategory, deferredQuery]);
-  // The rows after the first render while the sheet or screen slides in.
-  const renderedMatches = useDeferredItems(matches, COLUMN_COUNT);
 
   if (pieces.length === 0) return <StatusView icon="shirt-outline" title="Nothing to choose" message={emptyMessage} />;
   return (
@@ -60,7 +57,7 @@ export function PiecePickerGrid(props: PiecePickerGridProps) {
       </View>
       <FlashList
         key={selectedCategory}
-        data={renderedMatches}
+        data={matches}
         drawDistance={DRAW_DISTANCE}
         numColumns={COLUMN_COUNT}
         keyExtractor={(piece) => piece.id}

@@ -4,7 +4,6 @@ import { Platform, View, type ViewStyle } from 'react-native';
 import { useBottomInset } from '../src/navigation/useBottomInset';
 import { layout } from '../src/styles/layout';
 import { gridStyles, useGridColumnCount, useGridScreenfulCount } from './gridLayout';
-import { useDeferredItems } from './ui/Deferred';
 import { useRefreshControl } from './ui/useRefreshControl';
 import { useStagedItems } from './useStagedItems';
 
@@ -26,8 +25,6 @@ export interface RecyclingListProps<Item> {
   /** Defaults to the item's `id`, or to its index when it has none. */
   keyExtractor?: (item: Item, index: number) => string;
   getItemType?: (item: Item) => string;
-  /** The items of the first frame, for a screen that slides in. The others follow in a background render. */
-  initialCount?: number;
   header?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
@@ -49,7 +46,6 @@ export function RecyclingList<Item extends object>({
   columnCount,
   gap = 0,
   keyExtractor = getItemKey,
-  initialCount = Infinity,
   header,
   empty,
   footer,
@@ -61,9 +57,8 @@ export function RecyclingList<Item extends object>({
   const isEmpty = items.length === 0;
   const defaultColumnCount = useGridColumnCount();
   const screenfulCount = useGridScreenfulCount();
-  const stagedItems = useStagedItems(items, isGrid && !columnCount ? screenfulCount : Infinity, keyExtractor);
-  const renderedItems = useDeferredItems(stagedItems, initialCount);
-  const hasAllItems = renderedItems === items;
+  const urgentCount = isGrid && header && !columnCount ? screenfulCount : Infinity;
+  const stagedItems = useStagedItems(items, urgentCount, keyExtractor);
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const cellStyle = useMemo(() => (isGrid ? gridStyles.cell : [layout.column, { paddingBottom: gap }]), [isGrid, gap]);
@@ -81,7 +76,7 @@ export function RecyclingList<Item extends object>({
   return (
     <FlashList
       {...listProps}
-      data={renderedItems}
+      data={stagedItems}
       renderItem={renderCell}
       keyExtractor={keyExtractor}
       numColumns={isGrid ? (columnCount ?? defaultColumnCount) : 1}
@@ -92,7 +87,7 @@ export function RecyclingList<Item extends object>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       drawDistance={DRAW_DISTANCE}
-      onEndReached={hasAllItems ? onEndReached : undefined}
+      onEndReached={stagedItems === items ? onEndReached : undefined}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
       // A browser treats every scroll event as a drag, so new search results would blur the search field.

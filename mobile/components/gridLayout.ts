@@ -1,5 +1,9 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { GRID_GAP, GUTTER, PHOTO_ASPECT_RATIO } from '../src/styles/tokens';
+import { GRID_GAP, GUTTER } from '../src/styles/tokens';
+
+const CELL_ASPECT_RATIO = 2 / 3;
+/** The screen header, the filter controls and the tab bar. */
+const CONTROLS_HEIGHT = 300;
 
 export function useGridColumnCount(): number {
   const { width } = useWindowDimensions();
@@ -7,12 +11,12 @@ export function useGridColumnCount(): number {
   return width >= 700 ? 3 : 2;
 }
 
-/** The number of cards that fill the window. */
+/** Estimates the number of cards that are visible between a grid's filter controls and the tab bar. */
 export function useGridScreenfulCount(): number {
   const { width, height } = useWindowDimensions();
   const columnCount = useGridColumnCount();
-  const rowHeight = width / columnCount / PHOTO_ASPECT_RATIO;
-  return columnCount * Math.max(Math.round(height / rowHeight), 1);
+  const rowHeight = width / columnCount / CELL_ASPECT_RATIO;
+  return columnCount * Math.max(Math.ceil((height - CONTROLS_HEIGHT) / rowHeight), 1);
 }
 
 /** Each cell supplies half of the gap on both sides, and the container supplies the rest of the gutter. */

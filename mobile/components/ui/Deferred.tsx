@@ -6,9 +6,6 @@ export function Deferred({ children }: { children: ReactNode }) {
 }
 
 /** Returns the first `initialCount` of `items` on mount, and all of them from a background render onwards. */
-export function useDeferredItems<Items extends readonly unknown[]>(
-  items: Items,
-  initialCount: number,
-): Items | Items[number][] {
+export function useDeferredItems<Item>(items: readonly Item[], initialCount: number): readonly Item[] {
   return useDeferredValue(true, items.length <= initialCount) ? items : items.slice(0, initialCount);
 }

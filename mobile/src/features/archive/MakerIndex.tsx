@@ -62,7 +62,6 @@ export function MakerIndex({ kind, header, empty }: MakerIndexProps) {
       variant="grid"
       columnCount={1}
       query={{ ...makers, items }}
-      initialCount={4}
       renderItem={renderIndexRow}
       keyExtractor={getRowKey}
       getItemType={getGroupedItemType}

@@ -109,7 +109,6 @@ export function MakerScreen({ kind, name }: { kind: MakerKind; name: string }) {
         {(maker) => (
           <PagedList
             query={{ ...entries, items }}
-            initialCount={2}
             renderItem={renderRow}
             keyExtractor={getRowKey}
             getItemType={getGroupedItemType}

@@ -61,14 +61,7 @@ export function OutfitsScreen() {
       <View style={layout.column}>
         <SyncBanner style={styles.syncBanner} />
       </View>
-      <RecyclingList
-        items={outfits}
-        initialCount={2}
-        renderItem={renderItem}
-        gap={spacing.md}
-        empty={emptyState}
-        onRefresh={refresh}
-      />
+      <RecyclingList items={outfits} renderItem={renderItem} gap={spacing.md} empty={emptyState} onRefresh={refresh} />
       {menuOutfit && (
         <OutfitMenu
           outfit={menuOutfit}

@@ -46,8 +46,8 @@ export function PieceForm({ piece }: { piece?: ClosetPiece }) {
           <GarmentTextField name="name" />
           <CategoryField />
           <ColoursField />
+          <ClosetMakerField name="brand" adjacentField={<GarmentTextField name="size" />} />
           <Deferred>
-            <ClosetMakerField name="brand" adjacentField={<GarmentTextField name="size" />} />
             <SeasonField />
             <ClosetTagsField />
           </Deferred>

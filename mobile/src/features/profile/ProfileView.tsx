@@ -93,7 +93,6 @@ export function ProfileView({ handle, mode, fallbackProfile, renderActions }: Pr
         <PagedList
           variant="grid"
           columnCount={tab === 'outfits' ? columnCount - 1 : undefined}
-          initialCount={columnCount}
           query={{ ...contentQuery, items }}
           onRefresh={() => queryClient.invalidateQueries({ queryKey })}
           renderItem={renderCard}

@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { useCallback, useState } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
-import { Deferred, useDeferredItems } from '../../../components/ui/Deferred';
+import { Deferred } from '../../../components/ui/Deferred';
 import { useRunAction } from '../../../components/ui/useRunAction';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import { layout } from '../../styles/layout';
@@ -14,9 +14,7 @@ import { RotationSuggestions } from './RotationSuggestions';
 import { RotationSummary } from './RotationSummary';
 
 /** The rows that fit on a phone's screen. */
-const SCREENFUL_ROW_COUNT = 8;
-/** The rows of the first frame. The others render while the screen slides in. */
-const INITIAL_ROW_COUNT = 4;
+const INITIAL_ROW_COUNT = 7;
 
 /**
  * The vertical distance that starts a drag. On phones it leaves horizontal swipes to the suggestions and the back
@@ -40,7 +38,6 @@ export function RotationList({ rotation }: { rotation: ClosetPiece[] }) {
   const [menu, setMenu] = useState<{ pieceId?: string; isVisible: boolean }>({ isVisible: false });
   // Shown from the drop until the order is stored, so the row does not return to its previous index in between.
   const [droppedOrder, setDroppedOrder] = useState<ClosetPiece[] | null>(null);
-  const renderedPieces = useDeferredItems(droppedOrder ?? rotation, INITIAL_ROW_COUNT);
 
   async function storeOrder({ data, from, to }: DragEndParams<ClosetPiece>) {
     if (from === to) return;
@@ -65,11 +62,11 @@ export function RotationList({ rotation }: { rotation: ClosetPiece[] }) {
     <>
       <DraggableFlatList
         {...BROWSER_SCROLL_GESTURE_PROPS}
-        data={renderedPieces}
+        data={droppedOrder ?? rotation}
         keyExtractor={(piece) => piece.id}
         renderItem={renderRow}
-        initialNumToRender={SCREENFUL_ROW_COUNT}
-        maxToRenderPerBatch={SCREENFUL_ROW_COUNT}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={INITIAL_ROW_COUNT}
         activationDistance={ACTIVATION_DISTANCE}
         onDragEnd={storeOrder}
         onPlaceholderIndexChange={Platform.OS === 'web' ? undefined : () => Haptics.selectionAsync()}
