@@ -23,6 +23,21 @@ test('the source holds active pieces of the closet or rotation, and the anchor',
   expect((await member.get('/ai/stylist')).body).toEqual({ remainingRequestCount: 18, hasChatModel: false });
 });
 
+test.each([
+  ['Pacific/Auckland', '2025-01-07T20:00:00Z', 3],
+  ['America/Los_Angeles', '2025-01-07T04:00:00Z', 1],
+])('days since a wear are counted from the local date in %s', async (timeZone, currentTime, expectedDayCount) => {
+  const { member, top, requestOutfits } = await createStylistMember(server, { timeZone });
+  await member.put(`/pieces/${top.id}/wears/2025-01-05`).expect(200);
+  const providerSpy = spyOnProvider();
+  vi.spyOn(Date, 'now').mockReturnValue(Date.parse(currentTime));
+  await requestOutfits().expect(200);
+  expect(providerSpy.mock.lastCall?.[0].pieces.map(({ daysSinceWorn }) => daysSinceWorn)).toEqual([
+    null,
+    expectedDayCount,
+  ]);
+});
+
 test.each([' ', 'x'.repeat(81)])('the occasion "%s" is refused on its field', async (occasion) => {
   const { requestOutfits } = await createStylistMember(server);
   expect((await requestOutfits({ occasion }).expect(400)).body.error.fields).toHaveProperty('occasion');

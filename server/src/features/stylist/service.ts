@@ -39,7 +39,9 @@ export async function suggestOutfits(
   body: StylistBody,
 ): Promise<SuggestedOutfit[]> {
   const { occasion, mood = null, anchorPieceId, excludedOutfits = [] } = body;
-  const pieces = selectStylistSource(await listActivePieces(pool, userId), body);
+  const { timeZone, hasAiConsent } = await getAccountRow(pool, userId);
+  const localDate = formatLocalDate(Date.now(), timeZone);
+  const pieces = selectStylistSource(await listActivePieces(pool, userId, localDate), body);
   if (anchorPieceId && !pieces.some(({ id }) => id === anchorPieceId)) {
     throw new ApiError('not_found', `anchorPieceId ${anchorPieceId} is not one of the caller's active pieces`);
   }
@@ -50,7 +52,6 @@ export async function suggestOutfits(
     );
   }
 
-  const { timeZone, hasAiConsent } = await getAccountRow(pool, userId);
   const requestId = await reserveRequest(pool, { userId, timeZone, occasion, mood, sourceCount: pieces.length });
   let outfits: SuggestedOutfit[] = [];
   try {
@@ -58,7 +59,7 @@ export async function suggestOutfits(
       pieces,
       occasion,
       mood,
-      season: getSeason(formatLocalDate(Date.now(), timeZone), timeZone),
+      season: getSeason(localDate, timeZone),
       anchorPieceId,
       excludedOutfits,
       hasAiConsent,
