@@ -60,7 +60,7 @@ test('a keyset cursor round-trips, and any other text is refused', () => {
   }
 });
 
-test('cut database connections fail the active write with 503, then requests and jobs recover', async () => {
+test('cut database connections fail the active write and sync read with 503, then requests and jobs recover', async () => {
   const member = await server.createMember();
   const piece = await member.createPiece();
   // A job whose connection is cut stays locked for two minutes.
@@ -71,12 +71,15 @@ test('cut database connections fail the active write with 503, then requests and
     await client.query('BEGIN');
     await client.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [member.id]);
     const blockedWrite = Promise.resolve(member.patch('/account', { bio: 'Never stored' }));
-    await waitUntilBlocked(client, 1);
+    await client.query('LOCK TABLE tombstones');
+    const blockedRead = Promise.resolve(member.get('/pieces'));
+    await waitUntilBlocked(client, 2);
     await client.query(
       `SELECT pg_terminate_backend(pid, 20000) FROM pg_stat_activity
        WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
     );
     await expectApiError(blockedWrite, 'service_unavailable');
+    await expectApiError(blockedRead, 'service_unavailable');
   } finally {
     await client.end();
   }
