@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { withTransaction } from '../src/database/pool.ts';
+import { expect, onTestFinished, test } from 'vitest';
+import { createRequestPool, withTransaction } from '../src/database/pool.ts';
 import { prepareStatement, queryRow, visitRows } from '../src/database/queries.ts';
+import { createLogger } from '../src/logger.ts';
 import { setUpTestServer } from './support/testServer.ts';
 
 const server = setUpTestServer();
@@ -35,6 +36,28 @@ test.each([
     return queryRow(client, 'SELECT $1::timestamptz AS value', [timestamp]);
   });
   expect(row).toEqual({ value: expectedText });
+});
+
+test('the session settings override those in the URL, whose other options still apply', async () => {
+  const { databaseUrl } = server.config;
+  const options = encodeURIComponent('-c datestyle=SQL,DMY -c timezone=Asia/Tokyo -c work_mem=7MB');
+  const url = `${databaseUrl}${databaseUrl.includes('?') ? '&' : '?'}options=${options}`;
+  const pool = createRequestPool(url, 1, createLogger('silent'));
+  onTestFinished(() => pool.end());
+
+  const values = { timestamp: '2026-03-01T09:08:07.000Z', date: '2026-03-01' };
+  expect(await queryRow(pool, 'SELECT $1::timestamptz AS timestamp, $2::date', Object.values(values))).toEqual(values);
+  const { settings } = await queryRow(
+    pool,
+    'SELECT json_object_agg(name, current_setting(name)) AS settings FROM pg_settings',
+  );
+  expect(settings).toMatchObject({
+    TimeZone: 'UTC',
+    jit: 'off',
+    statement_timeout: '30s',
+    idle_in_transaction_session_timeout: '30s',
+    work_mem: '7MB',
+  });
 });
 
 test('visitRows rejects with the error of its statement or its visitor, and releases the connection', async () => {

@@ -8,9 +8,21 @@ export type Database = Pick<pg.Pool, 'query'>;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
 
+interface PoolOptions extends Omit<pg.PoolConfig, 'onConnect'> {
+  sessionSettings?: Record<string, string | number>;
+}
+
 /** Creates a pool that logs and replaces broken connections; without the listeners they would end the process. */
-export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true, ...options });
+export function createPool({ sessionSettings, ...options }: PoolOptions, logger: Logger): pg.Pool {
+  // pg parses no other date style.
+  const settings = { datestyle: 'ISO', ...sessionSettings };
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    // As startup parameters, the settings would be replaced by `options` in the URL and refused by PgBouncer.
+    onConnect: (client) => client.query('SELECT set_config(key, value, false) FROM json_each_text($1)', [settings]),
+    ...options,
+  });
   pool.on('connect', (client) => client.on('error', (err) => logger.warn({ err }, 'database connection lost')));
   pool.on('error', (err) => logger.debug({ err }, 'idle database connection removed'));
   return pool;
@@ -23,12 +35,16 @@ export function createRequestPool(databaseUrl: string, poolSize: number, logger:
       connectionString: databaseUrl,
       max: poolSize,
       idleTimeoutMillis: 60_000,
-      statement_timeout: STATEMENT_TIMEOUT_MS,
       // Ends the wait when the network drops packets, in which case the server's timeout never arrives.
       query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
-      idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
-      // JIT compilation takes longer than any of the API's queries. UTC timestamps are the fastest to parse.
-      options: '-c jit=off -c timezone=UTC',
+      sessionSettings: {
+        statement_timeout: STATEMENT_TIMEOUT_MS,
+        idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+        // JIT compilation takes longer than any of the API's queries.
+        jit: 'off',
+        // UTC timestamps are the fastest to parse.
+        timezone: 'UTC',
+      },
       types: createTypeParsers(),
     },
     logger,
