@@ -18,7 +18,17 @@ export function serializeError(error: unknown): Record<string, unknown> {
   };
 }
 
+function ignoreWriteError(): void {}
+
+/**
+ * Returns standard output, on which a failed write loses its line without ending the process. pino's default
+ * destination would block the exit forever, retrying its flush to a closed or full pipe.
+ */
+function getStandardOutput(): DestinationStream {
+  return process.stdout.off('error', ignoreWriteError).on('error', ignoreWriteError);
+}
+
 /** Callers log an error under the key `err`. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(level: string, destination = getStandardOutput()): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -87,6 +87,21 @@ test('two built servers start together, share sign-ins, limits and jobs, and dra
   expect(await listMediaFileNames(env.MEDIA_DIRECTORY)).toEqual([`${photoKey}.jpg`, `${photoKey}.webp`]);
 });
 
+test.each([
+  ['closed', 10],
+  ['full', 2000],
+])('with a %s log pipe, the server answers %i requests and exits on SIGTERM', async (pipeState, requestCount) => {
+  const { env } = await createProcessResources(inject('templateName'));
+  const { url, child, exitEvent } = await startServerProcess(env);
+  if (pipeState === 'closed') await once(child.stdout.destroy(), 'close');
+  else child.stdout.pause();
+  for (let index = 0; index < requestCount; index += 1) {
+    expect(await (await fetch(`${url}/health`)).json()).toEqual({ status: 'ok' });
+  }
+  child.kill('SIGTERM');
+  expect(await exitEvent).toEqual([0, null]);
+});
+
 test('SIGKILL during uploads, writes and a job loses no acknowledged write, file or job', async () => {
   const { env, pool } = await createProcessResources(inject('templateName'));
   let server = await startServerProcess(env);
