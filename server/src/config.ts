@@ -37,6 +37,7 @@ const configSchema = z.object({
   port: z.coerce.number().int().min(0).max(65_535).default(3000),
   trustProxy: trustProxySchema.default(0),
   databasePoolSize: z.coerce.number().int().min(2).default(10),
+  shutdownTimeoutSeconds: z.coerce.number().int().min(1).max(3600).default(28),
   logLevel: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 export type Config = z.output<typeof configSchema>;

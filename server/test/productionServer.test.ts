@@ -6,7 +6,7 @@ import { json as readJson } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { MAX_DAILY_STYLIST_REQUEST_COUNT, MAX_ROTATION_SIZE, type Piece } from '@hemlore/contract';
 import type { Response } from 'supertest';
-import { beforeAll, expect, inject, test, vi } from 'vitest';
+import { beforeAll, expect, inject, onTestFinished, test, vi } from 'vitest';
 import { enqueueJob } from '../src/jobs/queue.ts';
 import { buildPieceBody, createApiClient, type ApiClient } from './support/apiClient.ts';
 import { runDelayedJobs, waitUntilJobsFinish } from './support/jobs.ts';
@@ -100,6 +100,19 @@ test.each([
   }
   child.kill('SIGTERM');
   expect(await exitEvent).toEqual([0, null]);
+});
+
+test('a shutdown that the database blocks ends at SHUTDOWN_TIMEOUT_SECONDS with exit code 1', async () => {
+  const { env, pool } = await createProcessResources(inject('templateName'));
+  const server = await startServerProcess({ ...env, SHUTDOWN_TIMEOUT_SECONDS: '1' });
+  const lockClient = await pool.connect();
+  onTestFinished(() => lockClient.release(true));
+  await lockClient.query('BEGIN; LOCK TABLE graphile_worker._private_jobs');
+  await waitUntilBlocked(lockClient, 1);
+
+  server.child.kill('SIGTERM');
+  await server.waitForLogEntry('shutdown exceeded SHUTDOWN_TIMEOUT_SECONDS (1)');
+  expect(await server.exitEvent).toEqual([1, null]);
 });
 
 test('SIGKILL during uploads, writes and a job loses no acknowledged write, file or job', async () => {
