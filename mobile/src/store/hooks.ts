@@ -1,9 +1,17 @@
 import type { Action } from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, type EqualityFn } from 'react-redux';
 import { useUserClient } from '../sync/useDataClient';
 import type { AppStore, RootState } from './store';
 
-export const useAppSelector = useSelector.withTypes<RootState>();
+/** Passes a new selector on each render, for the reason that `useStoreSnapshot` documents. */
+export function useAppSelector<Selection>(
+  select: (state: RootState) => Selection,
+  isEqual?: EqualityFn<Selection>,
+): Selection {
+  'use no memo';
+  return useSelector((state: RootState) => select(state), isEqual);
+}
+
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 
 /** Returns a dispatch function that stores the new state first, and rejects if the device cannot store it. */

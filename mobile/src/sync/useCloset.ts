@@ -1,6 +1,7 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { ApiError } from '../api/apiError';
 import { useAppSelector } from '../store/hooks';
+import { useStoreSnapshot } from '../store/useStoreSnapshot';
 import type { ClosetActions } from './closetActions';
 import type { ClosetOutfit, ClosetPiece } from './closetTypes';
 import type { Closet } from './closetView';
@@ -9,7 +10,7 @@ import { useDataClient, useUserClient } from './useDataClient';
 /** `select` must return a part of the closet or a primitive, not a new object. */
 export function useClosetSelector<Selection>(select: (closet: Closet) => Selection): Selection {
   const { closetView } = useDataClient();
-  return useSyncExternalStore(closetView.subscribe, () => select(closetView.getCloset()));
+  return useStoreSnapshot(closetView.subscribe, () => select(closetView.getCloset()));
 }
 
 /** `isLoading` and `error` apply only while there is nothing to show. */

@@ -1,4 +1,5 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use } from 'react';
+import { useStoreSnapshot } from '../store/useStoreSnapshot';
 import type { DataClient } from './dataClient';
 import type { UserClient } from './userClient';
 
@@ -12,7 +13,7 @@ export function useDataClient(): DataClient {
 
 export function useUserClient(): UserClient {
   const { store, session } = useDataClient();
-  const userClient = useSyncExternalStore(store.subscribe, session.getUserClient);
+  const userClient = useStoreSnapshot(store.subscribe, session.getUserClient);
   if (!userClient) throw new Error('useUserClient requires a signed-in user');
   return userClient;
 }

@@ -1,4 +1,5 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
+import { useStoreSnapshot } from '../store/useStoreSnapshot';
 import { createPhotoLoader, type PhotoState } from './photoLoader';
 import { useDataClient } from './useDataClient';
 
@@ -6,5 +7,5 @@ import { useDataClient } from './useDataClient';
 export function usePhotoSource(url: string | null | undefined): PhotoState {
   const client = useDataClient();
   const loader = useMemo(() => createPhotoLoader(client, url), [client, url]);
-  return useSyncExternalStore(loader.subscribe, loader.getState);
+  return useStoreSnapshot(loader.subscribe, loader.getState);
 }

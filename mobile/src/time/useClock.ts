@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useStoreSnapshot } from '../store/useStoreSnapshot';
 import { getLocalDate } from './localDate';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -33,10 +33,10 @@ function getPolledTime(): number {
 
 /** The local date, updated after midnight and when the app returns to the foreground. */
 export function useToday(): string {
-  return useSyncExternalStore(subscribeToClock, getLocalDate);
+  return useStoreSnapshot(subscribeToClock, getLocalDate);
 }
 
 /** The time in epoch milliseconds, rounded down to `POLL_INTERVAL_MS`. */
 export function useCurrentTime(): number {
-  return useSyncExternalStore(subscribeToClock, getPolledTime);
+  return useStoreSnapshot(subscribeToClock, getPolledTime);
 }
