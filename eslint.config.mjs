@@ -10,6 +10,10 @@ const RAW_PRIMITIVE_IMPORTS = [
   { name: 'react-native', importNames: ['Text', 'TextInput', 'Image', 'Alert'], message: 'Use components/ui.' },
   { name: 'expo-image', importNames: ['Image'], message: 'Use components/ui.' },
 ];
+const STORE_HOOK_IMPORTS = [
+  { name: 'react', importNames: ['useSyncExternalStore'], message: 'Use useStoreSnapshot.' },
+  { name: 'react-redux', importNames: ['useSelector'], message: 'Use useAppSelector.' },
+];
 
 function restrictImports(workspaceNames, paths = []) {
   const workspaceImports = {
@@ -46,9 +50,13 @@ export default defineConfig([
   { files: ['server/src/**'], rules: restrictImports(['mobile']) },
   {
     files: ['mobile/index.tsx', 'mobile/{app,components,src}/**'],
-    rules: restrictImports(['server'], RAW_PRIMITIVE_IMPORTS),
+    rules: restrictImports(['server'], [...RAW_PRIMITIVE_IMPORTS, ...STORE_HOOK_IMPORTS]),
   },
-  { files: ['mobile/components/ui/**', 'mobile/src/platform/**'], rules: restrictImports(['server']) },
+  { files: ['mobile/src/store/**'], rules: restrictImports(['server'], RAW_PRIMITIVE_IMPORTS) },
+  {
+    files: ['mobile/components/ui/**', 'mobile/src/platform/**'],
+    rules: restrictImports(['server'], STORE_HOOK_IMPORTS),
+  },
   {
     files: ['mobile/{app,components,src}/**'],
     ignores: ['mobile/src/styles/**'],
