@@ -44,7 +44,13 @@ test('groups reports by target, oldest first, and counts each reporter once', as
       preview: { title: 'Coat', description: 'Tern · wool', photo: { thumbnailUrl: piece.thumbnailUrl } },
       lastAction: null,
     },
-    { targetType: 'profile', reportCount: 1, preview: { title: 'Owner', description: 'Buy followers', photo: null } },
+    {
+      targetType: 'profile',
+      reportCount: 1,
+      reasonCounts: { spam: 1 },
+      notes: [],
+      preview: { title: 'Owner', description: 'Buy followers', photo: null },
+    },
   ]);
 });
 
