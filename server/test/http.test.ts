@@ -60,6 +60,13 @@ test('a keyset cursor round-trips, and any other text is refused', () => {
   }
 });
 
+function terminateOtherConnections(client) {
+  return client.query(
+    `SELECT pg_terminate_backend(pid, 20000) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+  );
+}
+
 test('cut database connections fail the active write and sync read with 503, then requests and jobs recover', async () => {
   const member = await server.createMember();
   const piece = await member.createPiece();
@@ -74,10 +81,7 @@ test('cut database connections fail the active write and sync read with 503, the
     await client.query('LOCK TABLE tombstones');
     const blockedRead = Promise.resolve(member.get('/pieces'));
     await waitUntilBlocked(client, 2);
-    await client.query(
-      `SELECT pg_terminate_backend(pid, 20000) FROM pg_stat_activity
-       WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
-    );
+    await terminateOtherConnections(client);
     await expectApiError(blockedWrite, 'service_unavailable');
     await expectApiError(blockedRead, 'service_unavailable');
   } finally {
@@ -88,4 +92,26 @@ test('cut database connections fail the active write and sync read with 503, the
   await server.waitUntilJobsFinish();
   expect(await server.dependencies.mediaStore.read(piece.photoKey, 'master')).toBeUndefined();
   expect((await member.get('/account')).body.bio).toBe('');
+});
+
+test('a read-only database, as in a failover, fails writes with 503 until new connections can write', async () => {
+  const member = await server.createMember();
+  const piece = await member.createPiece();
+  await server.waitUntilJobsFinish();
+  const client = new pg.Client(server.config.databaseUrl);
+  await client.connect();
+  const alterDatabase = (action) => client.query(`ALTER DATABASE ${pg.escapeIdentifier(client.database)} ${action}`);
+  try {
+    await alterDatabase('SET default_transaction_read_only = on');
+    await terminateOtherConnections(client);
+
+    await expectApiError(member.delete(`/pieces/${piece.id}`), 'service_unavailable');
+    await expectApiError(member.patch('/account', { bio: 'Never stored' }), 'service_unavailable');
+    expect((await member.get('/pieces').expect(200)).body.items).toHaveLength(1);
+  } finally {
+    await alterDatabase('RESET default_transaction_read_only');
+    await client.end();
+  }
+
+  await vi.waitFor(async () => await member.delete(`/pieces/${piece.id}`).expect(204), { timeout: 20_000 });
 });

@@ -1,7 +1,10 @@
 import pg from 'pg';
 
-/** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+/**
+ * SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
+ * 25006 is a write to a read-only server, as during a failover.
+ */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006)/;
 /** node-postgres reports these failures without an error code. */
 const CONNECTION_FAILURE_PATTERN = /^Connection terminated|when trying to connect|is not queryable|^Query read timeout/;
 const SOCKET_ERROR_CODES = new Set<unknown>(['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT']);

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isTransientDatabaseError } from './errors.ts';
 import { createTypeParsers } from './typeParsers.ts';
 
 /** A pool or a transaction's client. */
@@ -7,6 +8,8 @@ export type Database = Pick<pg.Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
+/** Bounds how long a pool stays connected to a server that is no longer the primary. */
+const CONNECTION_LIFETIME_SECONDS = 300;
 
 interface PoolOptions extends Omit<pg.PoolConfig, 'onConnect'> {
   sessionSettings?: Record<string, string | number>;
@@ -19,6 +22,7 @@ export function createPool({ sessionSettings, ...options }: PoolOptions, logger:
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     // As startup parameters, the settings would be replaced by `options` in the URL and refused by PgBouncer.
     onConnect: (client) => client.query('SELECT set_config(key, value, false) FROM json_each_text($1)', [settings]),
     ...options,
@@ -56,16 +60,17 @@ export async function withTransaction<Result>(
   operation: (client: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  let isConnectionBroken = false;
+  let shouldDiscardConnection = false;
   try {
     await client.query('BEGIN');
     const result = await operation(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+    shouldDiscardConnection = isTransientDatabaseError(error);
+    await client.query('ROLLBACK').catch(() => (shouldDiscardConnection = true));
     throw error;
   } finally {
-    client.release(isConnectionBroken);
+    client.release(shouldDiscardConnection);
   }
 }
