@@ -1,7 +1,8 @@
+import escapeHtml from 'escape-html';
 import { Router } from 'express';
 import type { MailMessage } from '../../server/src/mail/mailer.ts';
 import { extractSignInCode, startSmtpServer } from '../../server/test/support/smtpServer.ts';
-import { escapeHtml, renderPage } from './page.ts';
+import { renderPage } from './page.ts';
 
 const MAX_DISPLAYED_MESSAGE_COUNT = 30;
 

@@ -1,6 +1,4 @@
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
+import escapeHtml from 'escape-html';
 
 const STYLE_SHEET = `
   * { box-sizing: border-box }

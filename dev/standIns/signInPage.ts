@@ -1,7 +1,8 @@
+import escapeHtml from 'escape-html';
 import { Router, urlencoded } from 'express';
 import type { OpenIdProvider } from '../../server/test/support/openIdProvider.ts';
 import { DEMO_MEMBERS, getDemoEmail } from '../demoData/members.ts';
-import { escapeHtml, renderPage } from './page.ts';
+import { renderPage } from './page.ts';
 
 export const SIGN_IN_PAGE_PATH = '/authorize';
 
