@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Animated, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { layout } from '../../src/styles/layout';
 import { HAS_NATIVE_ANIMATION_DRIVER } from '../../src/styles/motion';
 import { durationsMs, PRESSED_SCALE } from '../../src/styles/tokens';
 import { createSpaceKeyProps } from './createSpaceKeyProps';
@@ -46,7 +47,7 @@ function TransitionPressable({ style, ...pressableProps }: PressableScaleProps) 
       role="button"
       {...pressableProps}
       {...createSpaceKeyProps(pressableProps)}
-      style={({ pressed }) => [pressed ? pressedStyle : styles.released, style]}
+      style={({ pressed }) => [layout.unselectable, pressed ? pressedStyle : styles.released, style]}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { layout } from '../../src/styles/layout';
 import { BORDER_WIDTH, MIN_TOUCH_TARGET, spacing } from '../../src/styles/tokens';
 import { createThemedStyles } from '../../src/theme/createThemedStyles';
 import { createSpaceKeyProps } from './createSpaceKeyProps';
@@ -30,6 +31,7 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
               colour={isSelected ? 'accent' : 'textSubtle'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={layout.unselectable}
             >
               {tab.label}
             </Typography>

@@ -12,6 +12,8 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
   stack: { gap: spacing.md },
   actionStack: { width: '100%', maxWidth: 300, gap: spacing.md },
+  /** For controls. In a browser, a tap on selectable text leaves a caret, which is located again on every frame. */
+  unselectable: { userSelect: 'none' },
   gutter: { paddingHorizontal: GUTTER },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: GUTTER },
 });
