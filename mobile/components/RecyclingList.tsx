@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { useBottomInset } from '../src/navigation/useBottomInset';
 import { layout } from '../src/styles/layout';
@@ -25,6 +25,8 @@ export interface RecyclingListProps<Item> {
   /** Defaults to the item's `id`, or to its index when it has none. */
   keyExtractor?: (item: Item, index: number) => string;
   getItemType?: (item: Item) => string;
+  /** Identifies the kind of `items`, in a list that shows several kinds under one header. */
+  sectionKey?: string;
   header?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
@@ -46,6 +48,7 @@ export function RecyclingList<Item extends object>({
   columnCount,
   gap = 0,
   keyExtractor = getItemKey,
+  sectionKey,
   header,
   empty,
   footer,
@@ -58,7 +61,11 @@ export function RecyclingList<Item extends object>({
   const defaultColumnCount = useGridColumnCount();
   const screenfulCount = useGridScreenfulCount();
   const urgentCount = isGrid && header && !columnCount ? screenfulCount : Infinity;
-  const stagedItems = useStagedItems(items, urgentCount, keyExtractor);
+  const stagedItems = useStagedItems(items, urgentCount, keyExtractor, sectionKey);
+  // FlashList keeps the previous section's row heights as minimums. An empty commit before the paint discards them.
+  const [committedSectionKey, setCommittedSectionKey] = useState(sectionKey);
+  const isSectionChanging = committedSectionKey !== sectionKey;
+  const data = isSectionChanging ? [] : stagedItems;
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const cellStyle = useMemo(() => (isGrid ? gridStyles.cell : [layout.column, { paddingBottom: gap }]), [isGrid, gap]);
@@ -76,18 +83,19 @@ export function RecyclingList<Item extends object>({
   return (
     <FlashList
       {...listProps}
-      data={stagedItems}
+      data={data}
+      onCommitLayoutEffect={isSectionChanging ? () => setCommittedSectionKey(sectionKey) : undefined}
       renderItem={renderCell}
       keyExtractor={keyExtractor}
       numColumns={isGrid ? (columnCount ?? defaultColumnCount) : 1}
       ListHeaderComponent={renderSection(header)}
-      ListEmptyComponent={renderSection(empty, layout.grow)}
+      ListEmptyComponent={renderSection(isEmpty && empty, layout.grow)}
       ListFooterComponent={renderSection(footer)}
       contentContainerStyle={contentStyle}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       drawDistance={DRAW_DISTANCE}
-      onEndReached={stagedItems === items ? onEndReached : undefined}
+      onEndReached={data === items ? onEndReached : undefined}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
       // A browser treats every scroll event as a drag, so new search results would blur the search field.

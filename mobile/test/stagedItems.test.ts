@@ -38,6 +38,21 @@ test('a sort first keeps the items below the screenful, and an appended page is 
   expect(listStages([1, 2, 3, 4], [1, 2, 3, 4, 5, 6])[0]).toEqual([1, 2, 3, 4, 5, 6]);
 });
 
+test('a new section keeps none of the previous items', () => {
+  const stages = [];
+  const { rerender } = renderHook(
+    ([items, sectionKey]) => stages.push(useStagedItems(items, URGENT_COUNT, String, sectionKey)),
+    {
+      initialProps: [[1, 2, 3, 4], 'pieces'],
+    },
+  );
+  rerender([[5, 6, 7, 8], 'entries']);
+  expect(stages.slice(1)).toEqual([
+    [5, 6, 7],
+    [5, 6, 7, 8],
+  ]);
+});
+
 test('only the first render of a list is limited to its initial count', () => {
   const stages = [];
   const { rerender } = renderHook((items) => stages.push(useDeferredItems(items, 2)), { initialProps: [1, 2, 3] });

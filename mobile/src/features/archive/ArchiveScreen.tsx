@@ -1,9 +1,10 @@
-import type { ArchiveFilters } from '@hemlore/contract';
+import type { ArchiveEntry, ArchiveFilters, Maker } from '@hemlore/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '../../../components/PagedList';
 import { IconButton } from '../../../components/ui/IconButton';
+import { ListSkeleton } from '../../../components/ui/ListSkeleton';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SearchFieldButton } from '../../../components/ui/SearchField';
@@ -16,8 +17,11 @@ import { layout } from '../../styles/layout';
 import { SEARCH_SCOPE_DETAILS } from '../search/searchScopes';
 import { ArchiveFilterChips, getFilteredEmptyState } from './ArchiveFilterChips';
 import { useArchiveEntries, useArchiveFacets } from './archiveQueries';
-import { renderEntryCard } from './EntryCard';
-import { MakerIndex } from './MakerIndex';
+import { EntryCard } from './EntryCard';
+import { LetterChips } from './LetterChips';
+import { MakerIndexRow } from './MakerIndexRow';
+import type { GroupedItem } from './markGroupStarts';
+import { useMakerIndex } from './useMakerIndex';
 
 const SECTIONS = [
   { value: 'latest', label: 'Latest' },
@@ -25,10 +29,23 @@ const SECTIONS = [
   { value: 'designer', label: 'Designers' },
 ] as const;
 
+type Section = (typeof SECTIONS)[number]['value'];
+type ArchiveRow = ArchiveEntry | GroupedItem<Maker>;
+
+const renderRow = (row: ArchiveRow) => ('id' in row ? <EntryCard entry={row} /> : <MakerIndexRow {...row} />);
+const getRowKey = (row: ArchiveRow) => ('id' in row ? row.id : row.item.key);
+const getRowType = (row: ArchiveRow) => ('id' in row ? 'entry' : 'maker');
+
+/** All sections share one list, so its header stays mounted and the chosen tab keeps the focus. */
 export function ArchiveScreen() {
-  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('latest');
+  const [section, setSection] = useState<Section>('latest');
   const [filters, setFilters] = useState<ArchiveFilters>({});
+  const [fromLetter, setFromLetter] = useState<string>();
+  const isLatest = section === 'latest';
   const entries = useArchiveEntries(filters);
+  // Beside the latest entries, this loads the brand index in advance.
+  const makerIndex = useMakerIndex(isLatest ? 'brand' : section, fromLetter);
+  const query = isLatest ? entries : makerIndex.query;
   const { data: facets, refetch: refetchFacets } = useArchiveFacets();
   useRefetchOnFocus(queryKeys.archive);
   const filterProps = { filters, onFiltersChange: setFilters };
@@ -47,7 +64,19 @@ export function ArchiveScreen() {
         : 'Add a piece worth remembering, and everyone can find it by brand and designer.',
     action: contributeAction,
   };
-  const navigation = (
+  const letterEmptyState: StatusViewProps = {
+    icon: 'text-outline',
+    title: `Nothing from ${fromLetter} onwards`,
+    action: { label: 'Show all', onPress: () => setFromLetter(undefined) },
+  };
+  const indexEmptyState = fromLetter ? letterEmptyState : emptyState;
+
+  function openSection(nextSection: Section) {
+    setSection(nextSection);
+    setFromLetter(undefined);
+  }
+
+  const header = (
     <>
       <View style={layout.row}>
         <View style={layout.fill}>
@@ -58,7 +87,11 @@ export function ArchiveScreen() {
         </View>
         <IconButton icon="scan-outline" label="Image match" onPress={() => router.push('/match')} />
       </View>
-      <TabStrip tabs={SECTIONS} value={section} onChange={setSection} />
+      <TabStrip tabs={SECTIONS} value={section} onChange={openSection} />
+      {isLatest && facets?.entryCount !== 0 && <ArchiveFilterChips {...filterProps} hasCounts />}
+      {!isLatest && makerIndex.hasLetterChips && (
+        <LetterChips key={section} value={fromLetter} onChange={setFromLetter} />
+      )}
     </>
   );
 
@@ -80,23 +113,19 @@ export function ArchiveScreen() {
           </>
         }
       />
-      {section === 'latest' ? (
-        <PagedList
-          variant="grid"
-          query={entries}
-          renderItem={renderEntryCard}
-          header={
-            <>
-              {navigation}
-              {facets?.entryCount !== 0 && <ArchiveFilterChips {...filterProps} hasCounts />}
-            </>
-          }
-          empty={getFilteredEmptyState(filterProps) ?? emptyState}
-          onRefresh={() => Promise.all([entries.refresh(), refetchFacets()])}
-        />
-      ) : (
-        <MakerIndex key={section} kind={section} header={navigation} empty={emptyState} />
-      )}
+      <PagedList<ArchiveRow>
+        sectionKey={section}
+        variant="grid"
+        columnCount={isLatest ? undefined : 1}
+        query={query}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        header={header}
+        skeleton={isLatest ? undefined : <ListSkeleton />}
+        empty={isLatest ? (getFilteredEmptyState(filterProps) ?? emptyState) : indexEmptyState}
+        onRefresh={() => Promise.all([query.refresh(), refetchFacets()])}
+      />
     </Screen>
   );
 }

@@ -91,6 +91,7 @@ export function ProfileView({ handle, mode, fallbackProfile, renderActions }: Pr
     >
       {(profile) => (
         <PagedList
+          sectionKey={tab}
           variant="grid"
           columnCount={tab === 'outfits' ? columnCount - 1 : undefined}
           query={{ ...contentQuery, items }}

@@ -1,0 +1,54 @@
+import { getEntryCard } from './support/archive.ts';
+import { expect, getButton, getTab, test } from './support/index.ts';
+import { expectAdjacentRows } from './support/layout.ts';
+
+async function openSection(page, name) {
+  const tab = page
+    .getByRole('tablist')
+    .filter({ hasNot: getTab(page, 'Stylist') })
+    .getByRole('tab', { name });
+  await tab.press('Space');
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
+  await expect(tab).toBeFocused();
+}
+
+test('the archive’s sections keep the keyboard focus, and a long index jumps to a letter', async ({
+  page,
+  device,
+  createMember,
+}) => {
+  const member = await createMember();
+  for (let index = 0; index < 31; index++) await member.contributeEntry({ brand: `Maison ${index}` });
+  await member.contributeEntry({ name: 'Harbour smock', brand: 'Xantho', designer: 'Abel Abbot' });
+  await device.openApp(member, '/archive');
+  await expect(getEntryCard(page, 'Harbour smock')).toBeVisible();
+
+  for (const name of ['Brands', 'Latest', 'Brands']) await openSection(page, name);
+  await expectAdjacentRows(getButton(page, /^Maison \d+,/));
+  await getButton(page, 'Start at X').click();
+  await expect(getButton(page, /^Xantho,/)).toBeVisible();
+  await expect(getButton(page, /^Maison 0,/)).toBeHidden();
+
+  await openSection(page, 'Designers');
+  await expect(getButton(page, /^Abel Abbot,/)).toBeVisible();
+  await expect(getButton(page, /^Xantho,/)).toBeHidden();
+});
+
+test('a profile’s sections do not inherit each other’s row heights', async ({ page, device, createMember }) => {
+  const [owner, visitor] = await Promise.all([createMember(), createMember()]);
+  const pieces = await owner.createPieces(8, (index) => ({ name: `Piece ${index}`, visibility: 'public' }));
+  const pieceIds = pieces.slice(0, 2).map(({ id }) => id);
+  for (const index of pieces.keys()) {
+    await owner.createOutfit({ name: `Outfit ${index}`, pieceIds, visibility: 'public' });
+    await owner.contributeEntry({ name: `Entry ${index}` });
+  }
+  await device.openApp(visitor, `/members/${owner.user.handle}`);
+
+  const rowNames = { Closet: /^Piece \d,/, Outfits: /^Outfit \d,/, Archive: /^Entry \d,/ };
+  for (const name of ['Outfits', 'Archive', 'Outfits', 'Closet', 'Archive', 'Closet', 'Outfits']) {
+    await test.step(name, async () => {
+      await openSection(page, name);
+      await expectAdjacentRows(getButton(page, rowNames[name]));
+    });
+  }
+});
