@@ -44,6 +44,7 @@ const TYPED_SYNONYMS: Partial<Record<GarmentType, string[]>> = {
 const TYPE_PHRASES = GARMENT_TYPES.flatMap((type) =>
   [type, ...(GARMENT_TRAITS[type].synonyms ?? []), ...(TYPED_SYNONYMS[type] ?? [])].map((phrase) => ({
     type,
+    category: GARMENT_TRAITS[type].category,
     phrase,
     keyword: normalizeWords(phrase),
   })),
@@ -78,9 +79,7 @@ const KEYWORD_ADJUSTMENT = 0.14;
 const MIN_NOUN_CONFIDENCE = 0.6;
 
 function findTypePhrase(words: string, category: Category) {
-  return TYPE_PHRASES.find(
-    ({ type, keyword }) => GARMENT_TRAITS[type].category === category && words.includes(keyword),
-  );
+  return TYPE_PHRASES.find((typePhrase) => typePhrase.category === category && words.includes(typePhrase.keyword));
 }
 
 /** Averages the defined `estimates`, then shifts the mean by the keywords that `words` contains. */

@@ -17,11 +17,11 @@ export function createOutfitProvider(
   return {
     async generateOutfits(request) {
       const target = buildStyleTarget(request, await resolveOccasion(request.occasion, request.signal));
-      const findOutfits = (maxCount: number) =>
-        searchOutfits(request, target, maxCount).map((pieces, index) => describeOutfit(pieces, target, index));
-      if (!chatModel || !request.hasAiConsent) return findOutfits(MAX_SUGGESTED_OUTFIT_COUNT);
-      const shortlist = findOutfits(CHAT_SHORTLIST_OUTFIT_COUNT);
-      return shortlist.length > 0 ? requestChatOutfits(chatModel, request, shortlist) : [];
+      const usesChatModel = chatModel !== undefined && request.hasAiConsent;
+      const maxCount = usesChatModel ? CHAT_SHORTLIST_OUTFIT_COUNT : MAX_SUGGESTED_OUTFIT_COUNT;
+      const combinations = await searchOutfits(request, target, maxCount);
+      const outfits = combinations.map((pieces, index) => describeOutfit(pieces, target, index));
+      return usesChatModel && outfits.length > 0 ? requestChatOutfits(chatModel, request, outfits) : outfits;
     },
   };
 }

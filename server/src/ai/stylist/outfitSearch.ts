@@ -1,5 +1,6 @@
 import { type Category, MIN_OUTFIT_PIECE_COUNT } from '@hemlore/contract';
 import type { GarmentType } from '../garmentTypes.ts';
+import { mapInTimeSlices } from '../mapInTimeSlices.ts';
 import { computeMean } from './garmentProfile.ts';
 import { measureClash } from './harmony.ts';
 import type { OutfitRequest } from './outfitRequest.ts';
@@ -142,12 +143,16 @@ function createOutfitMatcher(outfits: Combination[], categories: Category[]) {
   const getKey = (outfit: Combination) =>
     getOutfitKey(outfit.filter(({ category }) => categories.includes(category)).map(({ id }) => id));
   const keys = new Set(outfits.map(getKey));
-  return (combination: Combination) => keys.has(getKey(combination));
+  return (combination: Combination) => keys.size > 0 && keys.has(getKey(combination));
 }
 
 /** Finds up to `maxCount` high-scoring outfits that differ from each other and from `request.excludedOutfits`. */
-export function searchOutfits(request: OutfitRequest, target: StyleTarget, maxCount: number): ScoredPiece[][] {
-  const pieces = scorePieces(request, target);
+export async function searchOutfits(
+  request: OutfitRequest,
+  target: StyleTarget,
+  maxCount: number,
+): Promise<ScoredPiece[][]> {
+  const pieces = await scorePieces(request, target);
   const suitablePieces = pieces.filter(({ isSuitable }) => isSuitable);
   const anchor = pieces.find(({ id }) => id === request.anchorPieceId);
   const excludedOutfits = request.excludedOutfits.map((pieceIds) => pieces.filter(({ id }) => pieceIds.includes(id)));
@@ -163,7 +168,7 @@ export function searchOutfits(request: OutfitRequest, target: StyleTarget, maxCo
       : listNewCombinations(2 * shortlistScale, combinations.length);
   }
 
-  const candidates = listNewCombinations(1, 0).map((clothing) => ({
+  const candidates = await mapInTimeSlices(listNewCombinations(1, 0), (clothing) => ({
     clothing,
     score: scoreCombination(clothing, target) - (hasRepeatedBase(clothing) ? REPEATED_BASE_PENALTY : 0),
   }));

@@ -1,4 +1,5 @@
 import type { Category } from '@hemlore/contract';
+import { mapInTimeSlices } from '../mapInTimeSlices.ts';
 import { buildGarmentProfile, type GarmentProfile, SEASON_WARMTH } from './garmentProfile.ts';
 import { hasKeyword, normalizeWords, parseKeywords } from './keywords.ts';
 import { findMoodStyle, type MoodStyle } from './moods.ts';
@@ -95,17 +96,15 @@ function scorePreferences(
 }
 
 /** Scores each piece of `request` on its own, and sorts them by descending score. */
-export function scorePieces(request: OutfitRequest, target: StyleTarget): ScoredPiece[] {
-  return request.pieces
-    .map((piece) => {
-      const { id, daysSinceWorn } = piece;
-      const profile = buildGarmentProfile(piece);
-      const { mismatch, isSuitable } = assessPiece(profile, target);
-      const recencyScore = 0.15 * Math.min(1, (daysSinceWorn ?? Infinity) / FULL_RECENCY_SCORE_DAYS);
-      const repeatCount = request.excludedOutfits.filter((pieceIds) => pieceIds.includes(id)).length;
-      const score =
-        scorePreferences(profile, target) + recencyScore - mismatch - REPEAT_PENALTY * Math.sqrt(repeatCount);
-      return { ...profile, id, daysSinceWorn, score, isSuitable };
-    })
-    .sort((first, second) => second.score - first.score);
+export async function scorePieces(request: OutfitRequest, target: StyleTarget): Promise<ScoredPiece[]> {
+  const pieces = await mapInTimeSlices(request.pieces, (piece) => {
+    const { id, daysSinceWorn } = piece;
+    const profile = buildGarmentProfile(piece);
+    const { mismatch, isSuitable } = assessPiece(profile, target);
+    const recencyScore = 0.15 * Math.min(1, (daysSinceWorn ?? Infinity) / FULL_RECENCY_SCORE_DAYS);
+    const repeatCount = request.excludedOutfits.filter((pieceIds) => pieceIds.includes(id)).length;
+    const score = scorePreferences(profile, target) + recencyScore - mismatch - REPEAT_PENALTY * Math.sqrt(repeatCount);
+    return Object.assign(profile, { id, daysSinceWorn, score, isSuitable });
+  });
+  return pieces.sort((first, second) => second.score - first.score);
 }

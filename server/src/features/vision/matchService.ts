@@ -1,4 +1,5 @@
 import { MAX_MATCH_COUNT, MIN_SIMILARITY_SCORE, type ImageMatch, type MatchBody } from '@hemlore/contract';
+import { mapInTimeSlices } from '../../ai/mapInTimeSlices.ts';
 import { buildGarmentProfile } from '../../ai/stylist/garmentProfile.ts';
 import { countCompatiblePieces } from '../../ai/stylist/harmony.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -46,13 +47,14 @@ export async function findImageMatches(
   const entryRows = await listEntriesByIds(pool, viewerId, entryIds);
   const photoKeys = entryRows.map((row) => row.photoKey);
   const descriptions = await getDescriptionsByPhotoKey(pool, photoKeys);
-  const pieceProfiles = (await listActivePieces(pool, viewerId)).map(buildGarmentProfile);
+  const pieceProfiles = await mapInTimeSlices(await listActivePieces(pool, viewerId), buildGarmentProfile);
 
-  return matches.flatMap(({ id, similarityScore }) => {
+  const results = await mapInTimeSlices(matches, ({ id, similarityScore }) => {
     const row = entryRows.find((entryRow) => entryRow.id === id);
-    if (!row) return [];
+    if (!row) return undefined;
     const garment = { ...row, description: descriptions.get(row.photoKey) ?? null };
     const compatiblePieceCount = countCompatiblePieces(garment, pieceProfiles);
     return { entry: toArchiveEntry(row, config.publicUrl), similarityScore, compatiblePieceCount };
   });
+  return results.filter((result) => result !== undefined);
 }
