@@ -2,11 +2,15 @@ import { getEntryCard } from './support/archive.ts';
 import { expect, getButton, getTab, test } from './support/index.ts';
 import { expectAdjacentRows } from './support/layout.ts';
 
-async function openSection(page, name) {
-  const tab = page
+function getSectionTab(page, name) {
+  return page
     .getByRole('tablist')
     .filter({ hasNot: getTab(page, 'Stylist') })
     .getByRole('tab', { name });
+}
+
+async function openSection(page, name) {
+  const tab = getSectionTab(page, name);
   await tab.press('Space');
   await expect(tab).toHaveAttribute('aria-selected', 'true');
   await expect(tab).toBeFocused();
@@ -34,7 +38,32 @@ test('the archive’s sections keep the keyboard focus, and a long index jumps t
   await expect(getButton(page, /^Xantho,/)).toBeHidden();
 });
 
-test('a profile’s sections do not inherit each other’s row heights', async ({ page, device, createMember }) => {
+test('opening the brand index repeats a prefetch that failed or is stale', async ({ page, device, createMember }) => {
+  const member = await createMember();
+  await member.contributeEntry({ name: 'Harbour smock', brand: 'Tern' });
+  await page.clock.install();
+  await page.route(/\/brands(\?|$)/, (route) => route.abort());
+  const prefetchFailure = page.waitForEvent('requestfailed', (request) => request.url().includes('/brands'));
+  await device.openApp(member, '/archive');
+  await prefetchFailure;
+  await expect(getEntryCard(page, 'Harbour smock')).toBeVisible();
+  await page.unrouteAll();
+
+  await openSection(page, 'Brands');
+  await expect(getButton(page, /^Tern,/)).toBeVisible();
+
+  await openSection(page, 'Latest');
+  await member.contributeEntry({ brand: 'Xantho' });
+  await page.clock.fastForward('01:00');
+  await openSection(page, 'Brands');
+  await expect(getButton(page, /^Xantho,/)).toBeVisible();
+});
+
+test('a profile’s sections share the scroll offset but not their row heights', async ({
+  page,
+  device,
+  createMember,
+}) => {
   const [owner, visitor] = await Promise.all([createMember(), createMember()]);
   const pieces = await owner.createPieces(8, (index) => ({ name: `Piece ${index}`, visibility: 'public' }));
   const pieceIds = pieces.slice(0, 2).map(({ id }) => id);
@@ -50,5 +79,14 @@ test('a profile’s sections do not inherit each other’s row heights', async (
       await openSection(page, name);
       await expectAdjacentRows(getButton(page, rowNames[name]));
     });
+  }
+
+  const closetTab = getSectionTab(page, 'Closet');
+  await closetTab.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  const expectedBox = await closetTab.boundingBox();
+  for (const name of ['Closet', 'Archive', 'Outfits']) {
+    await openSection(page, name);
+    await expectAdjacentRows(getButton(page, rowNames[name]));
+    expect(await closetTab.boundingBox(), name).toEqual(expectedBox);
   }
 });

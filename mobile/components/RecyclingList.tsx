@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useBottomInset } from '../src/navigation/useBottomInset';
 import { layout } from '../src/styles/layout';
 import { gridStyles, useGridColumnCount, useGridScreenfulCount } from './gridLayout';
@@ -66,7 +66,11 @@ export function RecyclingList<Item extends object>({
   const [committedSectionKey, setCommittedSectionKey] = useState(sectionKey);
   const isSectionChanging = committedSectionKey !== sectionKey;
   const data = isSectionChanging ? [] : stagedItems;
-  const paddingBottom = useBottomInset();
+  const bottomInset = useBottomInset();
+  const { height: windowHeight } = useWindowDimensions();
+  // Padding replaces the rows that a new section still lacks, because shorter content would clamp the scroll offset.
+  const isSectionIncomplete = sectionKey !== undefined && data.length < items.length;
+  const paddingBottom = isSectionIncomplete ? windowHeight : bottomInset;
   const refreshControl = useRefreshControl(onRefresh);
   const cellStyle = useMemo(() => (isGrid ? gridStyles.cell : [layout.column, { paddingBottom: gap }]), [isGrid, gap]);
   const contentStyle = useMemo(

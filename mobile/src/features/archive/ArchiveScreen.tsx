@@ -1,4 +1,5 @@
 import type { ArchiveEntry, ArchiveFilters, Maker } from '@hemlore/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -41,6 +42,7 @@ export function ArchiveScreen() {
   const [section, setSection] = useState<Section>('latest');
   const [filters, setFilters] = useState<ArchiveFilters>({});
   const [fromLetter, setFromLetter] = useState<string>();
+  const queryClient = useQueryClient();
   const isLatest = section === 'latest';
   const entries = useArchiveEntries(filters);
   // Beside the latest entries, this loads the brand index in advance.
@@ -74,6 +76,10 @@ export function ArchiveScreen() {
   function openSection(nextSection: Section) {
     setSection(nextSection);
     setFromLetter(undefined);
+    if (nextSection !== 'brand') return;
+    // The prefetched index keeps its query key when it opens, so nothing else repeats a failed or stale request.
+    const queryKey = queryKeys.makers('brand', {});
+    void queryClient.refetchQueries({ queryKey, exact: true, stale: true }, { cancelRefetch: false });
   }
 
   const header = (
