@@ -25,5 +25,5 @@ test('the inbox prints each code and shows its message as text', async () => {
   const { text: pageHtml } = await supertest(express().use(inbox.router)).get('/');
   expect(log).toHaveBeenCalledWith('Sign-in code for ana@example.com: 042917');
   expect(pageHtml).toContain('<code>042917</code>');
-  expect(pageHtml).toContain('Your &#60;b&#62;code');
+  expect(pageHtml).toContain('Your &lt;b&gt;code&lt;/b&gt;');
 });
